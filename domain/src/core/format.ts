@@ -1,0 +1,53 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { it } from 'date-fns/locale/it';
+
+import { type Language, localeOf } from './language';
+import { clockOf, dayIn, type Instant, toWallTime } from './time';
+
+const dayPatterns = {
+  full: 'EEEE d MMMM',
+  short: 'EEE d MMM',
+  dated: 'd MMM yyyy',
+  weekday: 'EEE',
+  month: 'MMMM yyyy',
+  shortMonth: 'MMM',
+};
+type DayStyle = keyof typeof dayPatterns;
+
+export interface Formats {
+  money: (cents: number) => string;
+  number: (value: number) => string;
+  km: (value: number) => string;
+  /** A calendar day such as 2027-01-14. */
+  day: (day: string, style?: DayStyle) => string;
+  time: (instant: Instant) => string;
+  dayAndTime: (instant: Instant, style?: DayStyle) => string;
+}
+
+/** How screens, mails and documents write values: in the reader's language and the company's zone and currency. */
+export function createFormats(language: Language, company: { timeZone: string; currency: string }): Formats {
+  const money = new Intl.NumberFormat(localeOf[language], {
+    style: 'currency',
+    currency: company.currency,
+    useGrouping: true,
+  });
+  const number = new Intl.NumberFormat(localeOf[language], { useGrouping: true });
+
+  const time: Formats['time'] = (instant) => clockOf(toWallTime(instant, company.timeZone));
+  const day: Formats['day'] = (value, style = 'dated') => {
+    const written = format(new Date(`${value}T12:00:00`), dayPatterns[style], {
+      locale: language === 'it' ? it : enGB,
+    });
+    return written.charAt(0).toUpperCase() + written.slice(1);
+  };
+
+  return {
+    money: (cents) => money.format(cents / 100),
+    number: (value) => number.format(value),
+    km: (value) => `${number.format(value)} km`,
+    day,
+    time,
+    dayAndTime: (instant, style) => `${day(dayIn(company.timeZone, instant), style)}, ${time(instant)}`,
+  };
+}

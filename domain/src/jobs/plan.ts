@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { cents, failsWith, id, optional, requiredText, text, version, wallTime } from '../core/fields';
+import { paymentMethod } from '../registries/schemas';
+
+export const flightNumber = text(20)
+  .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+  .regex(/^[A-Z0-9]{2,3}\d{1,4}$/, failsWith('flight_number_invalid'));
+
+export const address = requiredText(300);
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+export const passengerCount = z.int().min(1).max(99);
+
+/** What the office decides about a job. */
+export const jobPlan = z.object({
+  clientId: id,
+  pickupAt: wallTime,
+  durationMinutes: optional(
+    z
+      .int()
+      .min(5)
+      .max(14 * 24 * 60),
+  ),
+  pickupAddress: address,
+  pickupLat: optional(latitude),
+  pickupLng: optional(longitude),
+  dropoffAddress: optional(address),
+  dropoffLat: optional(latitude),
+  dropoffLng: optional(longitude),
+  stops: z.array(address).max(20).default([]),
+  flightNumber: optional(flightNumber),
+  passengerIds: z.array(id).max(99).default([]),
+  passengerCount: passengerCount.default(1),
+  driverId: optional(id),
+  vehicleId: optional(id),
+  supplierId: optional(id),
+  supplierCostCents: optional(cents),
+  priceCents: optional(cents),
+  notes: optional(text(2000)),
+  officeNotes: optional(text(2000)),
+  // Sent only when edited, so that a save can't undo the payment that a driver has just recorded.
+  paymentMethod: paymentMethod.optional(),
+  paid: z.boolean().optional(),
+  version: version.optional(),
+  overrideConflicts: z.boolean().default(false),
+});
+export type JobPlan = z.infer<typeof jobPlan>;
+export type JobPlanInput = z.input<typeof jobPlan>;

@@ -1,0 +1,20 @@
+import type { ProblemList } from '../core/problem-list';
+
+export const registryProblems = {
+  plate_taken: { status: 422, en: 'Another vehicle has this plate.', it: 'Un altro veicolo ha già questa targa.' },
+  plate_invalid: {
+    status: 422,
+    en: 'A plate has 2 to 12 letters and digits.',
+    it: 'Una targa ha da 2 a 12 lettere e cifre.',
+  },
+  vat_number_invalid: {
+    status: 422,
+    en: 'This VAT number has a wrong or missing digit. Start a foreign one with its country code.',
+    it: 'La partita IVA ha una cifra errata o mancante. Se è estera, inizia con la sigla del paese.',
+  },
+  tax_code_invalid: {
+    status: 422,
+    en: 'This tax code has a wrong or missing character.',
+    it: 'Il codice fiscale ha un carattere errato o mancante.',
+  },
+} as const satisfies ProblemList;

@@ -1,0 +1,30 @@
+import { Problem } from '@berlina/domain/core/problem';
+
+import { accountRoutes } from './accounts/routes';
+import { guardAccess } from './core/access';
+import { healthRoutes } from './core/health';
+import { announceWrites, liveRoutes } from './core/live-routes';
+import type { Parts, Server } from './core/parts';
+import { drivingRoutes } from './driving/routes';
+import { jobRoutes } from './jobs/routes';
+import { registryRoutes } from './registries/routes';
+
+export function addApiRoutes(api: Server, parts: Parts): void {
+  guardAccess(api, parts);
+  announceWrites(api, parts);
+  api.addContentTypeParser(
+    /^(image\/|message\/rfc822|application\/octet-stream)/,
+    { parseAs: 'buffer' },
+    (_request, bytes, done) => done(null, bytes),
+  );
+  api.setNotFoundHandler(() => {
+    throw new Problem('not_found');
+  });
+
+  accountRoutes(api, parts);
+  drivingRoutes(api, parts);
+  healthRoutes(api, parts);
+  jobRoutes(api, parts);
+  liveRoutes(api, parts);
+  registryRoutes(api, parts);
+}

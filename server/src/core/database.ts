@@ -1,0 +1,79 @@
+import pg from 'pg';
+import type { Sql } from 'sql-template-tag';
+
+import { Problem } from '@berlina/domain/core/problem';
+
+export { default as sql, empty, type Sql } from 'sql-template-tag';
+
+const { builtins, getTypeParser, setTypeParser } = pg.types;
+const parseInstant: (value: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+setTypeParser(builtins.TIMESTAMPTZ, (value) => new Date(parseInstant(value)).toISOString());
+setTypeParser(builtins.DATE, String);
+setTypeParser(builtins.INT8, Number);
+setTypeParser(builtins.NUMERIC, Number);
+
+/** The pool or a transaction. Rows come back with camelCase keys, instants and days as ISO text, sums as numbers. */
+export interface Db {
+  all: <Row>(statement: Sql) => Promise<Row[]>;
+  first: <Row>(statement: Sql) => Promise<Row | undefined>;
+  /** No row is a 404, which is also the answer for another company's row. */
+  one: <Row>(statement: Sql) => Promise<Row>;
+  /** Gives the number of rows touched. */
+  run: (statement: Sql) => Promise<number>;
+}
+
+export interface Database extends Db {
+  transaction: <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+const camelCase = (column: string): string => column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+
+function statementsOn(connection: pg.Pool | pg.PoolClient): Db {
+  const all = async <Row>({ text, values }: Sql): Promise<Row[]> => {
+    const { fields, rows } = await connection.query({ text, values, rowMode: 'array' });
+    const keys = fields.map(({ name }) => camelCase(name));
+    return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+  };
+  return {
+    all,
+    first: async <Row>(statement: Sql) => (await all<Row>(statement))[0],
+    one: async <Row>(statement: Sql) => {
+      const [row] = await all<Row>(statement);
+      if (!row) throw new Problem('not_found');
+      return row;
+    },
+    run: async ({ text, values }) => (await connection.query(text, values)).rowCount ?? 0,
+  };
+}
+
+export function openDatabase(connectionString: string): Database {
+  // Compiling a query takes longer than any of ours takes to run.
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    options: '-c jit=off -c timezone=UTC',
+  });
+  // A lost connection fails the statement that needed it, and the pool replaces it. Unheard, it would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (connection) => connection.on('error', ignore));
+
+  return {
+    ...statementsOn(pool),
+    close: () => pool.end(),
+    transaction: async (work) => {
+      const connection = await pool.connect();
+      try {
+        await connection.query('begin');
+        const result = await work(statementsOn(connection));
+        await connection.query('commit');
+        return result;
+      } catch (error) {
+        await connection.query('rollback').catch(ignore);
+        throw error;
+      } finally {
+        connection.release();
+      }
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+export class SettingsError extends Error {}
+
+const mustBe = (what: string): { error: string } => ({ error: `must be ${what}` });
+
+const environment = z
+  .object({
+    DATABASE_URL: z
+      .string(mustBe('set'))
+      .regex(/^postgres(ql)?:\/\//, mustBe('like postgres://user:password@host/database')),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, ...mustBe('like smtps://user:password@host') }),
+    PUBLIC_URL: z.url({ protocol: /^https?$/, ...mustBe('like https://berlina.example.com') }),
+    APP_SECRET: z
+      .string(mustBe('set'))
+      .refine((secret) => secret.length >= 32 && new Set(secret).size >= 10, mustBe('32 or more random characters')),
+    MAIL_FROM: z.email(mustBe('an email address')).optional(),
+    DAILY_MAIL_LIMIT: z.coerce.number(mustBe('a number')).min(1, mustBe('at least 1')).default(2000),
+    PORT: z.coerce.number(mustBe('a number')).min(0, mustBe('a port')).max(65535, mustBe('a port')).default(3000),
+    HOST: z.string().default('0.0.0.0'),
+    TRUST_PROXY: z.string().default('loopback'),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], mustBe('silent, error, warn or info')).default('info'),
+  })
+  .transform((env) => ({
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    publicUrl: new URL(env.PUBLIC_URL).origin,
+    secret: env.APP_SECRET,
+    mailFrom: env.MAIL_FROM ?? `berlina@${new URL(env.PUBLIC_URL).hostname}`,
+    dailyMailLimit: env.DAILY_MAIL_LIMIT,
+    port: env.PORT,
+    host: env.HOST,
+    trustProxy: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
+  }));
+
+export type Settings = z.infer<typeof environment>;
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const { data, error } = environment.safeParse(env);
+  if (!error) return data;
+  const faults = error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
+  throw new SettingsError(['Berlina cannot start with these settings:', ...faults].join('\n'));
+}

@@ -1,0 +1,51 @@
+import { Problem } from '@berlina/domain/core/problem';
+import type { ExpenseAction } from '@berlina/domain/driving/actions';
+import type { DriverExpense } from '@berlina/domain/driving/snapshot';
+import { changesBetween } from '@berlina/domain/jobs/history';
+
+import { type Db, type Sql, sql } from '../core/database';
+import type { Work } from '../core/work';
+import { insertHistory } from '../jobs/sql';
+
+const FIELDS = ['type', 'amountCents', 'paidBy'] as const;
+const NO_EXPENSE = { type: null, amountCents: null, paidBy: null };
+
+/** The company's expenses that meet a condition on `e`, oldest first. */
+export function findExpenses(db: Db, companyId: string, condition: Sql): Promise<DriverExpense[]> {
+  return db.all(sql`
+    select e.id, e.job_id, e.driver_id, e.type, e.amount_cents, e.paid_by, e.created_at,
+      e.settled_at is not null as settled, (select reference from jobs where id = e.job_id) as job_reference,
+      exists (select from receipts where company_id = e.company_id and expense_id = e.id) as has_receipt
+    from expenses e where e.company_id = ${companyId} and (${condition}) order by e.created_at, e.id`);
+}
+
+/** An expense that the caller may see: a driver's own, or any for the office. */
+export async function findOwnExpense({ tx, caller }: Pick<Work, 'tx' | 'caller'>, id: string): Promise<DriverExpense> {
+  const [expense] = await findExpenses(tx, caller.companyId, sql`e.id = ${id}`);
+  if (!expense) throw new Problem('not_found');
+  if (caller.member.role === 'driver' && expense.driverId !== caller.memberId) throw new Problem('access_denied');
+  return expense;
+}
+
+export async function applyExpense(work: Work, action: ExpenseAction): Promise<void> {
+  const { tx, caller } = work;
+  if (action.kind === 'addExpense') {
+    await tx.run(sql`
+      insert into expenses (company_id, id, job_id, driver_id, type, amount_cents, paid_by, created_at)
+      values (${caller.companyId}, ${action.actionId}, ${action.jobId}, ${caller.memberId}, ${action.type},
+        ${action.amountCents}, ${action.paidBy}, ${action.at})`);
+    return insertHistory(tx, caller, action.jobId, 'expenseAdded', changesBetween(NO_EXPENSE, action, FIELDS));
+  }
+
+  const before = await findOwnExpense(work, action.expenseId);
+  const unsettled = sql`company_id = ${caller.companyId} and id = ${before.id} and settled_at is null`;
+  const after = action.kind === 'changeExpense' ? action : null;
+  const touched = await tx.run(
+    after
+      ? sql`update expenses set type = ${after.type}, amount_cents = ${after.amountCents}, paid_by = ${after.paidBy} where ${unsettled}`
+      : sql`delete from expenses where ${unsettled}`,
+  );
+  if (touched === 0) throw new Problem('expense_settled');
+  const changes = changesBetween(before, after ?? NO_EXPENSE, FIELDS);
+  return insertHistory(tx, caller, before.jobId, after ? 'expenseChanged' : 'expenseRemoved', changes);
+}

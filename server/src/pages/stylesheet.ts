@@ -1,0 +1,37 @@
+import { darkPalette, lightPalette, type Palette } from '@berlina/domain/core/palette';
+
+function variables(palette: Palette): string {
+  return Object.entries(palette)
+    .map(([name, colour]) => `--${name}: ${colour};`)
+    .join(' ');
+}
+
+export const stylesheet = `
+@font-face { font-family: Outfit; font-weight: 400; font-display: swap; src: url(/pages/outfit-400.ttf); }
+@font-face { font-family: Outfit; font-weight: 500; font-display: swap; src: url(/pages/outfit-500.ttf); }
+:root { color-scheme: light dark; ${variables(lightPalette)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(darkPalette)} } }
+* { box-sizing: border-box; }
+body { margin: 0; padding: 16px; background: var(--background); color: var(--ink); font: 16px/22px Outfit, system-ui, sans-serif; }
+main { max-width: 600px; margin: 0 auto; overflow-wrap: anywhere; }
+main, form { display: grid; gap: 12px; grid-template-columns: minmax(0, 1fr); }
+header { display: grid; gap: 8px; padding: 24px; border-radius: 24px; background: var(--hero); color: ${darkPalette.secondary}; }
+header .brand { color: ${darkPalette.gold}; font-size: 18px; font-weight: 500; }
+h1 { margin: 0; color: ${darkPalette.ink}; font-size: 28px; line-height: 36px; font-weight: 500; }
+h2 { margin: 0; font-size: 18px; line-height: 24px; font-weight: 500; }
+p { margin: 0; }
+a { color: var(--gold); }
+section { display: grid; gap: 16px; padding: 16px; border-radius: 24px; background: var(--surface); }
+.pair { display: grid; gap: 16px 12px; grid-template-columns: repeat(auto-fit, minmax(150px, 1fr)); }
+.field { display: grid; gap: 6px; align-content: start; min-width: 0; }
+label, .hint { color: var(--secondary); font-size: 14px; line-height: 20px; }
+input, select, textarea { width: 100%; min-height: 52px; padding: 0 20px; border: 1px solid var(--outline); border-radius: 26px; background: var(--surface); color: inherit; font: inherit; }
+textarea { min-height: 96px; padding: 14px 20px; border-radius: 16px; resize: vertical; }
+:focus-visible { outline: 2px solid var(--goldFill); outline-offset: 1px; }
+[aria-invalid='true'] { border-color: var(--danger); }
+.error { color: var(--danger); font-size: 14px; line-height: 20px; }
+.notice { padding: 12px 16px; border-radius: 16px; background: var(--dangerTint); color: var(--danger); }
+button, .button { display: grid; place-items: center; min-height: 56px; padding: 0 24px; border: 0; border-radius: 28px; background: var(--goldFill); color: var(--onGold); font: inherit; font-weight: 500; text-decoration: none; cursor: pointer; }
+button:active, .button:active { opacity: 0.7; }
+footer { padding: 12px; color: var(--secondary); font-size: 14px; text-align: center; }
+`;

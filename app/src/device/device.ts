@@ -4,7 +4,7 @@ import type { Documents, Photos } from './files';
 import type { BackgroundWork, LocationTracker, Notifier } from './background';
 import type { PushGateway } from './push-gateway';
 import type { KeyValueStore, SecretStore, Windows } from './storage';
-import type { CameraProps, RouteMapProps, TimePickerProps } from './views';
+import type { CameraProps, RouteMapProps, ClockPickerProps } from './views';
 
 export type Unsubscribe = () => void;
 
@@ -46,7 +46,7 @@ export interface Device {
   tapFeedback: () => void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake: () => () => void;
-  TimePicker: ComponentType<TimePickerProps>;
+  ClockPicker: ComponentType<ClockPickerProps>;
   /** Null where choosing a photo already offers the camera. */
   Camera: ComponentType<CameraProps> | null;
   /** Null where no map can be drawn. */

@@ -1,3 +1,16 @@
+const LONGEST_PHOTO_SIDE = 1600;
+export const PHOTO_QUALITY = 0.6;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+export function shrunkSize({ width, height }: Size): Size {
+  const scale = Math.min(1, LONGEST_PHOTO_SIDE / Math.max(width, height));
+  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+}
+
 /** Receipt photos, as JPEGs in a place that the system doesn't empty. Only their names are stored elsewhere. */
 export interface Photos {
   /** Lets the user choose a picture. Gives a temporary address, or null if they back out. */

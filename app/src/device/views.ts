@@ -1,4 +1,5 @@
-export interface TimePickerProps {
+/** Open for as long as it is mounted. It calls `onClose` after `onPick` too. */
+export interface ClockPickerProps {
   title: string;
   /** 24-hour clock: 14:30. */
   value: string | null;

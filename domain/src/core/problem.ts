@@ -65,6 +65,6 @@ export class Problem extends Error {
   }
 }
 
-export function isProblem(error: unknown, ...codes: ProblemCode[]): error is Problem {
+export function isProblem(error: unknown, ...codes: ProblemCode[]): boolean {
   return error instanceof Problem && codes.includes(error.code);
 }

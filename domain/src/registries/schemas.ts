@@ -126,3 +126,10 @@ export const vehicleForm = entryForm.extend({
   serviceDueKm: optional(kilometres),
 });
 export type VehicleForm = z.infer<typeof vehicleForm>;
+
+export interface EntryOf {
+  clients: Client;
+  passengers: Passenger;
+  suppliers: Supplier;
+  vehicles: Vehicle;
+}

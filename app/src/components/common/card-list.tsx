@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Query } from '@/api/hooks';
+import { height, space } from '@/constants/layout';
+
+import { Loaded } from './loaded';
+
+interface Props<Item> {
+  query: Query<Item[]> & { loadMore?: () => void };
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: ReactElement;
+  /** Scrolls away with the list. */
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** A list of any length. It scrolls by itself, so put it in a `fixed` screen or sheet. Rows are recycled: keep no state in them. */
+export function CardList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  footer,
+}: Props<Item>): ReactElement {
+  return (
+    <Loaded query={query}>
+      {(items) => (
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+          ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+          ListEmptyComponent={empty}
+          ListFooterComponent={<View style={styles.clearOfButton}>{footer}</View>}
+          onEndReached={query.loadMore}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: space.md, paddingBottom: space.md },
+  clearOfButton: { paddingBottom: height.mainButton + space.xl },
+});

@@ -1,0 +1,20 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+
+import type { ColourName } from '@berlina/domain/core/palette';
+
+import { usePalette } from '@/hooks/use-palette';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const iconFont = MaterialCommunityIcons.font;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  colour?: ColourName;
+}
+
+export function Icon({ name, size = 20, colour = 'ink' }: Props): ReactElement {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[colour]} />;
+}

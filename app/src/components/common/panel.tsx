@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, space } from '@/constants/layout';
+import { PaletteContext, useAppPalette } from '@/hooks/use-palette';
+import { useWide } from '@/hooks/use-wide';
+
+import { Rise } from './rise';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  onClose: () => void;
+  tall?: boolean;
+  /** Drawn over the panel and its backdrop. */
+  above?: ReactNode;
+}
+
+/** The frame of sheets and questions: at the foot of a phone, centred on a wide screen. Back and Escape close it. */
+export function Panel({ label, onClose, tall, above, children }: Props): ReactElement {
+  // Not the colours of the card that opened it.
+  const palette = useAppPalette();
+  const insets = useSafeAreaInsets();
+  const isWide = useWide();
+  const shape = isWide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, space.lg) };
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <PaletteContext value={palette}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
+          <View style={[styles.fill, isWide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}>
+            <Rise style={[styles.panel, shape, tall && styles.tall, { backgroundColor: palette.surface }]}>
+              {children}
+            </Rise>
+            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          </View>
+        </KeyboardAvoidingView>
+        {above}
+      </PaletteContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  foot: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center', paddingBottom: space.xl },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  dialog: { padding: space.xl, borderRadius: radius.card },
+  tall: { height: 680 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/icon';
+import { Text } from '@/components/common/text';
+import { Touchable } from '@/components/common/touchable';
+import { height, space } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
+import { useTranslate } from '@/hooks/use-translate';
+
+interface Props {
+  route: { pickupAddress: string; stops?: string[]; dropoffAddress: string | null };
+  /** Makes each address tappable. The pickup is 0, then come the stops and the drop-off. */
+  onPressPlace?: (index: number) => void;
+}
+
+export function RouteRail({ route, onPressPlace }: Props): ReactElement {
+  const t = useTranslate();
+  const palette = usePalette();
+  const addresses = [route.pickupAddress, ...(route.stops ?? []), route.dropoffAddress];
+
+  return (
+    <View>
+      {addresses.map((address, index) => {
+        const isLast = index === addresses.length - 1;
+        const onPress = address && onPressPlace ? () => onPressPlace(index) : undefined;
+        const Place = onPress ? Touchable : View;
+        return (
+          <Place
+            key={index}
+            onPress={onPress}
+            style={[styles.place, onPress && styles.tappable, onPress && isLast && styles.lastTappable]}
+          >
+            <View style={styles.rail}>
+              <Icon
+                name={index === 0 ? 'record-circle-outline' : isLast ? 'map-marker' : 'circle-medium'}
+                colour={isLast ? 'ink' : 'gold'}
+              />
+              {!isLast && <View style={[styles.line, { backgroundColor: palette.divider }]} />}
+            </View>
+            <Text variant="strong" colour={address ? 'ink' : 'secondary'} grow style={!isLast && styles.spaced}>
+              {address ?? t('job.asDirected')}
+            </Text>
+          </Place>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { flexDirection: 'row', gap: 10 },
+  tappable: { minHeight: height.touch },
+  lastTappable: { paddingBottom: space.md, marginBottom: -space.md },
+  rail: { alignItems: 'center', paddingTop: 1 },
+  line: { flex: 1, width: 2, marginVertical: 2, borderRadius: 1 },
+  spaced: { paddingBottom: space.md },
+});

@@ -1,0 +1,5 @@
+export { auth } from './auth';
+export { common } from './common';
+export { day } from './day';
+export { job } from './job';
+export { tabs } from './tabs';

@@ -1,0 +1,79 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/icon';
+import { Text } from '@/components/common/text';
+import { Touchable } from '@/components/common/touchable';
+import { space } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
+import { useDevice } from '@/hooks/use-services';
+import { useTranslate } from '@/hooks/use-translate';
+import { useWide } from '@/hooks/use-wide';
+
+import type { Tab } from './routes';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }): ReactElement | null {
+  const t = useTranslate();
+  const palette = usePalette();
+  const { tapFeedback } = useDevice();
+  if (useWide()) return null;
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: palette.surface, borderColor: palette.divider, paddingBottom: insets.bottom },
+      ]}
+    >
+      {tabs.map(({ name, icon, Badge }, index) => {
+        const isCurrent = index === state.index;
+        const colour = isCurrent ? 'gold' : 'secondary';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isCurrent}
+            onPressIn={tapFeedback}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={24} colour={colour} />
+            <Text
+              variant={isCurrent ? 'captionStrong' : 'caption'}
+              colour={colour}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {t(`tabs.${name}`)}
+            </Text>
+            <View style={styles.badge}>{Badge && <Badge />}</View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function Tabs({ tabs }: { tabs: Tab[] }): ReactElement {
+  return (
+    <Navigator
+      screenOptions={{ headerShown: false }}
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  badge: { position: 'absolute', top: 2, left: '56%' },
+});

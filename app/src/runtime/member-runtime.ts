@@ -1,0 +1,37 @@
+import type { Membership } from '@berlina/domain/accounts/schemas';
+
+import { type MemberStorage, memberStorage } from '@/offline/member-storage';
+
+import { keepRepliesFresh } from './live-updates';
+import type { Services } from './services';
+
+/** What runs while one member is signed in, with or without a screen. */
+export interface MemberRuntime {
+  memberId: string;
+  storage: MemberStorage;
+  stop: () => void;
+}
+
+function startMemberRuntime(services: Services, membership: Membership): MemberRuntime {
+  const storage = memberStorage(services.device.storage, services.config.serverUrl, membership);
+  const stops = [keepRepliesFresh(services)];
+
+  return {
+    memberId: membership.member.id,
+    storage,
+    stop: () => {
+      for (const stop of stops) stop();
+      services.replies.clear();
+      void storage.eraseCache();
+    },
+  };
+}
+
+export function followSession(services: Services): void {
+  services.session.subscribe(({ membership }) => {
+    const { runtime } = services.member.getState();
+    if (runtime?.memberId === membership?.member.id) return;
+    runtime?.stop();
+    services.member.setState({ runtime: membership && startMemberRuntime(services, membership) });
+  });
+}

@@ -1,0 +1,14 @@
+import { sql } from '@berlina/server/core/database';
+
+import { seedJobs } from './jobs';
+import { seedRegistries } from './registries';
+import { type SeedTarget, seedTeam } from './team';
+
+/** Fills an empty database with a Milan company whose work lies around today, through the API as its people would. */
+export async function seedIfEmpty(berlina: SeedTarget): Promise<void> {
+  if (await berlina.db.first(sql`select from companies limit 1`)) return;
+
+  const team = await seedTeam(berlina);
+  const registries = await seedRegistries(team);
+  await seedJobs(team, registries);
+}

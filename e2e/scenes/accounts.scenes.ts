@@ -1,0 +1,5 @@
+import { scene } from '../support/scene';
+
+scene('signing in', null, async ({ shoot }) => {
+  await shoot('sign-in');
+});

@@ -1,0 +1,5 @@
+import { scene } from '../support/scene';
+
+scene('day', 'owner', async ({ shoot }) => {
+  await shoot('day');
+});

@@ -1,0 +1,33 @@
+import { execSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+
+execSync('expo export --platform web', {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+});
+
+await generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*.{html,js,ttf,png,ico}', 'manifest.json'],
+  swDest: 'dist/service-worker.js',
+  maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+  // Fonts are exported under assets/node_modules, which is ignored by default.
+  globIgnores: [],
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(api|register|book|pages|\.well-known)(\/|\?|$)/],
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  skipWaiting: true,
+  clientsClaim: true,
+});
+
+const compressible = (await readdir('dist', { recursive: true })).filter((file) => /\.(js|ttf|html)$/.test(file));
+await Promise.all(
+  compressible.map(async (file) => {
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    await writeFile(`dist/${file}.br`, await promisify(brotliCompress)(await readFile(`dist/${file}`), { params }));
+  }),
+);

@@ -1,0 +1,9 @@
+import './src/without-eval';
+
+import { createBrowserDevice } from './src/browser-device';
+import { keepAppUpToDate } from './src/offline-app';
+import { startInBrowser } from './src/start-in-browser';
+
+const serverUrl = location.origin;
+startInBrowser(createBrowserDevice(serverUrl), { serverUrl });
+keepAppUpToDate();

@@ -1,5 +1,8 @@
 import { sql } from '@berlina/server/core/database';
 
+import { seedPlanning } from './planning';
+import { seedRequests } from './requests';
+import { seedBilling } from './billing';
 import { seedJobs } from './jobs';
 import { seedRegistries } from './registries';
 import { type SeedTarget, seedTeam } from './team';
@@ -11,4 +14,7 @@ export async function seedIfEmpty(berlina: SeedTarget): Promise<void> {
   const team = await seedTeam(berlina);
   const registries = await seedRegistries(team);
   await seedJobs(team, registries);
+  await seedPlanning(team, registries);
+  await seedRequests(team, registries);
+  await seedBilling(team, registries);
 }

@@ -1,6 +1,10 @@
 import { Problem } from '@berlina/domain/core/problem';
 
 import { accountRoutes } from './accounts/routes';
+import { alertRoutes } from './alerts/routes';
+import { billingRoutes } from './billing/routes';
+import { planningRoutes } from './planning/routes';
+import { requestRoutes } from './requests/routes';
 import { guardAccess } from './core/access';
 import { healthRoutes } from './core/health';
 import { announceWrites, liveRoutes } from './core/live-routes';
@@ -22,6 +26,10 @@ export function addApiRoutes(api: Server, parts: Parts): void {
   });
 
   accountRoutes(api, parts);
+  alertRoutes(api, parts);
+  billingRoutes(api, parts);
+  planningRoutes(api, parts);
+  requestRoutes(api, parts);
   drivingRoutes(api, parts);
   healthRoutes(api, parts);
   jobRoutes(api, parts);

@@ -1,6 +1,8 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
+import formbody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -10,6 +12,8 @@ import { sendProblem } from './core/errors';
 import type { Parts, Server } from './core/parts';
 import { securityHeaders } from './core/security-headers';
 import { pageAssetRoutes } from './pages/assets';
+import { registrationPages } from './pages/registration';
+import { bookingPages } from './pages/booking';
 
 export function buildServer(parts: Parts): Server {
   const { settings } = parts;
@@ -30,11 +34,15 @@ export function buildServer(parts: Parts): Server {
   server.register(helmet, securityHeaders(settings));
   server.register(etag, { weak: true });
   server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  server.register(formbody);
+  server.register(rateLimit, { global: false });
   server.register(websocket, { options: { maxPayload: 1024 } });
 
   server.register(async (api) => addApiRoutes(api, parts), { prefix: '/api' });
   server.register(async (pages) => {
     pageAssetRoutes(pages);
+    bookingPages(pages, parts);
+    registrationPages(pages, parts);
   });
   return server;
 }

@@ -1,5 +1,11 @@
-export { auth } from './auth';
-export { common } from './common';
-export { day } from './day';
-export { job } from './job';
-export { tabs } from './tabs';
+export * from './accounts';
+export * from './alerts';
+export * from './billing';
+export * from './common';
+export * from './driving';
+export * from './editor';
+export * from './job';
+export * from './planning';
+export * from './registries';
+export * from './requests';
+export * from './tabs';

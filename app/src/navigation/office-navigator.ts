@@ -1,12 +1,22 @@
-import { DayScreen } from '@/screens/office/day/day-screen';
-
+import { companyScreens } from './areas/account';
+import { billingScreens, billingTabs } from './areas/billing';
+import { importScreens } from './areas/import';
+import { jobScreens } from './areas/job';
+import { planningScreens, planningTabs } from './areas/planning';
+import { registryScreens, registryTabs } from './areas/registry';
+import { reportScreens } from './areas/report';
+import { requestScreens, requestTabs } from './areas/request';
 import type { StackScreens, Tab } from './routes';
 
-export const officeTabs: Tab[] = [
-  // In the order of the tab bar.
-  { name: 'Day', path: 'day', icon: 'view-day-outline', component: DayScreen },
-];
+export const officeTabs: Tab[] = [...planningTabs, ...requestTabs, ...registryTabs, ...billingTabs];
 
 export const officeScreens: StackScreens = {
-  // Pushed over the tabs.
+  ...billingScreens,
+  ...companyScreens,
+  ...importScreens,
+  ...jobScreens,
+  ...planningScreens,
+  ...registryScreens,
+  ...reportScreens,
+  ...requestScreens,
 };

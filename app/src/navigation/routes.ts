@@ -5,17 +5,24 @@ import type { RegistryName } from '@berlina/domain/registries/schemas';
 
 import type { IconName } from '@/components/common/icon';
 
+import type { AccountParams } from './areas/account';
+import type { BillingParams } from './areas/billing';
+import type { DrivingParams } from './areas/driving';
+import type { ImportParams } from './areas/import';
+import type { JobParams } from './areas/job';
+import type { PlanningParams } from './areas/planning';
+import type { RegistryParams } from './areas/registry';
+import type { ReportParams } from './areas/report';
+import type { RequestParams } from './areas/request';
+
 // Parameters end up in the browser's address, so they are ids and short words, never objects.
 
 export type OfficeTabParams = {
   Day: { date?: string } | undefined;
   Calendar: undefined;
-
-  Requests: undefined;
-
+  Requests: { show?: string } | undefined;
   Registries: { registry?: RegistryName } | undefined;
-
-  Billing: undefined;
+  Billing: { show?: string } | undefined;
 };
 
 export type DriverTabParams = {
@@ -28,39 +35,15 @@ export type DriverTabParams = {
 export type StackParams = {
   OfficeTabs: NavigatorScreenParams<OfficeTabParams> | undefined;
   DriverTabs: NavigatorScreenParams<DriverTabParams> | undefined;
-
-  // Accounts
-  SignIn: undefined;
-  OfficeSettings: undefined;
-
-  // Driving
-  MyJob: { jobId: string };
-
-  // Jobs
-  Job: { jobId: string };
-  NewJob:
-    { date?: string; clientId?: string; passengerId?: string; supplierId?: string; vehicleId?: string } | undefined;
-
-  // Planning
-  JobSearch: undefined;
-
-  // Reports
-  MonthlyReport: undefined;
-
-  // Registries
-  Entry: { registry: RegistryName; id: string };
-
-  // Import
-  Import: { registry: RegistryName };
-
-  // Requests
-  RequestSources: undefined;
-
-  // Billing
-  Invoice: { invoiceId: string };
-  Quote: { quoteId: string };
-  NewQuote: { clientId?: string; requestId?: string } | undefined;
-};
+} & AccountParams &
+  BillingParams &
+  DrivingParams &
+  JobParams &
+  PlanningParams &
+  RegistryParams &
+  ImportParams &
+  ReportParams &
+  RequestParams;
 
 type AllParams = StackParams & OfficeTabParams & DriverTabParams;
 

@@ -3,6 +3,8 @@ import type { Membership } from '@berlina/domain/accounts/schemas';
 import { type MemberStorage, memberStorage } from '@/offline/member-storage';
 
 import { keepRepliesFresh } from './live-updates';
+import { watchAlerts } from './alert-watch';
+import { watchRequests } from './request-watch';
 import type { Services } from './services';
 
 /** What runs while one member is signed in, with or without a screen. */
@@ -14,7 +16,7 @@ export interface MemberRuntime {
 
 function startMemberRuntime(services: Services, membership: Membership): MemberRuntime {
   const storage = memberStorage(services.device.storage, services.config.serverUrl, membership);
-  const stops = [keepRepliesFresh(services)];
+  const stops = [keepRepliesFresh(services), watchAlerts(services, storage), watchRequests(services, storage)];
 
   return {
     memberId: membership.member.id,

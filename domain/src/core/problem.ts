@@ -4,6 +4,9 @@ import { accountProblems } from '../accounts/problems';
 import { drivingProblems } from '../driving/problems';
 import { jobProblems } from '../jobs/problems';
 import { registryProblems } from '../registries/problems';
+import { billingProblems } from '../billing/problems';
+import { planningProblems } from '../planning/problems';
+import { requestProblems } from '../requests/problems';
 import type { Language } from './language';
 import type { ProblemDetails, ProblemList } from './problem-list';
 import { coreProblems } from './problems';
@@ -13,6 +16,9 @@ const problems = {
   ...coreProblems,
   ...drivingProblems,
   ...jobProblems,
+  ...billingProblems,
+  ...planningProblems,
+  ...requestProblems,
   ...registryProblems,
 } satisfies ProblemList;
 

@@ -1,0 +1,3 @@
+import type { Tab } from '../routes';
+
+export const alertTabs: Tab[] = [];

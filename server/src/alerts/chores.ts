@@ -1,0 +1,3 @@
+import type { Chore } from '../core/chores';
+
+export const alertChores: Chore[] = [];

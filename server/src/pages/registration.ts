@@ -1,0 +1,3 @@
+import type { Parts, Server } from '../core/parts';
+
+export function registrationPages(_server: Server, _parts: Parts): void {}

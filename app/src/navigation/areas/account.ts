@@ -1,6 +1,13 @@
 import type { StackScreens, Tab } from '../routes';
 
-export type AccountParams = { SignIn: undefined; OfficeSettings: undefined };
+export type AccountParams = {
+  SignIn: undefined;
+  ForgotPassword: undefined;
+  AcceptInvite: { token: string };
+  OfficeSettings: undefined;
+  Team: undefined;
+  Company: undefined;
+};
 
 export const accountScreens: StackScreens = {};
 

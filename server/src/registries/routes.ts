@@ -5,9 +5,12 @@ import { registryName } from '@berlina/domain/registries/schemas';
 
 import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
-import { findEntry, insertClient, insertPassenger, insertSupplier, insertVehicle, searchEntries } from './sql';
+import { doWork } from '../core/work';
+import { addClient, addPassenger } from './save-entry';
+import { findEntry, insertSupplier, insertVehicle, searchEntries } from './sql';
 
-export function registryRoutes(server: Server, { db }: Parts): void {
+export function registryRoutes(server: Server, parts: Parts): void {
+  const { db } = parts;
   for (const registry of registryName.options) {
     const { list, get }: RegistryEndpoints<z.ZodType, z.ZodType> = { clients, passengers, suppliers, vehicles }[
       registry
@@ -19,8 +22,14 @@ export function registryRoutes(server: Server, { db }: Parts): void {
     server.route({ ...get, handler: ({ caller, params }) => findEntry(db, registry, caller.companyId, params.id) });
   }
 
-  server.route({ ...clients.create, handler: ({ caller, body }) => insertClient(db, caller, body) });
-  server.route({ ...passengers.create, handler: ({ caller, body }) => insertPassenger(db, caller, body) });
+  server.route({
+    ...clients.create,
+    handler: ({ caller, body }) => doWork(parts, caller, (work) => addClient(work, body)),
+  });
+  server.route({
+    ...passengers.create,
+    handler: ({ caller, body }) => doWork(parts, caller, (work) => addPassenger(work, body)),
+  });
   server.route({ ...suppliers.create, handler: ({ caller, body }) => insertSupplier(db, caller, body) });
   server.route({ ...vehicles.create, handler: ({ caller, body }) => insertVehicle(db, caller, body) });
 }

@@ -1,1 +1,1 @@
-export {};
+export { papers } from './papers';

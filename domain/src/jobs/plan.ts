@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { cents, failsWith, id, optional, requiredText, text, version, wallTime } from '../core/fields';
 import { paymentMethod } from '../registries/schemas';
+import { overrides } from './conflicts';
+
+export const MAX_DURATION_MINUTES = 14 * 24 * 60;
 
 export const flightNumber = text(20)
   .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
@@ -16,12 +19,7 @@ export const passengerCount = z.int().min(1).max(99);
 export const jobPlan = z.object({
   clientId: id,
   pickupAt: wallTime,
-  durationMinutes: optional(
-    z
-      .int()
-      .min(5)
-      .max(14 * 24 * 60),
-  ),
+  durationMinutes: optional(z.int().min(5).max(MAX_DURATION_MINUTES)),
   pickupAddress: address,
   pickupLat: optional(latitude),
   pickupLng: optional(longitude),
@@ -43,7 +41,7 @@ export const jobPlan = z.object({
   paymentMethod: paymentMethod.optional(),
   paid: z.boolean().optional(),
   version: version.optional(),
-  overrideConflicts: z.boolean().default(false),
+  ...overrides.shape,
 });
 export type JobPlan = z.infer<typeof jobPlan>;
 export type JobPlanInput = z.input<typeof jobPlan>;

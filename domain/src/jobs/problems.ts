@@ -1,6 +1,39 @@
-import type { ProblemList } from '../core/problem-list';
+import type { ProblemDetails, ProblemList } from '../core/problem-list';
+import { conflicts } from './conflicts';
+
+function namesIn(details: ProblemDetails): string {
+  const { jobs = [], absences = [] } = conflicts.safeParse(details).data ?? {};
+  return [...jobs.map(({ reference }) => reference), ...absences.map(({ name }) => name)].join(', ');
+}
 
 export const jobProblems = {
+  schedule_conflict: {
+    status: 409,
+    en: (details) => `The driver or vehicle is busy or away at that time (${namesIn(details)}).`,
+    it: (details) => `L’autista o il veicolo non è libero a quell’ora (${namesIn(details)}).`,
+  },
+  crew_under_way: {
+    status: 409,
+    en: ({ driverName }) =>
+      `${driverName} has started this job. Changing its driver or vehicle moves that start into the history, and the job must be started again.`,
+    it: ({ driverName }) =>
+      `${driverName} ha già iniziato il servizio. Se cambi autista o veicolo, l’inizio passa nella cronologia e il servizio va iniziato di nuovo.`,
+  },
+  disabled_on_job: {
+    status: 422,
+    en: 'This person’s access has been removed. Choose another driver.',
+    it: 'L’accesso di questa persona è stato revocato. Scegli un altro autista.',
+  },
+  archived_on_job: {
+    status: 422,
+    en: 'An archived entry can’t be put on a job. Restore it in Registries, or choose another.',
+    it: 'Una voce archiviata non può essere usata in un servizio. Ripristinala in Anagrafiche o scegline un’altra.',
+  },
+  fixed_by_invoice: {
+    status: 422,
+    en: 'This job is on an invoice, so its client, price and payment can’t change.',
+    it: 'Il servizio è in una fattura: cliente, prezzo e pagamento non si possono modificare.',
+  },
   too_many_passengers: {
     status: 422,
     en: ({ plate, seats }) => `Too many passengers: ${plate} has only ${seats} ${seats === 1 ? 'seat' : 'seats'}.`,

@@ -1,1 +1,1 @@
-export {};
+export { jobWarnings } from './job-warnings';

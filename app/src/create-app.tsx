@@ -10,8 +10,15 @@ import { RootNavigator } from '@/navigation/root-navigator';
 import { followSession } from '@/runtime/member-runtime';
 import { type AppConfig, createServices, type Services } from '@/runtime/services';
 
+interface WiredApp {
+  App: ComponentType;
+  services: Services;
+  /** Settles once the saved session is back, and its member's syncing has started. */
+  restored: Promise<void>;
+}
+
 /** Wires the app up. Syncing starts here and not in a component, because background tasks run with no React tree. */
-export function createApp(device: Device, config: AppConfig): { App: ComponentType; services: Services } {
+export function createApp(device: Device, config: AppConfig): WiredApp {
   const services = createServices(device, config);
   followSession(services);
   const restored = services.preferences.load().then(services.session.load);
@@ -20,7 +27,11 @@ export function createApp(device: Device, config: AppConfig): { App: ComponentTy
     const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
     const [isRestored, setRestored] = useState(false);
     useEffect(() => void restored.finally(() => setRestored(true)), []);
-    if (!isRestored || !(fontsLoaded || fontError)) return null;
+    const isReady = isRestored && (fontsLoaded || fontError !== null);
+    useEffect(() => {
+      if (isReady) config.onFirstScreen?.();
+    }, [isReady]);
+    if (!isReady) return null;
 
     return (
       <ServicesContext value={services}>
@@ -30,5 +41,5 @@ export function createApp(device: Device, config: AppConfig): { App: ComponentTy
       </ServicesContext>
     );
   };
-  return { App, services };
+  return { App, services, restored };
 }

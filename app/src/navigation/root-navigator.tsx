@@ -14,6 +14,7 @@ import { useWide } from '@/hooks/use-wide';
 
 import { navigatorFor } from './role-navigator';
 import { Sidebar } from './sidebar';
+import { useNotificationTaps } from './use-notification-taps';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,6 +30,7 @@ function useWhoIsSignedIn(): SignedIn | null {
 }
 
 function Shell({ state, children }: PropsWithChildren<{ state: NavigationState }>): ReactElement {
+  useNotificationTaps();
   const hasSidebar = useWide() && use(SignedInContext) !== null;
   return (
     <View style={styles.shell}>

@@ -1,5 +1,6 @@
 import type { Membership } from '@berlina/domain/accounts/schemas';
 
+import type { AlertInbox } from '@/offline/alert-inbox';
 import { type MemberStorage, memberStorage } from '@/offline/member-storage';
 
 import { keepRepliesFresh } from './live-updates';
@@ -11,16 +12,19 @@ import type { Services } from './services';
 export interface MemberRuntime {
   memberId: string;
   storage: MemberStorage;
+  alerts: AlertInbox;
   stop: () => void;
 }
 
 function startMemberRuntime(services: Services, membership: Membership): MemberRuntime {
   const storage = memberStorage(services.device.storage, services.config.serverUrl, membership);
-  const stops = [keepRepliesFresh(services), watchAlerts(services, storage), watchRequests(services, storage)];
+  const alerts = watchAlerts(services, storage);
+  const stops = [keepRepliesFresh(services), alerts.close, watchRequests(services, storage)];
 
   return {
     memberId: membership.member.id,
     storage,
+    alerts,
     stop: () => {
       for (const stop of stops) stop();
       services.replies.clear();

@@ -15,6 +15,7 @@ import { createSession, type SessionStore } from './session';
 
 export interface AppConfig {
   serverUrl: string;
+  onFirstScreen?: () => void;
   /** Shown under the sign-in form. */
   SignInFooter?: ComponentType<{ signIn: (credentials: Credentials) => void }>;
 }

@@ -1,3 +1,13 @@
 import type { Chore } from '../core/chores';
+import { sql } from '../core/database';
+import { mailUnseenAlerts } from './mail-unseen';
 
-export const alertChores: Chore[] = [];
+const forgetOldAlerts: Chore = {
+  name: 'forget-old-alerts',
+  schedule: '43 2 * * *',
+  run: async ({ db }) => {
+    await db.run(sql`delete from notifications where sent_at < now() - interval '90 days'`);
+  },
+};
+
+export const alertChores: Chore[] = [mailUnseenAlerts, forgetOldAlerts];

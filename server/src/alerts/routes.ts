@@ -1,3 +1,20 @@
-import type { Parts, Server } from '../core/parts';
+import { listAlerts, markAlertsRead } from '@berlina/domain/alerts/endpoints';
 
-export function alertRoutes(_server: Server, _parts: Parts): void {}
+import { announce } from '../core/live';
+import { wholeList } from '../core/paging';
+import type { Parts, Server } from '../core/parts';
+import { findAlerts, markRead } from './sql';
+
+export function alertRoutes(server: Server, { db }: Parts): void {
+  server.route({ ...listAlerts, handler: async ({ caller }) => wholeList(await findAlerts(db, caller)) });
+
+  server.route({
+    ...markAlertsRead,
+    handler: async ({ caller, body }) => {
+      const { companyId, memberId } = caller;
+      // For the badge on their other devices.
+      if (await markRead(db, caller, body.ids)) await announce(db, { companyId, memberId, topics: ['alerts'] });
+      return {};
+    },
+  });
+}

@@ -1,8 +1,10 @@
+import { alertsFor } from '@berlina/domain/alerts/rules';
 import { changesBetween, type HistoryKind } from '@berlina/domain/jobs/history';
 import { jobFacts, type OfficeJob } from '@berlina/domain/jobs/schemas';
 
-import type { Work } from '../core/work';
+import { raiseAlert } from '../alerts/raise-alert';
 import { announce } from '../core/live';
+import type { Work } from '../core/work';
 import { insertHistory } from './sql';
 import { findOfficeJob } from './views';
 
@@ -30,14 +32,16 @@ const RECORDED_FIELDS = [
 
 /** Ends every office change to a job: writes its history, tells whom it concerns and gives the job as it now is. */
 export async function recordJobChange(
-  { tx, caller }: Work,
+  work: Work,
   id: string,
   kind: HistoryKind,
   before?: OfficeJob,
 ): Promise<OfficeJob> {
+  const { tx, caller } = work;
   const after = await findOfficeJob(tx, caller, id);
   await insertHistory(tx, caller, id, kind, before ? changesBetween(before, after, RECORDED_FIELDS) : []);
 
+  for (const alert of alertsFor(before, after)) await raiseAlert(work, id, alert);
   for (const memberId of new Set([before?.driverId, after.driverId])) {
     if (memberId) await announce(tx, { companyId: caller.companyId, memberId, topics: ['jobs'] });
   }

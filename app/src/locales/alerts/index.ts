@@ -1,1 +1,2 @@
-export {};
+export { alerts } from './alerts';
+export { camera } from './camera';

@@ -1,0 +1,49 @@
+const WHOLE = 10_000;
+
+export interface Totals {
+  netCents: number;
+  vatCents: number;
+  totalCents: number;
+}
+
+interface Priced {
+  qty: number;
+  unitPriceCents: number;
+}
+
+/** Divides whole numbers and rounds half up. A discount rounds as the same charge would. */
+function divide(dividend: number, divisor: number): number {
+  const remainder = dividend % divisor;
+  return (dividend - remainder) / divisor + (2 * Math.abs(remainder) >= divisor ? Math.sign(dividend) : 0);
+}
+
+export function sum(amounts: (number | null)[]): number {
+  return amounts.reduce<number>((total, amount) => total + (amount ?? 0), 0);
+}
+
+export function amountOf({ qty, unitPriceCents }: Priced): number {
+  return divide(Math.round(qty * 100) * unitPriceCents, 100);
+}
+
+/** Adds VAT to a net amount. */
+export function withVatAdded(netCents: number, vatBasisPoints: number): Totals {
+  const vatCents = divide(netCents * vatBasisPoints, WHOLE);
+  return { netCents, vatCents, totalCents: netCents + vatCents };
+}
+
+/** Splits an amount that includes VAT. VAT is the remainder, so that the total is exactly what was paid. */
+export function withVatIncluded(totalCents: number, vatBasisPoints: number): Totals {
+  const netCents = divide(totalCents * WHOLE, WHOLE + vatBasisPoints);
+  return { netCents, vatCents: totalCents - netCents, totalCents };
+}
+
+/** The net of each payment, rounded so that together they make the net of their sum. */
+export function netsOfPayments(payments: number[], vatBasisPoints: number): number[] {
+  const netOfFirst = (count: number): number => withVatIncluded(sum(payments.slice(0, count)), vatBasisPoints).netCents;
+  return payments.map((_, index) => netOfFirst(index + 1) - netOfFirst(index));
+}
+
+/** The job's price at which the client pays what was quoted: an invoice adds VAT, and cash or card includes it. */
+export function quotedPrice(quote: Totals, paymentMethod: string): number {
+  return paymentMethod === 'invoice' ? quote.netCents : quote.totalCents;
+}

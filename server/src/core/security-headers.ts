@@ -2,7 +2,7 @@ import type { FastifyHelmetOptions } from '@fastify/helmet';
 
 import type { Settings } from './settings';
 
-export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
+export function securityHeaders({ publicUrl }: Settings, framedBy = "'self'"): FastifyHelmetOptions {
   return {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -16,7 +16,7 @@ export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],
-        frameAncestors: ["'self'"],
+        frameAncestors: [framedBy],
       },
     },
   };

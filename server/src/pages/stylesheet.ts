@@ -17,6 +17,7 @@ main { max-width: 600px; margin: 0 auto; overflow-wrap: anywhere; }
 main, form { display: grid; gap: 12px; grid-template-columns: minmax(0, 1fr); }
 header { display: grid; gap: 8px; padding: 24px; border-radius: 24px; background: var(--hero); color: ${darkPalette.secondary}; }
 header .brand { color: ${darkPalette.gold}; font-size: 18px; font-weight: 500; }
+header .logo { display: block; max-width: 200px; height: 56px; margin-bottom: 12px; padding: 8px; border-radius: 12px; background: ${lightPalette.surface}; object-fit: contain; }
 h1 { margin: 0; color: ${darkPalette.ink}; font-size: 28px; line-height: 36px; font-weight: 500; }
 h2 { margin: 0; font-size: 18px; line-height: 24px; font-weight: 500; }
 p { margin: 0; }
@@ -24,6 +25,10 @@ a { color: var(--gold); }
 section { display: grid; gap: 16px; padding: 16px; border-radius: 24px; background: var(--surface); }
 .pair { display: grid; gap: 16px 12px; grid-template-columns: repeat(auto-fit, minmax(150px, 1fr)); }
 .field { display: grid; gap: 6px; align-content: start; min-width: 0; }
+.fold summary { padding: 11px 4px; color: var(--gold); font-weight: 500; cursor: pointer; }
+.offstage { position: absolute; left: -200vw; }
+.small-print { text-align: center; }
+footer p a { display: inline-block; padding: 11px 0; }
 label, .hint { color: var(--secondary); font-size: 14px; line-height: 20px; }
 input, select, textarea { width: 100%; min-height: 52px; padding: 0 20px; border: 1px solid var(--outline); border-radius: 26px; background: var(--surface); color: inherit; font: inherit; }
 textarea { min-height: 96px; padding: 14px 20px; border-radius: 16px; resize: vertical; }

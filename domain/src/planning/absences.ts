@@ -16,6 +16,10 @@ export const absence = z.object({
 });
 export type Absence = z.infer<typeof absence>;
 
+export function isOfCrew(away: Absence, crew: Pick<Absence, 'driverId' | 'vehicleId'>): boolean {
+  return [crew.driverId, crew.vehicleId].includes(away.driverId ?? away.vehicleId);
+}
+
 /** One driver or one vehicle, away on both days and all between. */
 export const absenceForm = z
   .object({ driverId: optional(id), vehicleId: optional(id), firstDay: day, lastDay: day, reason: absenceReason })

@@ -11,4 +11,9 @@ export const planningProblems = {
     en: 'The last day cannot come before the first.',
     it: 'L’ultimo giorno non può precedere il primo.',
   },
+  job_just_changed: {
+    status: 409,
+    en: 'A colleague has just changed this job. Check it and choose again.',
+    it: 'Un collega ha appena modificato questo servizio. Controllalo e scegli di nuovo.',
+  },
 } as const satisfies ProblemList;

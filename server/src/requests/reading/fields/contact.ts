@@ -1,0 +1,37 @@
+import { fieldAt, firstAnswer, type Found, preferred } from '../message/passage';
+import type { Part } from '../message/thread';
+import { isFullName, personNamed } from '../mentions/person-name';
+import type { Scan } from '../mentions/scan';
+import { before } from '../mentions/surroundings';
+import { anyOf, wordIn } from '../patterns';
+import { TRAVELLER } from '../vocabulary/people';
+import { readOwnName, readTravellerName } from './name';
+
+const THE_TRAVELLERS = wordIn(anyOf`${TRAVELLER}, his, her, their, suo, loro`);
+const NOT_IN_TEXT = { start: 0, end: 0 };
+
+function readPhone(source: Scan): Found<string> | undefined {
+  const phones = source.phones.filter((phone) => fieldAt(source, phone)?.label !== 'unrelated');
+  const labelled = phones.filter((phone) => fieldAt(source, phone));
+  const isTravellers = (phone: Found<string>): boolean => THE_TRAVELLERS.test(before(source.folded, phone));
+  const likeliest = preferred(labelled.filter(isTravellers), labelled, phones.filter(isTravellers), phones);
+  return likeliest.find((phone) => phone.isMobile) ?? likeliest[0];
+}
+
+function writerName({ author, body, signature }: Part): Found<string> | null {
+  const headerName = personNamed(author.name ?? '');
+  const written = firstAnswer([signature, body], (source) => readOwnName(source, headerName, source === signature));
+  return written ?? (isFullName(headerName) ? { ...NOT_IN_TEXT, value: headerName } : null);
+}
+
+/** The lead passenger's name and phone, each of them the writer's when the message gives no other. */
+export function readContact(parts: Part[], sources: Scan[]): Record<'name' | 'phone', Found<string> | null> {
+  // When a person's message is passed on, it is that person who travels.
+  const writers = [...parts.filter((part) => part.origin === 'forwarded' && writerName(part)).reverse(), ...parts];
+  const writer = writers.map(writerName).find(Boolean) ?? null;
+  const traveller = firstAnswer(sources, readTravellerName);
+  return {
+    name: traveller && !writer?.value.endsWith(` ${traveller.value}`) ? traveller : writer,
+    phone: firstAnswer([...sources, ...writers.map((part) => part.signature)], readPhone),
+  };
+}

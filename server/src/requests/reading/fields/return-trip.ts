@@ -1,0 +1,37 @@
+import { shiftDay } from '@berlina/domain/core/time';
+
+import type { Answer } from '../message/passage';
+import { datesIn } from '../mentions/dates';
+import { onReturn, type Scan } from '../mentions/scan';
+import { wordIn } from '../patterns';
+import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
+import { readDate } from './date';
+import { type Ends, readTime } from './time';
+
+export interface FirstLeg extends Ends {
+  date: string | undefined;
+  time: string | undefined;
+}
+
+const ON_NEXT_DAY = wordIn(NEXT_DAY);
+const ON_LATER_DAY = wordIn(LATER_DAY);
+const END_OF_NIGHT = '05:00';
+
+export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string>; time: Answer<string> } {
+  const time = readTime(source, onReturn(source, source.times), { from: first.to, to: first.from });
+  // "Back on Sunday" counts from the way out.
+  const dates = onReturn(source, source.dates).map((date) => {
+    if (!first.date || date.form === 'relative') return date;
+    return { ...date, value: datesIn(source.folded.slice(date.start, date.end), first.date)[0]?.value ?? null };
+  });
+  const date = readDate(source, dates, time);
+  if (!time || !first.date) return { date, time };
+
+  const isEarlier = first.time !== undefined && time.value <= first.time;
+  if (date === null || (date && date.value !== first.date)) return { date, time };
+  const words = source.returnStretches.map(({ start, end }) => source.folded.slice(start, end)).join('\n');
+  if (ON_NEXT_DAY.test(words) || (isEarlier && time.value < END_OF_NIGHT))
+    return { date: { ...time, value: shiftDay(first.date, 1) }, time };
+  if (isEarlier) return { date, time: null };
+  return { date: date ?? (ON_LATER_DAY.test(words) ? null : { ...time, value: first.date }), time };
+}

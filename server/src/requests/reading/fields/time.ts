@@ -1,0 +1,68 @@
+import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
+import { isHub } from '../mentions/places';
+import type { Scan } from '../mentions/scan';
+import { after, cuesBefore, sentenceAround } from '../mentions/surroundings';
+import type { TimeMention } from '../mentions/times';
+import { pattern } from '../patterns';
+import { CUES } from '../vocabulary/cues';
+import { isInDoubt } from './doubt';
+
+/** Where a leg starts and ends, as far as that is known. */
+export interface Ends {
+  from: string | undefined;
+  to: string | undefined;
+}
+
+type Purpose = 'pickup' | 'unstated' | 'arrival' | 'carrier' | 'other';
+
+const NAMED_AFTER = pattern`^ (?:(?<carrier>flight|train|ferry)(?! ?[:§]| is| no| number)|(?<pickup>pick[- ]?up)|meeting|appointment|departure)\b`;
+const CARRIER_ABOVE = pattern`\b${CUES.carrier}\b[^\n]{0,60}\n[^\n]{0,25}$`;
+/** "At 4" is 16:00 as likely as 04:00, unless there is a plane to catch. */
+const FIRST_PLAUSIBLE = { toHub: '03:30', elsewhere: '06:00' };
+
+function purposeOf(source: Scan, time: TimeMention): Purpose {
+  const named = NAMED_AFTER.exec(after(source.visible, time));
+  if (named) return named.groups?.pickup ? 'pickup' : 'other';
+
+  const [nearest, ...earlier] = cuesBefore(source.folded, time).filter((cue) => cue !== 'stay');
+  const sentence = sentenceAround(source.folded, time);
+  const followsFlight = source.flights.some((flight) => flight.start >= sentence.start && flight.end <= time.start);
+  switch (nearest) {
+    case 'collect':
+      return 'pickup';
+    case 'arrive':
+      return 'arrival';
+    case 'event':
+      return 'other';
+    case 'carrier':
+      return earlier[0] === 'arrive' ? 'arrival' : 'carrier';
+    case 'leave': {
+      const subject = earlier.find((cue) => cue !== 'leave');
+      const isUnderCarrier =
+        !subject &&
+        !fieldAt(source, time) &&
+        CARRIER_ABOVE.test(source.folded.slice(Math.max(0, time.start - 100), time.start));
+      const isByCarrier = /^ (?:con il|col|on|with) (?:§|volo|treno|flight)/.test(after(source.visible, time));
+      return subject === 'carrier' || followsFlight || isUnderCarrier || isByCarrier ? 'other' : 'unstated';
+    }
+    case 'vehicle':
+      return earlier.length > 0 || !followsFlight ? 'pickup' : 'carrier';
+    default:
+      return followsFlight ? 'carrier' : 'unstated';
+  }
+}
+
+/** When the car is wanted. At an airport or a station that is the arrival, unless another time is given. */
+export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends): Answer<string> {
+  const endsAtHub = to !== undefined && isHub(to);
+  const startsAtHub = from ? isHub(from) : !endsAtHub && source.flights.length > 0;
+  const firstPlausible = endsAtHub ? FIRST_PLAUSIBLE.toHub : FIRST_PLAUSIBLE.elsewhere;
+  const judged = times.map((time) => {
+    const isUnsure = isInDoubt(source, time) || (time.isBare && time.value < firstPlausible);
+    return { ...time, purpose: purposeOf(source, time), value: isUnsure ? null : time.value };
+  });
+  const purposes: Purpose[] = startsAtHub ? ['pickup', 'arrival', 'unstated'] : ['pickup', 'unstated'];
+  if (startsAtHub && !endsAtHub) purposes.push('carrier');
+  const answer = agreed(preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose))));
+  return answer;
+}

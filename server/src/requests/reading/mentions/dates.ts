@@ -1,0 +1,110 @@
+import * as chrono from 'chrono-node';
+import { isExists } from 'date-fns';
+
+import { daysBetween, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
+
+import type { Found } from '../message/passage';
+import { exactly, type Match, matchesOfAny, pattern, wordIn } from '../patterns';
+import { MONTH, NEAR_DAYS, NEXT_WEEK, PAST, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
+import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
+import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
+import { after, before } from './surroundings';
+
+export interface DateMention extends Found<string | null> {
+  /** How much the words say: "4 May", "the 4th", "Tuesday" or "tomorrow". */
+  form: 'full' | 'day' | 'weekday' | 'relative';
+}
+
+const FULL_WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
+const WEEKDAY = `(?<weekday>${FULL_WEEKDAY}|${SHORT_WEEKDAYS.join('|')})`;
+const START = String.raw`\b(?:${WEEKDAY}\.?,? (?:the |il |prossimo )?)?(?<!\d[/.:,-])`;
+const DAY = String.raw`(?<day>[0-3]?\d|primo)(?:st|nd|rd|th|°|º)?`;
+const YEAR = String.raw`(?:,?[ -]?(?<year>20[2-3]\d|(?<!\d[a-z]{3} )(?:19\d|20[01])\d)\b|(?<=\d-?[a-z]{3})-?(?<shortYear>\d\d)\b)?`;
+const NOT_A_COUNT = String.raw`(?![a-z\d]|[:.,/]\d| ?(?:[ap]\.?m|${PEOPLE}|${ADULTS}|(?!ore )${EQUIPMENT}|floor|piano)\b)`;
+
+const FORMS = [
+  pattern`${START}(?<year>20\d\d)[-/.](?<month>[01]?\d)[-/.]${DAY}(?!\d)`,
+  pattern`${START}${DAY}(?<mark>[-/.])(?<month>[0-3]?\d)\k<mark>(?:(?<year>20\d\d)|(?<shortYear>\d\d))(?!\d|[/.]\d)`,
+  pattern`${START}${DAY}(?:\.? |-| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
+  pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
+  pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
+  pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the) ${DAY}[.-](?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
+  pattern`\b${WEEKDAY},? (?:the )?${DAY}${NOT_A_COUNT}`,
+  pattern`\b(?:il |l'|giorno |the (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
+  pattern`\b(?<near>${NEAR_DAYS.join('|')})\b`,
+  pattern`\b(?:in|tra|fra) (?<ahead>\d\d?|${NUMBER_WORD}) (?:days|giorni)\b`,
+  pattern`\b(?<weekday>${FULL_WEEKDAY})(?![a-z])`,
+  pattern`\b${WEEKDAY}(?=\.? (?:at |alle |ore |h ?)?\d)`,
+];
+
+const WEEKDAY_NAMES = WEEKDAYS.map((full, index) => exactly(`(?:${full}|${SHORT_WEEKDAYS[index]})`));
+const NEAR_DAY_NAMES = NEAR_DAYS.map(exactly);
+const IN_NEXT_WEEK = wordIn(NEXT_WEEK);
+const NOT_COMING = pattern`\b${PAST} §|§ (?:scors|passat)[oa]`;
+/** A day without a year that has just gone by is a slip or a past trip, not next year's. */
+const MAX_DAYS_AHEAD = 320;
+
+function weekdayOf(day: string): number {
+  return new Date(day).getUTCDay();
+}
+
+function dayFrom(year: number, month: number, day: number): string | null {
+  return isExists(year, month - 1, day) ? new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10) : null;
+}
+
+function monthNamed(name: string): number {
+  const [result] = [chrono.en.GB, chrono.it.casual].flatMap((parser) => parser.parse(`15 ${name} 2000`));
+  return result?.start.get('month') ?? NaN;
+}
+
+function calendarDay({ groups }: Match, today: string): string | null {
+  const first = groups.day === 'primo' ? 1 : Number(groups.day);
+  if (!groups.month && !groups.monthName) {
+    const month = shiftMonth(today.slice(0, 7), first < Number(today.slice(8)) ? 1 : 0);
+    return dayFrom(Number(month.slice(0, 4)), Number(month.slice(5)), first);
+  }
+  const second = groups.monthName ? monthNamed(groups.monthName) : Number(groups.month);
+  const [day, month] = second > 12 ? [second, first] : [first, second];
+  const year = groups.year ?? (groups.shortYear && `20${groups.shortYear}`);
+  if (year) return dayFrom(Number(year), month, day);
+
+  const coming = [0, 1]
+    .map((years) => dayFrom(Number(today.slice(0, 4)) + years, month, day))
+    .find((date) => date && date >= today);
+  return coming && daysBetween(today, coming) <= MAX_DAYS_AHEAD ? coming : null;
+}
+
+function comingWeekday(weekday: number, today: string, sentence: string): string | null {
+  if (IN_NEXT_WEEK.test(sentence)) return weekOf(shiftDay(today, 7)).find((day) => weekdayOf(day) === weekday) ?? null;
+  const ahead = (weekday - weekdayOf(today) + 7) % 7;
+  if (ahead === 0) return /next §|prossim[oa] §|§ prossim/.test(sentence) ? shiftDay(today, 7) : null;
+  const coming = shiftDay(today, ahead);
+  // Said on a Monday, "next Friday" is this week's to some people and next week's to others.
+  return sentence.includes('next §') && weekOf(today).includes(coming) ? null : coming;
+}
+
+function mentionOf(match: Match, folded: string, today: string): DateMention[] {
+  const {
+    start,
+    end,
+    groups: { near, ahead, weekday: weekdayName, day, month, monthName },
+  } = match;
+  if (near ?? ahead) {
+    const days = ahead ? numberFrom(ahead) : NEAR_DAY_NAMES.findIndex((name) => name.test(near ?? ''));
+    return [{ start, end, form: 'relative', value: shiftDay(today, days) }];
+  }
+  const weekday = WEEKDAY_NAMES.findIndex((name) => name.test(weekdayName ?? ''));
+  if (day) {
+    const date = calendarDay(match, today);
+    const contradictsItself = date && weekdayName && weekdayOf(date) !== weekday;
+    return [{ start, end, form: (month ?? monthName) ? 'full' : 'day', value: contradictsItself ? null : date }];
+  }
+  const sentence = `${before(folded, match)}§${after(folded, match)}`;
+  return NOT_COMING.test(sentence)
+    ? []
+    : [{ start, end, form: 'weekday', value: comingWeekday(weekday, today, sentence) }];
+}
+
+export function datesIn(folded: string, today: string): DateMention[] {
+  return matchesOfAny(FORMS, folded).flatMap((match) => mentionOf(match, folded, today));
+}

@@ -1,0 +1,33 @@
+import { fieldAt, type Found, type Passage } from '../message/passage';
+import { anyOf, exactly, matchesOf, pattern, wordIn } from '../patterns';
+import { AIRLINE_CODE, FLYING, NOT_AN_AIRLINE, TRAIN } from '../vocabulary/flights';
+import { NOT_A_PHONE } from '../vocabulary/people';
+import { AIRPORT } from '../vocabulary/places';
+import { before } from './surroundings';
+
+const CODE =
+  /(?<![\w/#@.+-])(?<airline>[a-z]{2}|[a-z]\d|\d[a-z]|ezy|eju|ezs|ryr|wzz)[ -]?(?<number>\d{1,4})(?![\w@]|[-/:.]\d)/;
+const KNOWN_AIRLINE = exactly(AIRLINE_CODE);
+const ORDINARY_WORD = exactly(NOT_AN_AIRLINE);
+const ANNOUNCED = pattern`\b(?:flight|flt|volo)\b[^\d]{0,25}$`;
+const SOMETHING_ELSE = pattern`\b(?:${TRAIN}\b[^,]{0,16}|(?:${NOT_A_PHONE}|targa|plate)[ .:#n]{0,5})$`;
+const AIR_TRAVEL = wordIn(anyOf`${FLYING}, ${AIRPORT}`);
+
+export function flightsIn(passage: Passage, visible: string): Found<string>[] {
+  const isAboutFlying = AIR_TRAVEL.test(passage.folded);
+  return matchesOf(CODE, visible).flatMap((match) => {
+    const {
+      start,
+      end,
+      groups: { airline = '', number = '' },
+    } = match;
+    const lead = before(passage.folded, match);
+    const isAnnounced = ANNOUNCED.test(lead);
+    const isKnown = KNOWN_AIRLINE.test(airline);
+    const looksLikeCode = passage.text.startsWith(airline.toUpperCase(), start) || !match.text.includes(' ');
+    if (ORDINARY_WORD.test(airline) && !(isKnown && looksLikeCode && number.length > 2)) return [];
+    if (!isAnnounced && (SOMETHING_ELSE.test(lead) || fieldAt(passage, match)?.label === 'unrelated')) return [];
+    const isFlight = isAnnounced ? isKnown || looksLikeCode : isKnown && looksLikeCode && isAboutFlying;
+    return isFlight ? [{ start, end, value: (airline + number).toUpperCase() }] : [];
+  });
+}

@@ -1,0 +1,51 @@
+import type { Found } from '../message/passage';
+import { anyOf, exactly, foldInPlace, matchesOf, pattern, wordIn } from '../patterns';
+import { WEEKDAYS } from '../vocabulary/calendar';
+import { FAREWELL } from '../vocabulary/mail';
+import { ORGANISATION, SURNAME_LINK, TITLE } from '../vocabulary/people';
+import { AIRPORT, PLAIN_WORD, STREET } from '../vocabulary/places';
+
+const REACH = 80;
+const MAX_WORDS = 5;
+const TITLES = pattern`^(?:i\. ?a\. )?(?:${TITLE}(?:\. ?| )(?:(?:and|&|e) )?){0,3}`;
+const LINK = exactly(SURNAME_LINK);
+const NO_NAME = exactly(anyOf`${PLAIN_WORD}, ${TITLE}, ${WEEKDAYS.join('|')}`);
+const NO_PERSON = wordIn(
+  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^${FAREWELL}, ${AIRPORT}, airport, aeroporto, station, stazione`,
+);
+
+function capitalised(name: string): string {
+  return name.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (initial) => initial.toUpperCase());
+}
+
+/** The name that starts at `from`, without its title. */
+export function personNameAt(text: string, from: number): Found<string> | undefined {
+  const start = from + (TITLES.exec(foldInPlace(text.slice(from, from + REACH)))?.[0].length ?? 0);
+  let end = start;
+  for (const word of matchesOf(/[A-Za-zÀ-ž][\wÀ-ž'’-]{0,30}|[^ ]/, text.slice(start, start + REACH)).slice(
+    0,
+    MAX_WORDS,
+  )) {
+    const folded = foldInPlace(word.text);
+    if (
+      LINK.test(folded) &&
+      (!/^(?:da|al|di|del|della|la|le|lo)$/.test(word.text) || !text.slice(start, end).includes(' '))
+    )
+      continue;
+    if (!/^\p{Lu}\D+$/u.test(word.text) || NO_NAME.test(folded)) break;
+    end = start + word.end;
+  }
+  const name = text.slice(start, end);
+  if (!name || NO_PERSON.test(foldInPlace(name))) return undefined;
+  return { start, end, value: name.replace(/\p{Lu}{2,30}/gu, capitalised) };
+}
+
+/** A name that fills the text, however it is typed: "ROSSI, MARIO", "mario rossi", "Mario Rossi | Acme". */
+export function personNamed(text: string): string | undefined {
+  const ordered = text.slice(0, REACH).replace(/^([\p{L}'’-]{2,30})(?:, |\/)(\p{L}{2,30})(?: (?:MRS?|MS))?$/u, '$2 $1');
+  return personNameAt(ordered === ordered.toLowerCase() ? capitalised(ordered) : ordered, 0)?.value;
+}
+
+export function isFullName(name: string | undefined): name is string {
+  return name?.includes(' ') ?? false;
+}

@@ -1,0 +1,65 @@
+import { rowsOf } from '../message/layout';
+import type { Line } from '../message/lines';
+import { fieldAt, type Found, type Passage, passageOf } from '../message/passage';
+import { hide, matchesOf, pattern, type Span } from '../patterns';
+import { DEADLINE, MONTH } from '../vocabulary/calendar';
+import { NUMBER_WORD } from '../vocabulary/numbers';
+import { STREET } from '../vocabulary/places';
+import { type DateMention, datesIn } from './dates';
+import { flightsIn } from './flights';
+import { type PhoneMention, phonesIn } from './phones';
+import { returnStretches } from './return-stretches';
+import { before, isWithin } from './surroundings';
+import { type TimeMention, timesIn } from './times';
+
+/** A passage with everything in it that can be recognised by its shape. */
+export interface Scan extends Passage {
+  /** The folded text with all of those hidden. */
+  visible: string;
+  dates: DateMention[];
+  times: TimeMention[];
+  flights: Found<string>[];
+  phones: PhoneMention[];
+  returnStretches: Span[];
+}
+
+const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
+const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) ${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
+const AFTER_DEADLINE = pattern`\b${DEADLINE}:? (?:(?:the|il|le|al|alle|a|ore|le ore|alle ore) |l')?$`;
+
+export function scan(lines: Line[], writtenOn: string, country: string): Scan {
+  const passage = passageOf(rowsOf(lines));
+  const { folded } = passage;
+  let visible = hide(folded, matchesOf(LINK, folded));
+  const take = <Mention extends Span>(mentions: Mention[]): Mention[] => {
+    visible = hide(visible, mentions);
+    return mentions;
+  };
+  const isAboutTrip = (mention: Span): boolean =>
+    fieldAt(passage, mention)?.label !== 'unrelated' && !AFTER_DEADLINE.test(before(folded, mention));
+
+  const phones = take(phonesIn(visible, country));
+  const dates = take(datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn)).filter(
+    (date) => isAboutTrip(date) && (date.value ?? writtenOn) >= writtenOn,
+  );
+  const flights = take(flightsIn(passage, visible));
+  const times = take(timesIn(visible, folded)).filter(isAboutTrip);
+  return {
+    ...passage,
+    visible,
+    dates,
+    times,
+    flights,
+    phones,
+    returnStretches: returnStretches(passage, dates, times),
+  };
+}
+
+export function onReturn<Mention extends Span>(source: Scan, mentions: Mention[]): Mention[] {
+  return mentions.filter((mention) => source.returnStretches.some((stretch) => isWithin(stretch, mention)));
+}
+
+export function onFirstLeg<Mention extends Span>(source: Scan, mentions: Mention[]): Mention[] {
+  const returning = new Set(onReturn(source, mentions));
+  return mentions.filter((mention) => !returning.has(mention));
+}

@@ -1,0 +1,43 @@
+import { pattern } from '../patterns';
+import { FROM_HEADER, MACHINE_SENDER, PUBLIC_PROVIDER } from '../vocabulary/mail';
+import type { Line } from './lines';
+import { type Author, authorFrom, emailIn } from './sections';
+
+const MACHINE = pattern`^${MACHINE_SENDER}\b`;
+const SHARED_DOMAIN = pattern`^${PUBLIC_PROVIDER}\.`;
+const EMAIL_LABEL = pattern`^[^a-z]{0,5}(?:(?:your|customer|indirizzo|la tua) )?e-?mail\b`;
+const SENDER_LABEL = pattern`^${FROM_HEADER} ?:.{1,200}@`;
+
+function domainOf(email: string): string {
+  return email.slice(email.lastIndexOf('@') + 1);
+}
+
+/** One of the company's addresses, or a colleague's at the company's own domain. */
+export function isOwn({ email }: Author, ownAddresses: string[]): boolean {
+  if (!email) return false;
+  const domain = domainOf(email);
+  return ownAddresses
+    .map((own) => own.toLowerCase())
+    .some((own) => own === email || (domainOf(own) === domain && !SHARED_DOMAIN.test(domain)));
+}
+
+export function isMachine({ email }: Author): boolean {
+  return MACHINE.test(email ?? '');
+}
+
+/** Whoever filled in a form, for a notification that has no Reply-To or no name in it. */
+export function formAuthor(lines: Line[]): Author | undefined {
+  const sender = lines.find((line) => SENDER_LABEL.test(line.folded))?.text;
+  if (sender) return authorFrom(sender.slice(sender.indexOf(':') + 1));
+  const index = lines.findIndex((line) => EMAIL_LABEL.test(line.folded));
+  const email =
+    index < 0
+      ? null
+      : emailIn(
+          lines
+            .slice(index, index + 3)
+            .map((line) => line.text)
+            .join(' '),
+        );
+  return email ? { name: null, email } : undefined;
+}

@@ -1,0 +1,23 @@
+import { wordIn, wordsOf } from '../patterns';
+import { type Label, LABEL_FILLER, LABELS } from '../vocabulary/labels';
+
+const MAX_LENGTH = 45;
+const MEANINGS = Object.entries(LABELS).map(([label, words]) => ({ label: label as Label, words: wordIn(words) }));
+const LABEL_WORDS = new RegExp(wordIn(`(?:${[...Object.values(LABELS), LABEL_FILLER].join('|')})`), 'g');
+
+function labelOf(text: string, strangeWordsAllowed: number): Label | undefined {
+  if (text.length > MAX_LENGTH || /\d/.test(text)) return undefined;
+  const words = wordsOf(text.replace(/\(.{0,30}\)/, '')).join(' ');
+  if (wordsOf(words.replace(LABEL_WORDS, '')).length > strangeWordsAllowed) return undefined;
+  return MEANINGS.find((meaning) => meaning.words.test(words))?.label;
+}
+
+/** A table's cell or a whole line that is only a label. */
+export function bareLabel(text: string): Label | undefined {
+  return labelOf(text.trim(), 0);
+}
+
+export function labelBeforeColon(folded: string): Label | undefined {
+  const colon = folded.indexOf(':');
+  return colon > 0 ? labelOf(folded.slice(0, colon), 1) : undefined;
+}

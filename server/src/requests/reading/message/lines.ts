@@ -1,0 +1,34 @@
+import { foldInPlace } from '../patterns';
+
+/** A stretch of the message's text, and where it starts there. */
+export interface Piece {
+  text: string;
+  start: number;
+}
+
+export interface Line extends Piece {
+  folded: string;
+  isQuoted: boolean;
+}
+
+const MAX_CHARACTERS = 12_000;
+
+/** The lines that the reader looks at, without their quote marks. */
+export function linesOf(text: string, offset: number): Line[] {
+  let next = offset;
+  return text
+    .slice(0, MAX_CHARACTERS)
+    .split('\n')
+    .map((whole) => {
+      const margin = /^[>\s]*/.exec(whole)?.[0] ?? '';
+      const start = next + margin.length;
+      const content = whole.slice(margin.length).replaceAll('*', ' ').trimEnd();
+      next += whole.length + 1;
+      return {
+        text: content,
+        start,
+        folded: foldInPlace(content).replace(/\s+/g, ' ').trim(),
+        isQuoted: margin.includes('>'),
+      };
+    });
+}

@@ -1,0 +1,71 @@
+import { anyOf } from '../patterns';
+
+export const MONTH = anyOf`
+  january, february, march, april, may, june, july, august, september, october, november, december,
+  gennaio, febbraio, marzo, aprile, maggio, giugno, luglio, agosto, settembre, ottobre, novembre, dicembre,
+  jan, feb, mar, apr, jun, jul, aug, sept, sep, oct, nov, dec, gen, mag, giu, lug, ago, set, ott, dic`;
+
+/** From Sunday, as `Date` counts them. */
+export const WEEKDAYS = [
+  anyOf`sunday, domenica`,
+  anyOf`monday, lunedi'?`,
+  anyOf`tuesday, martedi'?`,
+  anyOf`wednesday, mercoledi'?`,
+  anyOf`thursday, giovedi'?`,
+  anyOf`friday, venerdi'?`,
+  anyOf`saturday, sabato`,
+];
+export const SHORT_WEEKDAYS = [
+  anyOf`sun, dom`,
+  anyOf`mon, lun`,
+  anyOf`tues?, mart?`,
+  anyOf`weds?, merc?`,
+  anyOf`thu(?:rs?)?, giov?`,
+  anyOf`fri, ven`,
+  anyOf`sat, sab`,
+];
+
+/** By the number of days from today. */
+export const NEAR_DAYS = [
+  anyOf`today, tonight, this (?:morning|afternoon|evening), oggi, stasera, stamattina, stamani, quest[ao] (?:sera|mattina|pomeriggio)`,
+  anyOf`tomm?orr?ow, tmrw?, tmw, domani, domattina`,
+  anyOf`day after tomorrow, dopo ?domani`,
+];
+
+export const NEXT_DAY = anyOf`(?:next|following) (?:day|morning|evening), day after, (?:giorno|mattina|mattino|sera) (?:dopo|seguente|successiv[oa]), indomani`;
+export const LATER_DAY = anyOf`days, weeks?, nights, giorni, settiman[ae], notti, date, data`;
+export const NEXT_WEEK = anyOf`next week, prossima settimana, settimana prossima`;
+export const PAST = anyOf`last, scors[oa], passat[oa], buona?, happy, nice, good, great, ogni, every`;
+
+export const MORNING = anyOf`morning, mattina, mattino, domattina, stamattina, stamani, alba`;
+export const LATE_DAY = anyOf`afternoon, evening, tonight, dinner, pomeriggio, sera, serata, stasera, cena`;
+export const NIGHT = anyOf`night, notte, stanotte`;
+export const NOON = anyOf`(?:12 )?noon, midday, mezzogiorno`;
+export const MIDNIGHT = anyOf`(?:12 )?midnight, mezzanotte`;
+export const BEFORE_HOUR = anyOf`alle ore, dalle ore, ore, alle, dalle, delle, (?:per|verso|entro|tra|fra) le, h, at, around, about, between`;
+
+export const MINUTE_WORDS: Record<string, number> = {
+  'un quarto': 15,
+  quarter: 15,
+  mezza: 30,
+  mezzo: 30,
+  half: 30,
+  'tre quarti': 45,
+  cinque: 5,
+  dieci: 10,
+  quindici: 15,
+  venti: 20,
+  trenta: 30,
+  quaranta: 40,
+  quarantacinque: 45,
+  cinquanta: 50,
+};
+
+/** Directly before a date or time that is not the trip's. */
+export const DEADLINE = anyOf`
+  by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
+  (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess)[oa],
+  (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:call|spoke|earlier|confirm|reply|know)`;
+export const UNSETTLED = anyOf`
+  tbc, tbd, tba, to be (?:confirmed|advised|decided), da (?:definire|confermare|stabilire|comunicare), probably, maybe, perhaps, forse, probabilmente,
+  not sure, (?:don't|do not) know, non (?:lo )?(?:so|sappiamo)`;

@@ -1,0 +1,31 @@
+import { anyOf } from '../patterns';
+
+export const VEHICLE = anyOf`
+  car, cars, van, minivan, minibus, sedan, saloon, limo, limousine, vehicle, taxi, shuttle, ride, transfers?, transport(?:ation)?, driver, chauffeur, [esv][- ]class,
+  auto, macchina, vettura, berlina, pulmino, navetta, ncc, passaggio, corsa, trasferiment[oi], trasporto, transfert, trf, autista, servizio, tratta, classe [esv]`;
+
+/** Words that say what the next place or time is for. */
+export const CUES = {
+  collect: anyOf`
+    pick(?:ed|ing)?[- ]?(?:[a-z]{2,8} )?up, pick, p/?u, collect(?:ed|ion|ing)?, fetch(?:ed)?, meet, met, meeting (?:point|place), wait(?:ing)?, (?:get|grab) (?:us|me|him|her|them),
+    ritir[a-z]{1,6}, prelievo, prelev[a-z]{1,7}, (?:ri)?prend[a-z]{1,7}, pres[oaie], pass(?:are|ate|a|i|iate), recuper[a-z]{1,7}, accogli[a-z]{1,6}, ritrovo,
+    aspett[a-z]{1,6}, attender[a-z]{1,3}, venire, venite, inizio servizio, mand(?:a|i|ate|ar[a-z]{1,2}), caric[a-z]{1,5}`,
+  carry: anyOf`
+    tak(?:e|en|ing)(?! off), bring, brought, driven?, drop(?:ped|ping)?(?:[- ]?off)?, d/o, go, goes, going, head(?:ing|ed), get(?: out)?(?= to), destination,
+    (?:ri)?port(?:i|ar[a-z]{1,3}|at[a-z]{1,3}|iate), (?:ri)?accompagn[a-z]{1,7}, andare, andiamo, vado, vanno, va, dirett[oaie], destinazione, dest, raggiungere, (?:dev[oe]|dobbiamo|devono|per) (?:arrivare|essere), (?:needs? to|ha(?:ve|s) to|must) (?:be|arrive)(?= (?:at|in|there)\b), lasciar[a-z]{1,3}, recar[a-z]{2}`,
+  arrive: anyOf`land(?:s|ing)?, arriv[a-z]{1,6}, arr, eta, (?:gets?|getting|fly|flying|flies|comes?|coming|due) in(?:to)?, dock(?:s|ing)?, disembark[a-z]{0,5}, atterr[a-z]{1,6}, sbarc[a-z]{1,6}, attracc[a-z]{1,6}, provenient[ei]`,
+  leave: anyOf`leav(?:e|es|ing), depart(?:s|ure|ing)?, dep, etd, set(?:ting)? off, part(?:o|e|enza|ire|iamo|ono|ira|iremo|endo)`,
+  carrier: anyOf`flights?, flt, fly, flying, flies, plane, takes? off, train, ship, ferry, vol[oi], aereo, decoll[a-z]{1,4}, treno, freccia[a-z]{0,7}, italo, nave, traghetto, aliscafo, imbarco, boarding`,
+  stay: anyOf`stay(?:s|ing)?, live, lives, address, alloggi[a-z]{1,5}, soggiorn[a-z]{1,5}, abit[a-z]{1,7}, indirizzo, (?:siamo|sono|we are|we're|i am|i'm)(?= (?:in|at|al|all)\b)`,
+  event: anyOf`
+    meeting, appointment, dinner, lunch, table, ceremony, show, concert, match, kick[- ]?off, starts, begins, ends?, finish(?:es|ing)?, check[- ]?(?:in|out), opens?, closes?,
+    riunione, appuntamento, visita, cena, pranzo, tavolo, cerimonia, spettacolo, concerto, partita, udienza, inizia, comincia, finisce, termina, termine, fine, apert[oia], reperibile`,
+  vehicle: VEHICLE,
+};
+export type Cue = keyof typeof CUES;
+
+export const RETURN = anyOf`
+  return(?:ing|s)?, (?<!(?:get|write|call|hear|hearing|me|the) )back(?! seat), way home, (?:up|us|me|them) again, (?:trf|transfer) out,
+  ritorn[a-z]{1,4}, rientr[a-z]{1,5}, torn(?:o|a|are|iamo|ano), riport[a-z]{2,6}, riprend[a-z]{2,6}, riaccompagn[a-z]{2,6}, ripart[a-z]{1,5}, ripresa`;
+/** Heads a second trip when a dated one stands above it. */
+export const SECOND_LEG = anyOf`departure, partenza, out, inbound, (?:leg|journey|transfer|tratta|servizio) 2`;

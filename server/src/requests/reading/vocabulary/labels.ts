@@ -1,0 +1,33 @@
+import { anyOf } from '../patterns';
+
+/** What a label such as "Indirizzo di partenza" names. The first entry that has one of its words wins. */
+export const LABELS = {
+  unrelated: anyOf`
+    booked, accept, created, submitted, sent, received, issued, deadline, birth, billing, invoice, (?:order|booking|request|submission) date, duration, distance, price, rate, fare, amount, payment, status,
+    reference, ref, id, company, agency, vehicle, sign, luggage, bags?, suitcases, seats?, e ?mail, fax, privacy, subject, waiting, cancellation, driver, airline, origin, ship, type, ip, url,
+    inviat[oa], invio, ricevut[oa], scadenza, nascita, fatturazione, data (?:della |di )?(?:richiesta|ordine), durata, prezzo, tariffa, importo, pagamento, rif, pratica, azienda, societa, agenzia,
+    veicolo, mezzo, cartello, bagagli, valigie, seggiolin[oi], oggetto, orari, autista, provenienza, nave, tipo`,
+  phone: anyOf`phone, telephone, tel, mobile, mob, cell, whatsapp, contact (?:number|no), telefono, telefonico, cellulare, recapito`,
+  when: anyOf`date, day, time, when, eta, data, giorno, ora, ore, orario, quando`,
+  flight: anyOf`flight, flt, volo`,
+  adults: anyOf`adults?, adulti`,
+  children: anyOf`children, child, kids, infants?, bambini, neonati`,
+  booker: anyOf`booker, agent, requester, requested by, richiedente, prenotato`,
+  firstName: anyOf`first name, given name`,
+  lastName: anyOf`^(?:last name|surname|family name|cognome)$`,
+  traveller: anyOf`passengers?, pax, guests?, travell?ers?, people, persons, party, lead, passegger[oia], ospit[ei], persone, viaggiator[ei], quanti`,
+  name: anyOf`name, client, customer, contact, who, nome, nominativo, cliente, referente`,
+  dropoff: anyOf`drop ?off, drop, d o, destination, to, end (?:address|location), destinazione, ^a$, a dove, (?:luogo|indirizzo|punto|localita) (?:di )?arrivo, rilascio`,
+  pickup: anyOf`pick ?up, p ?u, from, collection, collect, meeting (?:place|point), start, departure, partenza, ritiro, prelievo, presa, ritrovo, origine, ^da$, da dove`,
+  arrival: anyOf`arrival, arrivo`,
+  return: anyOf`return, ritorno, rientro`,
+  note: anyOf`notes?, message, comments?, messaggio, richieste`,
+};
+export type Label = keyof typeof LABELS;
+
+/** The other words of a label. One without a colon is made of nothing else. */
+export const LABEL_FILLER = anyOf`
+  of, and, the, your, full, number, no, nr, num, n, count, total, how many, location, address, place, point, airport, hotel, service, transfer, travel, trip, order, booking, where,
+  di, del, della, dei, e, il, tuo, numero, luogo, indirizzo, punto, servizio, viaggio, corsa, totale, cognome, aeroporto, in, carico`;
+
+export const NO_VALUE = anyOf`n/?a, n\.?d\.?, none, no, yes, si, nessun[oa], (?:as|see|same|come|vedi|stess[oa]|a disposizione)\b.{0,60}`;

@@ -1,0 +1,30 @@
+import { anyOf } from '../patterns';
+
+export const FORWARD_PREFIX = anyOf`fwd?, i, inoltro, wg, tr, rv`;
+export const REPLY_PREFIX = anyOf`re, r, rif, aw`;
+export const FORWARD_MARK = anyOf`forwarded message, messaggio inoltrato`;
+export const ORIGINAL_MARK = anyOf`original message, messaggio originale`;
+export const WROTE = anyOf`wrote, ha scritto, a ecrit, schrieb`;
+
+export const FROM_HEADER = anyOf`from, da, von, de`;
+export const DATE_HEADER = anyOf`date, sent, data, inviato, gesendet`;
+export const SUBJECT_HEADER = anyOf`subject, oggetto, ogg, betreff, objet`;
+export const OTHER_HEADER = anyOf`to, a, an, cc, reply-to, rispondi a, importance, priorita`;
+
+export const GREETING = anyOf`dear, hi, hello, attn, gentile, gent\.m[oa], egregio, egr, car[oa], ciao, buongiorno, buonasera, salve`;
+export const FAREWELL = anyOf`
+  (?:(?:kind|best|warm|warmest|with) ){0,2}regards, best(?: wishes)?, (?:yours )?(?:sincerely|faithfully), cheers, greetings, warmly, br, rgds,
+  (?:(?:cordiali|distinti|cari|con i migliori) )?saluti, cordialmente, cordialita, un (?:caro |cordiale )?saluto, buon lavoro, buona (?:giornata|serata), a presto, baci`;
+export const THANKS = anyOf`(?:many |with )?thanks(?: a lot| in advance)?, thank you(?: so much| very much| in advance)?, grazie(?: mille| in anticipo)?, ringrazio`;
+export const FOOTER = anyOf`
+  sent from (?:my|outlook|mail|yahoo), get outlook, inviato da(?:l mio)? (?:iphone|ipad|outlook|smartphone|galaxy|libero|yahoo|posta), this (?:e-?mail|message) (?:and any|is confidential|is intended|may contain|was sent from),
+  confidentiality, disclaimer, registered (?:office|in), sede legale, ai sensi d[a-z]{1,4}, le informazioni contenute, questo messaggio (?:e riservato|e i suoi|e confidenziale|contiene)`;
+
+export const MACHINE_SENDER = anyOf`no[-_.]?reply, do[-_.]?not[-_.]?reply, wordpress, mailer, notifications?, forms?, form-submission, submissions?, www-data`;
+export const BOUNCE_SENDER = anyOf`mailer-daemon, postmaster`;
+
+export const ITALIAN = anyOf`il, di, da, per, che, con, un, una, alle, ore, sono, siamo, non, mi, ci, vi, e, grazie, buongiorno, buonasera, ciao, salve, saluti, domani, nome, telefono, data, volo, passeggeri, persone, partenza, richiesta`;
+export const ENGLISH = anyOf`the, to, from, for, and, at, on, we, you, is, are, my, of, please, thanks, hello, hi, dear, regards, tomorrow, name, phone, date, time, flight, passengers, car`;
+
+/** Sharing one of these domains with the company doesn't make a sender its colleague. */
+export const PUBLIC_PROVIDER = anyOf`gmail, googlemail, outlook, hotmail, live, msn, yahoo, icloud, me, aol, gmx, proton, protonmail, libero, virgilio, alice, tim, tin, tiscali, fastwebnet, email, pec, legalmail`;

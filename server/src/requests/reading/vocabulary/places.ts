@@ -1,0 +1,50 @@
+import { anyOf } from '../patterns';
+
+export const STREET = anyOf`
+  via, viale, v\.le, corso, c\.so, piazza, p\.z?za, piazzale, p\.le, piazzetta, largo, vicolo, vico, strada, ripa, riva, alzaia, lungo(?:mare|tevere|lago|dora), lungarno,
+  borgo, contrada, localita, loc\., salita, calata, calle, fondamenta, galleria, bastioni, foro, circonvallazione, riviera, rue`;
+
+export const STREET_SUFFIX = anyOf`street, st, road, rd, avenue, ave, square, lane, place, gardens, crescent`;
+
+const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, staz\., port, porto, molo, pier`;
+
+/** Stands before or after a name, and names no place alone. */
+export const VENUE = anyOf`
+  ${HUB_WORD}, hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, masseria, tenuta, cantina, villa, palazzo, castello, ristorante, restaurant, trattoria,
+  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery`;
+
+export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus`;
+
+export const AIRPORT = anyOf`
+  malpensa, linate, orio al serio, orio, fiumicino, ciampino, capodichino, caselle, peretola, tessera, marco polo, fontanarossa, punta raisi, elmas, palese, catullo,
+  heathrow, gatwick, stansted, luton, mxp, lin, bgy, fco, cia, nap, trn, flr, psa, vce, tsf, vrn, blq, goa, cta, pmo, cag, olb, aho, bri, bds, suf, trs, lhr, lgw`;
+
+const STATION = anyOf`centrale, termini, tiburtina, porta (?:nuova|susa|garibaldi), santa maria novella, smn, santa lucia, brignole, mediopadana`;
+
+export const KNOWN_HUB = anyOf`${AIRPORT}, ${STATION}`;
+export const HUB = anyOf`${HUB_WORD}, ${KNOWN_HUB}`;
+
+/** Lower-case words inside a name: Piazza della Vittoria. */
+export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', d', de', de, sul, sull', sulla, of, du, des, la, &`;
+/** Inside a name only straight after these: Teatro alla Scala, Ponte a Ema, Greve in Chianti. */
+export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), [a-z]{3,12} in chianti`;
+
+export const FROM = anyOf`from, da, dal, dallo, dalla, dall', dalle, ex`;
+export const TO = anyOf`to, for, per, x, verso, fino a(?:l|lla|ll')?, direzione`;
+export const AT = anyOf`at, in, into, on, outside, presso, c/o, a, ad, al, allo, alla, all', agli, ai, alle, nel, nella`;
+export const ARROW = anyOf`[-=]{0,2}>, →, ➔, ➡`;
+
+/** May stand between a preposition and the place: "from our office in", "presso la sua abitazione in". */
+export const ARTICLE = anyOf`the, our, my, his, her, their, il, lo, la, l', le, mia, mio, sua, suo, loro, nostr[oa], ns\.?`;
+export const PREMISES = anyOf`
+  home, house, flat, apartment, airbnb, offices?, hq, headquarters, plant, factory, showroom, hotel, villa, accommodation, lobby, entrance,
+  casa, abitazione, domicilio, appartamento, uffici?o?, sede, studio, stabilimento, albergo, struttura, hall, ingresso`;
+
+/** Never part of a name of a place or a person, even with a capital letter. */
+export const PLAIN_WORD = anyOf`
+  i, i'm, i'll, i'd, we, we're, we'll, he, she, they, you, it, me, us, him, them, my, our, your, his, her, the, an, and, or, but, with, is, are, be, will, not, no, yes, this, that, next, there, then, by, if, so, as, can, could, would,
+  please, pls, thanks?, thx, regards, hi, hello, dear, flight, train, pax, passengers?, people, persons?, adults?, time, date, pick, pickup, pick-up, drop, drop-off, return, one, just, only, around, about, need,
+  car, van, transfer, driver, booking, request, quote, arrival, departure, arriving, leaving, going, tel, phone, mobile, cell, whatsapp, email, room, eur, euro, mercedes, iphone, ipad, easter, christmas,
+  io, noi, mi, ci, vi, si, e, ed, o, ma, con, che, non, un, una, un', ore, h, ora, data, siamo, sono, ho, ha, abbiamo, solo, poi, circa, quanto, come, dove, perche, se, serve, grazie, saluti, buongiorno, buonasera, salve, ciao,
+  volo, treno, person[ae], passegger[oia], adulti, auto, servizio, richiesta, prenotazione, preventivo, arrivo, partenza, destinazione, ritiro, andata, ritorno, rientro, giorno, camera, urgente, entro, pasqua, natale,
+  ${FROM}, ${TO}, ${AT}`;

@@ -80,6 +80,29 @@ create index on jobs (vehicle_id, pickup_at);
 create index on jobs (supplier_id, pickup_at) where supplier_id is not null;
 create index on jobs (company_id, driver_id, pickup_at) where status in ('unassigned', 'assigned', 'started');
 
+-- A route, short enough for an index however long its addresses are.
+create function route_key(pickup text, dropoff text) returns uuid language sql immutable parallel safe
+return md5(fold(pickup) || chr(10) || fold(dropoff))::uuid;
+
+-- A route's last price. It dates from the booking, or from the trip when that was entered afterwards.
+create index on jobs (company_id, route_key(pickup_address, dropoff_address), least(pickup_at, created_at))
+where price_cents > 0 and status <> 'cancelled';
+create index on jobs (client_id, route_key(pickup_address, dropoff_address), least(pickup_at, created_at))
+where price_cents > 0 and status <> 'cancelled';
+
+-- Each address that a company has used, once, with its pin.
+create table addresses (
+  company_id uuid not null references companies on delete cascade,
+  folded text not null,
+  address text not null,
+  lat double precision,
+  lng double precision,
+  uses integer not null default 1,
+  primary key (company_id, folded)
+);
+create index on addresses (company_id, uses);
+create index on addresses using gin (company_id, folded gin_trgm_ops);
+
 create table job_passengers (
   company_id uuid not null references companies on delete cascade,
   job_id uuid not null,

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { pinOf, type RouteEnd, writePin } from './places';
+import { jobFacts, type OfficeJob } from './schemas';
+
 export const historyKind = z.enum([
   'created',
   'edited',
@@ -36,3 +39,54 @@ export function changesBetween<Field extends string>(
     .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
     .map((field) => ({ field, from: before[field], to: after[field] }));
 }
+
+const JOB_FIELDS = [
+  'clientName',
+  'pickupAt',
+  'durationMinutes',
+  'pickupAddress',
+  'pickupPin',
+  'stops',
+  'dropoffAddress',
+  'dropoffPin',
+  'flightNumber',
+  'passengerCount',
+  'passengerNames',
+  'driverName',
+  'vehiclePlate',
+  'supplierName',
+  'supplierCostCents',
+  'priceCents',
+  'notes',
+  'officeNotes',
+  'cancelReason',
+  'cancellationFeeCents',
+  ...jobFacts.keyof().options,
+  'receivedCents',
+] as const;
+
+/** Every field that the history can put into words: a job's, an expense's and a confirmation's. */
+export const historyField = z.enum([...JOB_FIELDS, 'type', 'amountCents', 'paidBy', 'sentTo']);
+export type HistoryField = z.infer<typeof historyField>;
+
+function recordOf(job: OfficeJob): Record<(typeof JOB_FIELDS)[number], HistoryValue> {
+  const pinAt = (end: RouteEnd): string | null => {
+    const pin = pinOf(job[`${end}Lat`], job[`${end}Lng`]);
+    return pin && writePin(pin);
+  };
+  const passengerNames = job.passengers.map(({ name }) => name);
+  return { ...job, passengerNames, pickupPin: pinAt('pickup'), dropoffPin: pinAt('dropoff') };
+}
+
+export function jobChanges(before: OfficeJob, after: OfficeJob): FieldChange[] {
+  return changesBetween(recordOf(before), recordOf(after), JOB_FIELDS);
+}
+
+export const historyEntry = z.object({
+  id: z.string(),
+  kind: historyKind,
+  memberName: z.string(),
+  at: z.string(),
+  changes: z.array(fieldChange),
+});
+export type HistoryEntry = z.infer<typeof historyEntry>;

@@ -4,6 +4,7 @@ import { cents, failsWith, id, optional, requiredText, text, version, wallTime }
 import { paymentMethod } from '../registries/schemas';
 import { overrides } from './conflicts';
 
+export const MAX_STOPS = 20;
 export const MAX_DURATION_MINUTES = 14 * 24 * 60;
 
 export const flightNumber = text(20)
@@ -26,7 +27,10 @@ export const jobPlan = z.object({
   dropoffAddress: optional(address),
   dropoffLat: optional(latitude),
   dropoffLng: optional(longitude),
-  stops: z.array(address).max(20).default([]),
+  // The pin was set or removed on purpose. Otherwise a changed address gets the pin that is remembered for it, if any.
+  pickupPinChosen: z.boolean().optional(),
+  dropoffPinChosen: z.boolean().optional(),
+  stops: z.array(address).max(MAX_STOPS).default([]),
   flightNumber: optional(flightNumber),
   passengerIds: z.array(id).max(99).default([]),
   passengerCount: passengerCount.default(1),

@@ -59,6 +59,16 @@ export const jobProblems = {
     en: 'A job goes to a supplier or to your own driver and vehicle, not both.',
     it: 'Un servizio va a un fornitore oppure a un tuo autista e veicolo, non a entrambi.',
   },
+  no_days_to_repeat: {
+    status: 422,
+    en: 'None of those weekdays comes by this date. Choose a later one.',
+    it: 'Nessuno dei giorni scelti cade entro questa data. Scegline una successiva.',
+  },
+  too_many_repeats: {
+    status: 422,
+    en: ({ most }) => `A repeat makes at most ${most} jobs. Choose an earlier date.`,
+    it: ({ most }) => `Si possono creare al massimo ${most} servizi per volta. Scegli una data più vicina.`,
+  },
   job_finished: {
     status: 422,
     en: 'This job is already closed or cancelled.',

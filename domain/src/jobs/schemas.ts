@@ -96,4 +96,7 @@ export const officeJob = sharedJob.extend({
 });
 export type OfficeJob = z.infer<typeof officeJob>;
 
+/** The details of a job's `stale_version`. */
+export const newerJob = z.object({ job: officeJob, changedBy: z.string() });
+
 export const jobForCaller = z.discriminatedUnion('view', [officeJob, driverJob]);

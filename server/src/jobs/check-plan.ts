@@ -6,6 +6,7 @@ import { isOpen } from '@berlina/domain/jobs/status';
 
 import { sql } from '../core/database';
 import type { Work } from '../core/work';
+import { withPins } from './addresses';
 import { pickupInstant } from './pickup-instant';
 
 const LINKS = ['clientId', 'passengerIds', 'driverId', 'vehicleId', 'supplierId'] as const;
@@ -49,7 +50,7 @@ export async function checkPlan(work: Work, plan: JobPlan, before?: OfficeJob): 
   }
 
   return {
-    ...plan,
+    ...(await withPins(work, plan, before)),
     passengerIds,
     passengerCount,
     pickupAt: pickupInstant(plan.pickupAt, caller.company.timeZone),

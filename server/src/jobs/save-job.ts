@@ -6,22 +6,32 @@ import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import { isOpen, statusAfterSave } from '@berlina/domain/jobs/status';
 
 import type { Work } from '../core/work';
+import { rememberAddresses } from './addresses';
 import { checkPlan } from './check-plan';
 import { checkConflicts } from './conflicts';
 import { recordJobChange } from './record-change';
-import { insertJob, nextReference, resetProgress, writePeople, writePlan } from './sql';
+import { findLastPlanner, insertJob, nextReference, resetProgress, writePeople, writePlan } from './sql';
+import { mailChangeToSuppliers, mailNewJobsToSupplier } from './supplier-mail';
 import { lockJob } from './views';
 
-export async function addJob(work: Work, typed: JobPlan): Promise<OfficeJob> {
+/** Stores a plan that has passed its checks. */
+export async function storeNewJob(work: Work, plan: JobPlan): Promise<OfficeJob> {
   const { tx, caller } = work;
-  const plan = await checkPlan(work, typed);
-  await checkConflicts(work, [plan], plan.overrideConflicts);
-
   const year = dayIn(caller.company.timeZone, plan.pickupAt).slice(0, 4);
   const reference = await nextReference(tx, caller.companyId, year);
   const { id } = await insertJob(tx, caller.companyId, reference, statusAfterSave(plan), plan);
   await writePeople(tx, caller.companyId, id, plan);
   return recordJobChange(work, id, 'created');
+}
+
+export async function addJob(work: Work, typed: JobPlan): Promise<OfficeJob> {
+  const plan = await checkPlan(work, typed);
+  await checkConflicts(work, [plan], plan.overrideConflicts);
+
+  const job = await storeNewJob(work, plan);
+  await rememberAddresses(work, plan);
+  await mailNewJobsToSupplier(work, [job]);
+  return job;
 }
 
 /** Looks only at what the edit books anew, so that a conflict which was overridden isn't raised by every later save. */
@@ -38,7 +48,8 @@ export async function editJob(work: Work, id: string, typed: JobPlan): Promise<O
   const { tx, caller } = work;
   const before = await lockJob(tx, caller, id);
   if (typed.version && typed.version !== before.version) {
-    throw new Problem('stale_version', { details: { job: before } });
+    const colleague = await findLastPlanner(tx, caller.companyId, id);
+    throw new Problem('stale_version', { details: { job: before, changedBy: colleague?.name ?? caller.company.name } });
   }
 
   const plan = await checkPlan(work, typed, before);
@@ -49,5 +60,9 @@ export async function editJob(work: Work, id: string, typed: JobPlan): Promise<O
   await writePlan(tx, caller.companyId, id, plan);
   await writePeople(tx, caller.companyId, id, plan);
   if (status !== before.status) await resetProgress(tx, caller.companyId, id, status);
-  return recordJobChange(work, id, 'edited', before);
+  await rememberAddresses(work, plan, before);
+
+  const after = await recordJobChange(work, id, 'edited', before);
+  await mailChangeToSuppliers(work, before, after);
+  return after;
 }

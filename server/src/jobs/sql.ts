@@ -1,4 +1,4 @@
-import type { FieldChange, HistoryKind } from '@berlina/domain/jobs/history';
+import type { FieldChange, HistoryEntry, HistoryKind } from '@berlina/domain/jobs/history';
 import type { JobPlan } from '@berlina/domain/jobs/plan';
 import type { JobFacts } from '@berlina/domain/jobs/schemas';
 import type { JobStatus } from '@berlina/domain/jobs/status';
@@ -95,4 +95,20 @@ export async function insertHistory(
   await tx.run(sql`
     insert into job_history (company_id, job_id, member_id, kind, changes)
     values (${caller.companyId}, ${jobId}, ${caller.memberId}, ${kind}, ${JSON.stringify(changes)})`);
+}
+
+/** Newest first, without the saves that changed nothing. */
+export function findHistory(db: Db, companyId: string, jobId: string): Promise<HistoryEntry[]> {
+  return db.all(sql`
+    select h.id::text, h.kind, m.name as member_name, h.at, h.changes
+    from job_history h join members m on m.id = h.member_id
+    where h.company_id = ${companyId} and h.job_id = ${jobId} and (h.kind, h.changes) <> ('edited', '[]')
+    order by h.id desc`);
+}
+
+export function findLastPlanner(db: Db, companyId: string, jobId: string): Promise<{ name: string } | undefined> {
+  return db.first(sql`
+    select m.name from job_history h join members m on m.id = h.member_id
+    where h.company_id = ${companyId} and h.job_id = ${jobId} and h.kind in ('created', 'edited', 'cancelled')
+    order by h.at desc limit 1`);
 }

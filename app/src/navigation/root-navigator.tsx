@@ -62,8 +62,8 @@ export function RootNavigator(): ReactElement {
           layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
         >
           {screens.map((screen) => (
-            // A new key drops the screens of whoever was here before.
-            <Stack.Screen key={screen.name} navigationKey={signedIn?.memberId ?? 'visitor'} {...screen} />
+            // A new key drops the screens of the member, or the role, that was here before.
+            <Stack.Screen key={screen.name} navigationKey={[signedIn?.memberId, role].join()} {...screen} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

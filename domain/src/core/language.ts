@@ -5,6 +5,12 @@ export type Language = z.infer<typeof language>;
 
 export const localeOf: Record<Language, string> = { en: 'en-GB', it: 'it-IT' };
 
+/** Each in its own words, so that it can be found from the other. */
+export const languageChoices = [
+  { value: 'en', label: 'English' },
+  { value: 'it', label: 'Italiano' },
+] as const;
+
 /** The language to use for a tag such as "it-CH", or for an Accept-Language header. */
 export function languageFrom(tag: string | null | undefined): Language {
   return tag?.toLowerCase().startsWith('it') ? 'it' : 'en';

@@ -37,6 +37,7 @@ textarea { min-height: 96px; padding: 14px 20px; border-radius: 16px; resize: ve
 .error { color: var(--danger); font-size: 14px; line-height: 20px; }
 .notice { padding: 12px 16px; border-radius: 16px; background: var(--dangerTint); color: var(--danger); }
 button, .button { display: grid; place-items: center; min-height: 56px; padding: 0 24px; border: 0; border-radius: 28px; background: var(--goldFill); color: var(--onGold); font: inherit; font-weight: 500; text-decoration: none; cursor: pointer; }
+button.plain { min-height: 48px; background: none; color: var(--gold); }
 button:active, .button:active { opacity: 0.7; }
 footer { padding: 12px; color: var(--secondary); font-size: 14px; text-align: center; }
 `;

@@ -19,9 +19,11 @@ export async function recordJobChange(
   const after = await findOfficeJob(tx, caller, id);
   await insertHistory(tx, caller, id, kind, before ? jobChanges(before, after) : []);
 
-  for (const alert of alertsFor(before, after)) await raiseAlert(work, id, alert);
+  const alerts = alertsFor(before, after);
+  for (const alert of alerts) await raiseAlert(work, id, alert);
   for (const memberId of new Set([before?.driverId, after.driverId])) {
     if (memberId) await announce(tx, { companyId: caller.companyId, memberId, topics: ['jobs'] });
   }
-  return after;
+  // An alert changes whether the job is "Not seen yet".
+  return alerts.length > 0 ? findOfficeJob(tx, caller, id) : after;
 }

@@ -25,7 +25,14 @@ export function Panel({ label, onClose, tall, above, children }: Props): ReactEl
   const shape = isWide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, space.lg) };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <PaletteContext value={palette}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
           <View style={[styles.fill, isWide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}>

@@ -3,13 +3,14 @@ import type { Membership } from '@berlina/domain/accounts/schemas';
 import type { AlertInbox } from '@/offline/alert-inbox';
 import { type MemberStorage, memberStorage } from '@/offline/member-storage';
 
+import { type Driving, startDriving } from './driving';
 import { keepRepliesFresh } from './live-updates';
 import { watchAlerts } from './alert-watch';
 import { watchRequests } from './request-watch';
 import type { Services } from './services';
 
 /** What runs while one member is signed in, with or without a screen. */
-export interface MemberRuntime {
+export interface MemberRuntime extends Driving {
   memberId: string;
   storage: MemberStorage;
   alerts: AlertInbox;
@@ -19,9 +20,11 @@ export interface MemberRuntime {
 function startMemberRuntime(services: Services, membership: Membership): MemberRuntime {
   const storage = memberStorage(services.device.storage, services.config.serverUrl, membership);
   const alerts = watchAlerts(services, storage);
-  const stops = [keepRepliesFresh(services), alerts.close, watchRequests(services, storage)];
+  const driving = startDriving(services, membership.member.id, storage);
+  const stops = [driving.stop, keepRepliesFresh(services), alerts.close, watchRequests(services, storage)];
 
   return {
+    ...driving,
     memberId: membership.member.id,
     storage,
     alerts,

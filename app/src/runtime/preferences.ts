@@ -16,6 +16,7 @@ export interface Preferences {
   /** An owner or office member has switched to My Jobs. */
   driving: boolean;
   expensePaidBy: 'driver' | 'company';
+  locationExplained: boolean;
 }
 
 export interface PreferenceStore extends StoreApi<Preferences> {
@@ -31,6 +32,7 @@ export function createPreferences(storage: KeyValueStore): PreferenceStore {
     navigationApp: null,
     driving: false,
     expensePaidBy: 'driver',
+    locationExplained: false,
   }));
   // Only what was chosen is stored, so the language follows the system until someone picks one.
   let chosen: Partial<Preferences> = {};

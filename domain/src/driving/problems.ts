@@ -12,6 +12,11 @@ export const drivingProblems = {
     it: 'Questo servizio non è in attesa di essere iniziato.',
   },
   job_not_started: { status: 422, en: 'This job is not under way.', it: 'Questo servizio non è in corso.' },
+  payment_answer_needed: {
+    status: 422,
+    en: 'Say whether the passenger paid.',
+    it: 'Indica se il passeggero ha pagato.',
+  },
   expense_amount_invalid: {
     status: 422,
     en: 'An expense must be above 0 and at most 10,000.',

@@ -1,0 +1,136 @@
+import { expect, onTestFinished, test } from 'vitest';
+
+import { shiftDay } from '@berlina/domain/core/time';
+import { cancelJob, getJob } from '@berlina/domain/jobs/endpoints';
+import { sql } from '@berlina/server/core/database';
+import { startTestServer } from '@berlina/server/test/test-server';
+
+import { type Faults, startTroubledPhone } from '../../test/simulation/troubled-phone';
+
+const berlina = await startTestServer();
+
+const start = (startKm = 100) => ({ kind: 'start', startKm });
+const close = (endKm = 200) => ({ kind: 'close', endKm, receivedCents: null, noShow: false, note: null });
+const fuel = { kind: 'addExpense', type: 'fuel', amountCents: 4000, paidBy: 'driver' };
+
+async function driverWithJobs(count: number) {
+  const company = await berlina.newCompany();
+  const jobs = [];
+  while (jobs.length < count)
+    jobs.push(await company.addAssignedJob({ pickupAt: `${shiftDay(company.today, jobs.length % 7)}T10:00` }));
+  const faults: Faults = {};
+  const phone = await startTroubledPhone(berlina.url, company.driver, faults);
+  onTestFinished(phone.kill);
+  await phone.app().syncNow();
+
+  const shown = (job) => phone.state().jobs.find(({ id }) => id === job.id);
+  const stored = (job) => company.owner.call(getJob, { params: job });
+  const record = (job, report, photoName?) => phone.app().record({ job, report, photoName });
+  return { company, jobs, faults, phone, shown, stored, record };
+}
+
+test('an unchanged snapshot costs a 304', async () => {
+  const { phone } = await driverWithJobs(2);
+  await phone.app().refresh();
+  expect(phone.statuses).toEqual([200, 304]);
+  expect(phone.state().jobs).toHaveLength(2);
+});
+
+test('a week offline drains by itself once the network is back', async () => {
+  const { company, jobs, faults, phone, record } = await driverWithJobs(60);
+  faults.network = () => 'lost';
+  for (const [index, job] of jobs.entries()) {
+    for (const report of [start(index * 100), { kind: 'arrive' }, { kind: 'board' }, close(index * 100 + 50)])
+      await record(job, report);
+    await record(job, fuel, index < 40 ? phone.takePhoto() : null);
+  }
+  phone.kill();
+  await phone.revive();
+  await phone.app().syncNow();
+  expect(phone.state().entries).toHaveLength(300);
+
+  faults.network = undefined;
+  await expect.poll(() => phone.state().entries.length + phone.photos.size, { timeout: 100_000 }).toBe(0);
+  const totals = await berlina.db.one(sql`
+    select sum(end_km - start_km) as km, (select count(*) from receipts where company_id = ${company.id}) as receipts
+    from jobs where company_id = ${company.id} and status = 'closed'`);
+  expect(totals).toEqual({ km: 3000, receipts: 40 });
+}, 120_000);
+
+test('a full disk refuses the action and shows nothing', async () => {
+  const { jobs, faults, shown, record } = await driverWithJobs(1);
+  faults.disk = () => 'full';
+  await expect(record(jobs[0], start())).rejects.toMatchObject({ code: 'device_storage_full' });
+  expect(shown(jobs[0]).status).toBe('assigned');
+});
+
+test('the next Start is prefilled from a Close that is still waiting', async () => {
+  const { jobs, faults, phone, record } = await driverWithJobs(1);
+  faults.network = () => 'login page';
+  await record(jobs[0], start());
+  await record(jobs[0], close(317));
+  await phone.app().syncNow();
+  expect(phone.state().odometers).toEqual({ [jobs[0].vehicleId]: 317 });
+});
+
+test('an action or photo that keeps failing delays only itself and its own job', async () => {
+  const { jobs, faults, phone, stored, record } = await driverWithJobs(2);
+  faults.network = (url) => (url.includes(jobs[0].id) || url.includes('receipt') ? 'server_error' : undefined);
+  for (const job of jobs) {
+    await record(job, start());
+    await record(job, fuel, phone.takePhoto());
+    await record(job, close());
+  }
+  await phone.app().syncNow();
+  expect([(await stored(jobs[0])).status, (await stored(jobs[1])).status]).toEqual(['assigned', 'closed']);
+});
+
+test('a refused Close is flagged and holds back its job until it is fixed', async () => {
+  const { jobs, phone, shown, stored, record } = await driverWithJobs(1);
+  const [job] = jobs;
+  await record(job, start());
+  await phone.app().syncNow();
+  await berlina.db.run(sql`update jobs set start_km = 500 where id = ${job.id}`);
+  await record(job, close(200));
+  await record(job, fuel);
+  await phone.app().syncNow();
+  expect(phone.state().entries).toMatchObject([
+    { state: 'refused', refusal: 'end_km_below_start' },
+    { state: 'waiting' },
+  ]);
+  expect(shown(job)).toMatchObject({ status: 'started', startKm: 500 });
+
+  await record(job, close(600));
+  await phone.app().syncNow();
+  expect(phone.state()).toMatchObject({ entries: [], expenses: [{ amountCents: 4000, isUnsent: false }] });
+  expect(await stored(job)).toMatchObject({ status: 'closed', endKm: 600 });
+});
+
+test.each([
+  ['cancelled', (company, job) => company.owner.call(cancelJob, { params: job, body: {} })],
+  ['reassigned', (company, job) => company.editJob(job, { driverId: company.owner.id })],
+  ['vehicleChanged', async (company, job) => company.editJob(job, { vehicleId: (await company.addVehicle()).id })],
+])('a job started here stays until it is closed, with the notice "%s"', async (crossing, officeChange) => {
+  const { company, jobs, phone, shown, stored, record } = await driverWithJobs(1);
+  const [job] = jobs;
+  await record(job, start());
+  await phone.app().syncNow();
+  await officeChange(company, job);
+  await phone.app().syncNow();
+  expect(shown(job)).toMatchObject({ status: 'started', startKm: 100, vehicleId: job.vehicleId, crossing });
+
+  await record(job, close());
+  await phone.app().syncNow();
+  expect(shown(job)).toMatchObject({ status: 'closed', endKm: 200, isWithOffice: true });
+  expect(await stored(job)).toMatchObject({ needsReview: true, endKm: null });
+});
+
+test('a changed vehicle is marked until the job is opened', async () => {
+  const { company, jobs, phone, shown } = await driverWithJobs(1);
+  await company.editJob(jobs[0], { vehicleId: (await company.addVehicle()).id });
+  await phone.app().refresh();
+  await phone.app().refresh();
+  expect(shown(jobs[0]).hasNewVehicle).toBe(true);
+  await phone.app().markVehicleSeen(jobs[0].id);
+  expect(shown(jobs[0]).hasNewVehicle).toBe(false);
+});

@@ -1,0 +1,92 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { DriverAction } from '@berlina/domain/driving/actions';
+
+import { createDriverStore, type DriverParts, type DriverState, SNAPSHOT_KEY } from './driver-store';
+import type { StoredSnapshot } from './driver-view';
+import { createLane, type Lane } from './lane';
+import { isUnsent, type OutboxEntry } from './outbox';
+import { recordAction, type Recording } from './record-action';
+import { refreshSnapshot } from './refresh-snapshot';
+import { sendActions, sendPhotos } from './send-outbox';
+
+/** The driver's one way of working, online or not: read the device, write the device, and sync behind. */
+export interface DriverSync {
+  store: StoreApi<DriverState>;
+  loaded: Promise<void>;
+  record: (recording: Recording) => Promise<DriverAction>;
+  /** Sends what waits and fetches what changed. Never rejects: what fails is tried again by itself. */
+  syncNow: () => Promise<void>;
+  refresh: () => Promise<void>;
+  retry: (refused: OutboxEntry) => Promise<void>;
+  discard: (refused: OutboxEntry) => Promise<void>;
+  /** Lets go of a job that stayed on this device after the office changed it. */
+  takeOfficeVersion: (jobId: string) => Promise<void>;
+  markVehicleSeen: (jobId: string) => Promise<void>;
+  stop: () => void;
+}
+
+export function createDriverSync(parts: DriverParts): DriverSync {
+  const store = createDriverStore(parts);
+  const loading = createLane(store.load);
+  const loaded = loading.run();
+
+  /** A lane that one tab runs at a time, and that starts `followers` whenever it has changed an entry. */
+  function laneFor(name: string, work: typeof sendActions, followers: Lane[] = []): Lane {
+    return createLane(async (isStopped) => {
+      await loaded;
+      if (!store.getState().isLoaded) await store.load();
+      const { entries } = store.getState();
+      try {
+        await parts.device.windows.exclusively(
+          `${name}:${parts.memberId}`,
+          async () => isStopped() || work(parts, store, isStopped),
+        );
+      } finally {
+        if (store.getState().entries !== entries) for (const follower of followers) void follower.run();
+      }
+    });
+  }
+  const snapshots = laneFor('snapshot', refreshSnapshot);
+  const photos = laneFor('photos', sendPhotos, [snapshots]);
+  const actions = laneFor('actions', sendActions, [photos, snapshots]);
+
+  const amendSnapshot = (amend: (snapshot: StoredSnapshot) => Partial<StoredSnapshot>): Promise<void> =>
+    store.change(async ({ snapshot: stored }) => {
+      const snapshot = stored && { ...stored, ...amend(stored) };
+      store.show({ snapshot });
+      await parts.storage.cache.write(SNAPSHOT_KEY, snapshot).catch(() => undefined);
+    });
+
+  return {
+    store,
+    loaded,
+    record: async (recording) => {
+      const action = await recordAction(parts, store, recording);
+      void actions.run();
+      return action;
+    },
+    syncNow: async () => {
+      // A long queue must not keep new jobs from showing, so the fetch doesn't wait for it.
+      await Promise.all([snapshots.run(), actions.run().then(photos.run)]);
+      if (!store.getState().entries.every(isUnsent)) await snapshots.run();
+    },
+    refresh: snapshots.run,
+    retry: (entry) => store.amendEntry(entry, { state: 'waiting', refusal: undefined }).then(actions.run),
+    discard: async (entry) => {
+      await store.change(() => store.dropEntries([entry]));
+      void actions.run();
+    },
+    takeOfficeVersion: (jobId) =>
+      amendSnapshot(({ crossed, startedHere }) => ({
+        crossed: crossed.filter(({ job }) => job.id !== jobId),
+        startedHere: startedHere.filter((id) => id !== jobId),
+      })),
+    markVehicleSeen: (jobId) =>
+      amendSnapshot(({ newVehicle }) => ({ newVehicle: newVehicle.filter((id) => id !== jobId) })),
+    stop: () => {
+      for (const lane of [loading, actions, photos, snapshots]) lane.stop();
+      store.close();
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { type ExpenseAction, isProgress, type ProgressAction } from '@berlina/domain/driving/actions';
+import type { Crossing } from '@berlina/domain/driving/crossing';
+import { withProgress } from '@berlina/domain/driving/progress';
+import type { DriverExpense, DriverSnapshot, PartContent } from '@berlina/domain/driving/snapshot';
+import type { DriverJob } from '@berlina/domain/jobs/schemas';
+
+import { expenseIdOf, isUnsent, type OutboxEntry } from './outbox';
+
+/** The server's snapshot as the device stores it, with what only this device knows about it. */
+export interface StoredSnapshot extends Omit<DriverSnapshot, 'parts'> {
+  etag: string;
+  updatedAt: string;
+  parts: { digest: string; content: PartContent }[];
+  /** Jobs that were started on this device and are still running. */
+  startedHere: string[];
+  /** Jobs that the office changed under the driver, as the driver knew them. These hide the server's. */
+  crossed: { job: DriverJob; crossing: Crossing }[];
+  /** Jobs whose vehicle changed since the driver last opened them. */
+  newVehicle: string[];
+}
+
+export interface MyJob extends DriverJob {
+  crossing: Crossing | null;
+  isWithOffice: boolean;
+  hasNewVehicle: boolean;
+}
+
+export interface MyExpense extends DriverExpense {
+  isUnsent: boolean;
+  /** The receipt's name while it is on this device. */
+  photoName: string | null;
+}
+
+export interface DriverView {
+  /** By pickup time. */
+  jobs: MyJob[];
+  expenses: MyExpense[];
+  odometers: Record<string, number>;
+}
+
+/** What the driver sees: the snapshot with their own actions applied, by the rules that the server will apply. */
+export function viewOf(snapshot: StoredSnapshot | null, entries: OutboxEntry[], driverId: string): DriverView {
+  const jobs = new Map<string, MyJob>();
+  const expenses = new Map<string, MyExpense>();
+  const odometers = { ...snapshot?.odometers };
+
+  function addJob(job: DriverJob, crossing: Crossing | null): void {
+    const isWithOffice = Boolean(snapshot?.held.some(({ jobId }) => jobId === job.id));
+    jobs.set(job.id, { ...job, crossing, isWithOffice, hasNewVehicle: Boolean(snapshot?.newVehicle.includes(job.id)) });
+  }
+
+  function applyProgress(action: ProgressAction): void {
+    const job = jobs.get(action.jobId);
+    if (job && (job.status !== 'closed' || action.kind === 'close'))
+      jobs.set(job.id, withProgress(job, action, action.at));
+    const km = action.kind === 'start' ? action.startKm : action.kind === 'close' ? action.endKm : null;
+    if (action.vehicleId && km !== null) odometers[action.vehicleId] = km;
+  }
+
+  function applyExpense(action: ExpenseAction, entry: OutboxEntry): void {
+    const id = expenseIdOf(action);
+    if (action.kind === 'removeExpense') return void expenses.delete(id);
+    const { jobId, type, amountCents, paidBy, at: createdAt } = action;
+    const added = {
+      id,
+      jobId,
+      driverId,
+      createdAt,
+      jobReference: entry.jobReference,
+      settled: false,
+      hasReceipt: false,
+      photoName: null,
+    };
+    expenses.set(id, { ...(expenses.get(id) ?? added), type, amountCents, paidBy, isUnsent: isUnsent(entry) });
+  }
+
+  for (const { content } of snapshot?.parts ?? []) {
+    for (const job of content.jobs) addJob(job, null);
+    for (const expense of content.expenses) expenses.set(expense.id, { ...expense, isUnsent: false, photoName: null });
+  }
+  for (const { job, crossing } of snapshot?.crossed ?? []) addJob(job, crossing);
+
+  const withRefusedStart = new Set<string>();
+  for (const entry of entries) {
+    const { action, state, photo } = entry;
+    if (state === 'refused' && action.kind === 'start') withRefusedStart.add(action.jobId);
+    if (state === 'refused') continue;
+
+    if (state !== 'absorbed' && !isProgress(action)) applyExpense(action, entry);
+    if (isProgress(action) && !withRefusedStart.has(action.jobId)) applyProgress(action);
+    const pictured = expenses.get(expenseIdOf(action));
+    if (photo && pictured) expenses.set(pictured.id, { ...pictured, hasReceipt: true, photoName: photo.name });
+  }
+
+  return {
+    jobs: [...jobs.values()].sort((a, b) => Date.parse(a.pickupAt) - Date.parse(b.pickupAt)),
+    expenses: [...expenses.values()],
+    odometers,
+  };
+}

@@ -1,0 +1,59 @@
+import { Problem } from '@berlina/domain/core/problem';
+import { type DriverAction, type DriverReport, isProgress } from '@berlina/domain/driving/actions';
+import { checkProgress } from '@berlina/domain/driving/progress';
+
+import type { DriverParts, DriverStore } from './driver-store';
+import { inOrder, type OutboxEntry, writeEntry } from './outbox';
+
+export interface Recording {
+  job: { id: string; reference: string };
+  report: DriverReport;
+  photoName?: string | null;
+}
+
+/** Resolves once the action is on disk, and only then shows it. */
+export function recordAction(
+  { storage, device }: DriverParts,
+  store: DriverStore,
+  { job, report, photoName }: Recording,
+): Promise<DriverAction> {
+  const at = new Date().toISOString();
+
+  return store.change(async ({ jobs, entries }) => {
+    const shown = jobs.find(({ id }) => id === job.id);
+    const action: DriverAction = {
+      ...report,
+      actionId: device.newId(),
+      at,
+      jobId: job.id,
+      vehicleId: shown?.vehicleId ?? undefined,
+    };
+    if (isProgress(action)) {
+      if (!shown) throw new Problem('not_found');
+      checkProgress(shown, action);
+    }
+
+    // Doing a refused step again is how it is fixed: the new one takes its place in the order.
+    const fixed = entries.filter(
+      (entry) =>
+        entry.state === 'refused' &&
+        isProgress(action) &&
+        entry.action.jobId === job.id &&
+        entry.action.kind === action.kind,
+    );
+    const entry: OutboxEntry = {
+      position: fixed[0]?.position ?? (entries.at(-1)?.position ?? 0) + 1,
+      action,
+      jobReference: job.reference,
+      state: 'waiting',
+      photo: photoName ? { name: photoName, sent: false } : undefined,
+    };
+
+    await writeEntry(storage.unsent, entry).catch(() => {
+      throw new Problem('device_storage_full');
+    });
+    store.show({ entries: inOrder([...entries, entry]) });
+    await store.dropEntries(fixed).catch(() => undefined);
+    return action;
+  });
+}

@@ -1,0 +1,124 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { id } from '@berlina/domain/core/fields';
+import { expenseReport } from '@berlina/domain/driving/actions';
+import { expensePayer, expenseType } from '@berlina/domain/jobs/schemas';
+
+import { Button } from '@/components/common/button';
+import type { Choice } from '@/components/common/choice-sheet';
+import { askFirst } from '@/components/common/overlays';
+import { FormSheet } from '@/components/forms/form-frames';
+import { AmountField } from '@/components/forms/number-fields';
+import { ChoiceField, SegmentedField } from '@/components/forms/picker-fields';
+import { useEditor } from '@/components/forms/use-editor';
+import { useDriverState } from '@/hooks/use-my-jobs';
+import { useDevice, usePreference } from '@/hooks/use-services';
+import { useSignedIn } from '@/hooks/use-signed-in';
+import { useTranslate } from '@/hooks/use-translate';
+import type { Recording } from '@/offline/record-action';
+
+import { ReceiptField } from './receipt-field';
+
+const expenseForm = expenseReport.extend({ jobId: id, expenseId: id.optional(), photoName: z.string().optional() });
+
+/** An expense as far as it has been typed. With an `expenseId` it corrects that one. */
+export type ExpenseDraft = Partial<z.input<typeof expenseForm>>;
+
+interface Props {
+  draft: ExpenseDraft;
+  /** Given where the expense's job is still to be chosen. */
+  jobChoices?: Choice<string>[];
+  onChange?: (draft: ExpenseDraft) => void;
+  onClose: () => void;
+}
+
+export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): ReactElement {
+  const t = useTranslate();
+  const { photos } = useDevice();
+  const { driver } = useSignedIn();
+  const [paidBy, rememberPaidBy] = usePreference('expensePaidBy');
+  const jobs = useDriverState('jobs');
+  const saved = useDriverState('expenses').find((expense) => expense.id === draft.expenseId);
+  const latestPhoto = useRef(Promise.resolve(draft.photoName));
+
+  const jobOf = (jobId: string): Recording['job'] => ({
+    id: jobId,
+    reference: saved?.jobReference ?? jobs.find((job) => job.id === jobId)?.reference ?? '',
+  });
+
+  const editor = useEditor({
+    schema: expenseForm,
+    values: { type: 'fuel', paidBy, ...draft },
+    save: async ({ jobId, expenseId, photoName, ...figures }) => {
+      const report: Recording['report'] = expenseId
+        ? { kind: 'changeExpense', expenseId, ...figures }
+        : { kind: 'addExpense', ...figures };
+      await driver.record({ job: jobOf(jobId), report, photoName: await latestPhoto.current });
+      rememberPaidBy(figures.paidBy);
+    },
+    onSaved: onClose,
+  });
+  const { form } = editor;
+  const photoName = useWatch({ control: form.control, name: 'photoName' });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.(values) }),
+    [form, onChange],
+  );
+
+  const dropUnusedPhoto = (): unknown => photoName && photos.remove(photoName).catch(() => undefined);
+
+  function takePhoto(keeping: Promise<string | null>): void {
+    latestPhoto.current = keeping.then((name) => {
+      if (!name) return photoName;
+      dropUnusedPhoto();
+      form.setValue('photoName', name, { shouldDirty: true });
+      return name;
+    });
+  }
+
+  function abandon(): void {
+    dropUnusedPhoto();
+    onClose();
+  }
+
+  async function remove(): Promise<void> {
+    if (
+      !saved ||
+      !(await askFirst({ title: t('expenses.removeTitle'), confirmLabel: t('expenses.remove'), destructive: true }))
+    )
+      return;
+    await driver.record({ job: jobOf(saved.jobId), report: { kind: 'removeExpense', expenseId: saved.id } });
+    abandon();
+  }
+
+  return (
+    <FormSheet
+      title={t(draft.expenseId ? 'expenses.expense' : 'expenses.addOne')}
+      editor={editor}
+      submitLabel={t(draft.expenseId ? 'common.save' : 'expenses.add')}
+      worksOffline
+      onClose={abandon}
+    >
+      <AmountField editor={editor} name="amountCents" large autoFocus={!draft.expenseId} label={t('expenses.amount')} />
+      <SegmentedField
+        editor={editor}
+        name="type"
+        label={t('expenses.type')}
+        options={expenseType.options.map((value) => ({ value, label: t(`job.expenseType.${value}`) }))}
+      />
+      <SegmentedField
+        editor={editor}
+        name="paidBy"
+        label={t('expenses.paidWith')}
+        options={expensePayer.options.map((value) => ({ value, label: t(`expenses.payer.${value}`) }))}
+      />
+      {jobChoices && !draft.expenseId && (
+        <ChoiceField editor={editor} name="jobId" label={t('myJobs.job')} choices={jobChoices} />
+      )}
+      <ReceiptField saved={saved} photoName={photoName} onPhoto={takePhoto} />
+      {saved && <Button look="danger" icon="trash-can-outline" label={t('common.remove')} onPress={remove} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { formatPhone } from '@berlina/domain/core/phone';
+
+import { Button } from '@/components/common/button';
+import { Card } from '@/components/common/card';
+import { Detail } from '@/components/common/facts';
+import { Initials } from '@/components/common/icon-circle';
+import { Ruled, Stack } from '@/components/common/layout';
+import { ListRow } from '@/components/common/list-row';
+import { useDevice } from '@/hooks/use-services';
+import { useSignedIn } from '@/hooks/use-signed-in';
+import { useTranslate } from '@/hooks/use-translate';
+import type { MyJob } from '@/offline/driver-view';
+
+export function PassengerList({ job }: { job: MyJob }): ReactElement {
+  const t = useTranslate();
+  const { otherApps } = useDevice();
+  // With no passenger named, the client is whom the driver meets or calls.
+  const people =
+    job.passengers.length > 0
+      ? job.passengers
+      : [{ id: job.clientId, name: job.clientName, phone: job.clientPhone, notes: null }];
+
+  return (
+    <Card>
+      <Ruled>
+        {people.map(({ id, name, phone, notes }) => (
+          <Stack key={id} gap="sm">
+            <ListRow leading={<Initials name={name} />} title={name} detail={phone && formatPhone(phone)}>
+              {phone ? (
+                <>
+                  <Button
+                    round
+                    look="tinted"
+                    icon="message-outline"
+                    label={t('myJobs.message', { name })}
+                    onPress={() => otherApps.open(`sms:${phone}`)}
+                  />
+                  <Button
+                    round
+                    look="success"
+                    icon="phone-outline"
+                    label={t('common.call', { name })}
+                    onPress={() => otherApps.open(`tel:${phone}`)}
+                  />
+                </>
+              ) : null}
+            </ListRow>
+            <Detail icon="information-outline" colour="gold" text={notes} />
+          </Stack>
+        ))}
+      </Ruled>
+    </Card>
+  );
+}
+
+export function CallOfficeButton(): ReactElement | null {
+  const t = useTranslate();
+  const { otherApps } = useDevice();
+  const { phone } = useSignedIn().company;
+  return phone ? (
+    <Button
+      look="surface"
+      icon="phone-outline"
+      label={t('myJobs.callOffice')}
+      onPress={() => otherApps.open(`tel:${phone}`)}
+    />
+  ) : null;
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { dayOf } from '@berlina/domain/core/time';
+
+import { Banner } from '@/components/common/banner';
+import { Card } from '@/components/common/card';
+import { Chip } from '@/components/common/chip';
+import { Row, Rule, Stack } from '@/components/common/layout';
+import { Text } from '@/components/common/text';
+import { RouteRail } from '@/components/jobs/route-rail';
+import type { MapPin } from '@/device/views';
+import { useDevice } from '@/hooks/use-services';
+import { useFormats } from '@/hooks/use-signed-in';
+import type { MyJob } from '@/offline/driver-view';
+
+import { PickupTime } from '../job-parts/job-summary';
+import { MilestoneButtons } from '../job-parts/next-step';
+import { useNavigate } from '../navigate/use-navigate';
+
+function pinsOf(job: MyJob): MapPin[] {
+  return (['pickup', 'dropoff'] as const).flatMap((kind) => {
+    const [label, lat, lng] = [job[`${kind}Address`], job[`${kind}Lat`], job[`${kind}Lng`]];
+    return label && lat !== null && lng !== null ? { kind, label, lat, lng } : [];
+  });
+}
+
+export function RouteCard({ job }: { job: MyJob }): ReactElement {
+  const formats = useFormats();
+  const { RouteMap } = useDevice();
+  const { buttons, goTo } = useNavigate(job);
+  const pins = pinsOf(job);
+
+  return (
+    <Card>
+      <Row gap="sm" spread wrap>
+        <Stack gap="none">
+          <Text variant="small" colour="secondary">
+            {formats.day(dayOf(job.pickupAt), 'full')}
+          </Text>
+          <PickupTime job={job} variant="display" />
+        </Stack>
+        {job.flightNumber ? <Chip tone="gold" icon="airplane-landing" label={job.flightNumber} /> : null}
+      </Row>
+      {RouteMap && pins.length > 0 ? <RouteMap pins={pins} /> : <Rule />}
+      <RouteRail route={job} onPressPlace={goTo} />
+      {job.notes ? <Banner tone="gold" icon="note-text-outline" message={job.notes} /> : null}
+      {buttons}
+      <MilestoneButtons job={job} />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dayIn } from '@berlina/domain/core/time';
+
+import { Detail } from '@/components/common/facts';
+import { useToday } from '@/hooks/use-clock';
+import { useDriverState } from '@/hooks/use-my-jobs';
+import { useSignedIn } from '@/hooks/use-signed-in';
+import { useTranslate } from '@/hooks/use-translate';
+
+export function LastUpdate(): ReactElement | null {
+  const t = useTranslate();
+  const today = useToday();
+  const { formats, company } = useSignedIn();
+  const updatedAt = useDriverState('snapshot')?.updatedAt;
+  if (!updatedAt) return null;
+
+  const time =
+    dayIn(company.timeZone, updatedAt) === today ? formats.time(updatedAt) : formats.dayAndTime(updatedAt, 'short');
+  return (
+    <View style={styles.centre}>
+      <Detail icon="check-circle-outline" text={t('myJobs.updated', { time })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { alignItems: 'center' } });

@@ -9,12 +9,14 @@ import { usePalette } from '@/hooks/use-palette';
 import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
-  route: { pickupAddress: string; stops?: string[]; dropoffAddress: string | null };
+  route: { pickupAddress: string | null; stops?: string[]; dropoffAddress: string | null };
+  /** What to show, in amber, for an end that isn't known yet. */
+  gaps?: { pickup: string; dropoff: string };
   /** Makes each address tappable. The pickup is 0, then come the stops and the drop-off. */
   onPressPlace?: (index: number) => void;
 }
 
-export function RouteRail({ route, onPressPlace }: Props): ReactElement {
+export function RouteRail({ route, gaps, onPressPlace }: Props): ReactElement {
   const t = useTranslate();
   const palette = usePalette();
   const addresses = [route.pickupAddress, ...(route.stops ?? []), route.dropoffAddress];
@@ -24,6 +26,7 @@ export function RouteRail({ route, onPressPlace }: Props): ReactElement {
       {addresses.map((address, index) => {
         const isLast = index === addresses.length - 1;
         const onPress = address && onPressPlace ? () => onPressPlace(index) : undefined;
+        const gap = isLast ? gaps?.dropoff : gaps?.pickup;
         const Place = onPress ? Touchable : View;
         return (
           <Place
@@ -38,8 +41,13 @@ export function RouteRail({ route, onPressPlace }: Props): ReactElement {
               />
               {!isLast && <View style={[styles.line, { backgroundColor: palette.divider }]} />}
             </View>
-            <Text variant="strong" colour={address ? 'ink' : 'secondary'} grow style={!isLast && styles.spaced}>
-              {address ?? t('job.asDirected')}
+            <Text
+              variant="strong"
+              colour={address ? 'ink' : gap ? 'warning' : 'secondary'}
+              grow
+              style={!isLast && styles.spaced}
+            >
+              {address ?? gap ?? t('job.asDirected')}
             </Text>
           </Place>
         );

@@ -9,13 +9,13 @@ import { CardList } from '@/components/common/card-list';
 import { CountBadge } from '@/components/common/chip';
 import { EmptyState } from '@/components/common/empty-state';
 import { Screen } from '@/components/common/screen';
+import { NotificationsOff } from '@/components/shell/notifications-off';
 import { useAlerts } from '@/hooks/use-alerts';
 import { useOnline } from '@/hooks/use-services';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { AlertCard } from './alert-card';
-import { NotificationsOff } from './notifications-off';
 
 function useUnseenCount(): number {
   return useAlerts().data?.filter(({ readAt }) => !readAt).length ?? 0;

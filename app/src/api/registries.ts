@@ -1,9 +1,24 @@
-import { clients, passengers, suppliers, vehicles } from '@berlina/domain/registries/endpoints';
-import type { EntryOf, RegistryName, RegistrySearch } from '@berlina/domain/registries/schemas';
+import { keepPreviousData } from '@tanstack/react-query';
 
+import type { OfficeJob } from '@berlina/domain/jobs/schemas';
+import {
+  type EntryJobsQuery,
+  listBusyVehicles,
+  listJobsOf,
+  listMonthsOf,
+  type MonthOfWork,
+  type VehicleToday,
+  type WorkingRegistry,
+} from '@berlina/domain/registries/activity';
+import { countEntries, identity, listCategories, registries, type Removal } from '@berlina/domain/registries/endpoints';
+import type { Entry, EntryOf, EntryValues, RegistryName, RegistrySearch } from '@berlina/domain/registries/schemas';
+
+import { useServices } from '@/hooks/use-services';
+
+import { cacheKeyOf } from './cache';
 import { type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
 
-const registries = { clients, passengers, suppliers, vehicles };
+const itemsOf = <Item>({ items }: { items: Item[] }): Item[] => items;
 
 export function useEntries<Name extends RegistryName>(
   registry: Name,
@@ -15,4 +30,59 @@ export function useEntries<Name extends RegistryName>(
 export function useEntry<Name extends RegistryName>(registry: Name, id: string | null): Query<EntryOf[Name]> {
   const { get } = registries[registry as RegistryName];
   return useReply(get, { params: { id: id ?? '' } }, { enabled: Boolean(id) }) as Query<EntryOf[Name]>;
+}
+
+/** Gives `useEntry` an entry that a list or a save has just brought, so that it shows with no wait. */
+export function useRememberEntry(registry: RegistryName): (entry: Entry) => void {
+  const { replies } = useServices();
+  return (entry) =>
+    void replies.setQueryData(cacheKeyOf(registries[registry].get, { params: { id: entry.id } }), entry);
+}
+
+export function useEntryCounts(): Query<Record<RegistryName, Record<RegistrySearch['show'], number>>> {
+  return useReply(countEntries, {});
+}
+
+export function useCategories(registry: WorkingRegistry): string[] {
+  return useReply(listCategories, {}).data?.[registry] ?? [];
+}
+
+export function useEntryJobs(
+  registry: RegistryName,
+  id: string,
+  query: Partial<EntryJobsQuery>,
+): PagedQuery<OfficeJob> {
+  return usePagedReply(listJobsOf(registry), { params: { id }, query });
+}
+
+export function useMonthsOfWork(registry: WorkingRegistry, id: string, until: string): Query<MonthOfWork[]> {
+  const options = { select: itemsOf<MonthOfWork>, placeholderData: keepPreviousData };
+  return useReply(listMonthsOf(registry), { params: { id }, query: { until } }, options);
+}
+
+export function useBusyVehicles(): Query<VehicleToday[]> {
+  return useReply(listBusyVehicles, {}, { select: itemsOf<VehicleToday> });
+}
+
+interface EntryChecks {
+  latest: (id: string) => Promise<Entry>;
+  lookalikes: (values: EntryValues) => Promise<Entry[]>;
+  removal: (id: string) => Promise<Removal>;
+  upcomingJobs: (id: string, passengersOver?: number) => Promise<OfficeJob[]>;
+}
+
+/** What is asked just before a write, so never answered from a cache. */
+export function useEntryChecks(registry: RegistryName): EntryChecks {
+  const { api } = useServices();
+  const { get, lookalikes, foreseeRemoval } = registries[registry];
+  return {
+    latest: (id) => api.call(get, { params: { id } }),
+    lookalikes: (values) => {
+      const query = Object.fromEntries(identity.keyof().options.map((field) => [field, values[field]]));
+      return api.call(lookalikes, { query }).then(itemsOf<Entry>);
+    },
+    removal: (id) => api.call(foreseeRemoval, { params: { id } }),
+    upcomingJobs: (id, passengersOver) =>
+      api.call(listJobsOf(registry), { params: { id }, query: { passengersOver, limit: 500 } }).then(itemsOf),
+  };
 }

@@ -21,7 +21,7 @@ export type OfficeTabParams = {
   Day: { date?: string } | undefined;
   Calendar: undefined;
   Requests: { show?: string } | undefined;
-  Registries: { registry?: RegistryName } | undefined;
+  Registries: { registry?: RegistryName; id?: string } | undefined;
   Billing: { show?: string } | undefined;
 };
 

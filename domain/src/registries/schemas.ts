@@ -21,7 +21,13 @@ export type RegistryName = z.infer<typeof registryName>;
 export const paymentMethod = z.enum(['cash', 'card', 'invoice']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
-export const registrySearch = search.extend({ show: z.enum(['current', 'archived']).default('current') });
+export const registrySearch = search.extend({
+  show: z.enum(['current', 'archived']).default('current'),
+  /** For passengers: only this client's. */
+  clientId: id.optional(),
+  /** For passengers: this client's before the others. */
+  firstOfClientId: id.optional(),
+});
 export type RegistrySearch = z.infer<typeof registrySearch>;
 
 const entry = z.object({ id: z.string(), version: z.number(), archived: z.boolean() });
@@ -65,7 +71,9 @@ export const clientForm = contactForm.extend({
   kind: clientKind.default('person'),
   vatNumber: optional(text(30)),
   taxCode: optional(text(30)),
-  street: optional(text(300)),
+  /** The address on one line, for a caller that doesn't have its parts. */
+  billingAddress: text(500).nullish(),
+  street: optional(text(500)),
   postcode: optional(text(12)),
   town: optional(text(100)),
   province: optional(text(60)),
@@ -77,7 +85,7 @@ export const clientForm = contactForm.extend({
   recipientCode: optional(
     text(7)
       .toUpperCase()
-      .regex(/^[A-Z0-9]{6,7}$/),
+      .regex(/^[A-Z0-9]{6,7}$/, failsWith('recipient_code_invalid')),
   ),
   pec: optional(email),
   paymentMethod: optional(paymentMethod),
@@ -86,21 +94,30 @@ export const clientForm = contactForm.extend({
 });
 export type ClientForm = z.infer<typeof clientForm>;
 
-export const passenger = contact.extend({ clientId: z.string().nullable() });
+export const passenger = contact.extend({ clientId: z.string().nullable(), clientName: z.string().nullish() });
 export type Passenger = z.infer<typeof passenger>;
 
 export const passengerForm = contactForm.extend({ clientId: optional(id) });
 export type PassengerForm = z.infer<typeof passengerForm>;
 
-export const supplier = contact.extend({ category: z.string().nullable(), vatNumber: z.string().nullable() });
+export const supplier = contact.extend({
+  category: z.string().nullable(),
+  vatNumber: z.string().nullable(),
+  licenceNumber: z.string().nullish(),
+});
 export type Supplier = z.infer<typeof supplier>;
 
-export const supplierForm = contactForm.extend({ category: optional(text(100)), vatNumber: optional(text(30)) });
+export const supplierForm = contactForm.extend({
+  category: optional(text(100)),
+  vatNumber: optional(text(30)),
+  licenceNumber: optional(text(100)),
+});
 export type SupplierForm = z.infer<typeof supplierForm>;
 
 export const vehicle = entry.extend({
   plate: z.string(),
   model: z.string().nullable(),
+  category: z.string().nullish(),
   seats: z.number(),
   licenceNumber: z.string().nullable(),
   active: z.boolean(),
@@ -109,6 +126,7 @@ export const vehicle = entry.extend({
   inspectionExpiresOn: z.string().nullable(),
   licenceExpiresOn: z.string().nullable(),
   serviceDueKm: z.number().nullable(),
+  notes: z.string().nullish(),
 });
 export type Vehicle = z.infer<typeof vehicle>;
 
@@ -117,13 +135,16 @@ export const vehicleForm = entryForm.extend({
     .overwrite((plate) => plate.replace(/[\s.-]/g, '').toUpperCase())
     .regex(/^[\p{L}\d]{2,12}$/u, failsWith('plate_invalid')),
   model: optional(text(100)),
-  seats: z.int().min(1).max(99),
+  category: optional(text(100)),
+  seats: z.int().min(1, failsWith('seats_invalid')).max(99, failsWith('seats_invalid')),
   licenceNumber: optional(text(100)),
+  /** A correction. Without one, the reading that the jobs gave stays. */
   odometerKm: optional(kilometres),
   insuranceExpiresOn: optional(day),
   inspectionExpiresOn: optional(day),
   licenceExpiresOn: optional(day),
   serviceDueKm: optional(kilometres),
+  notes: optional(text(2000)),
 });
 export type VehicleForm = z.infer<typeof vehicleForm>;
 
@@ -132,4 +153,19 @@ export interface EntryOf {
   passengers: Passenger;
   suppliers: Supplier;
   vehicles: Vehicle;
+}
+export type Entry = EntryOf[RegistryName];
+
+/** Every field that any of the four forms has. */
+export type EntryValues = Partial<ClientForm & PassengerForm & SupplierForm & VehicleForm>;
+
+export const entryForms = {
+  clients: clientForm,
+  passengers: passengerForm,
+  suppliers: supplierForm,
+  vehicles: vehicleForm,
+};
+
+export function titleOf(entry: Pick<EntryValues, 'name' | 'plate'>): string {
+  return entry.plate ?? entry.name ?? '';
 }

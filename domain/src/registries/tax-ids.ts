@@ -1,5 +1,6 @@
 // Digits may be letters, which is how the tax office tells apart two people who would share a code.
 const PERSONAL_CODE = /^[A-Z]{6}[\dL-V]{2}[A-EHLMPRST][\dL-V]{2}[A-Z][\dL-V]{3}[A-Z]$/;
+const FOREIGN_ID = /^(?=.*\d)[A-Z\d+*&]{4,28}$/;
 const ODD_PLACE_VALUES = [1, 0, 5, 7, 9, 13, 15, 17, 19, 21, 2, 4, 18, 20, 11, 3, 6, 8, 12, 14, 16, 10, 22, 25, 24, 23];
 
 /** Upper case, without spaces or punctuation. */
@@ -30,9 +31,11 @@ export function isItalianTaxCode(tidy: string): boolean {
 /** Only an Italian number is checked. One that starts with another country's code is foreign wherever its holder is. */
 export function isAcceptedVatNumber(tidy: string, country: string): boolean {
   const isForeign = country !== 'IT' || /^[A-Z]{2}/.test(tidy);
-  return isForeign ? /^(?=.*\d)[A-Z\d+*&]{4,20}$/.test(tidy) && !PERSONAL_CODE.test(tidy) : isItalianVatNumber(tidy);
+  return isForeign ? FOREIGN_ID.test(tidy) && !PERSONAL_CODE.test(tidy) : isItalianVatNumber(tidy);
 }
 
+/** Whatever is within a slip of an Italian code's shape is checked as one. Any other is foreign. */
 export function isAcceptedTaxCode(tidy: string, country: string): boolean {
-  return country !== 'IT' || isItalianTaxCode(tidy);
+  const isItalian = PERSONAL_CODE.test(tidy) || (country === 'IT' && /^(\d{10,12}|[A-Z]{3}\w{11,14})$/.test(tidy));
+  return isItalian ? isItalianTaxCode(tidy) : FOREIGN_ID.test(tidy);
 }

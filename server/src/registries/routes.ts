@@ -1,35 +1,113 @@
 import type { z } from 'zod';
 
-import { clients, passengers, type RegistryEndpoints, suppliers, vehicles } from '@berlina/domain/registries/endpoints';
-import { registryName } from '@berlina/domain/registries/schemas';
+import { dayIn } from '@berlina/domain/core/time';
+import { listBusyVehicles, listJobsOf, listMonthsOf } from '@berlina/domain/registries/activity';
+import {
+  countEntries,
+  listCategories,
+  mergeableRegistry,
+  mergeInto,
+  registries,
+  type RegistryEndpoints,
+} from '@berlina/domain/registries/endpoints';
+import { type EntryValues, type RegistryName, registryName } from '@berlina/domain/registries/schemas';
+import { settleEntry } from '@berlina/domain/registries/settle';
 
+import type { Caller } from '../core/access';
 import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
 import { doWork } from '../core/work';
-import { addClient, addPassenger } from './save-entry';
-import { findEntry, insertSupplier, insertVehicle, searchEntries } from './sql';
+import { findBusyVehicles, findEntryJobs, findMonths } from './entry-jobs';
+import { findLookalikes } from './lookalikes';
+import { mergeEntries } from './merge-entries';
+import { foreseeRemoval, removeEntry, setArchived } from './remove-entry';
+import { addEntry, editEntry } from './save-entry';
+import { searchEntries } from './search';
+import { countShelf, findCategories, findEntry, type Shelf } from './sql';
+
+function entryRoutes(server: Server, parts: Parts, registry: RegistryName): void {
+  const { db } = parts;
+  const calls: RegistryEndpoints<z.ZodType, z.ZodType<EntryValues>> = registries[registry];
+  const shelfOf = ({ companyId }: Caller): Shelf => ({ registry, companyId });
+
+  server.route({ ...calls.list, handler: ({ caller, query }) => searchEntries(db, shelfOf(caller), query) });
+  server.route({ ...calls.get, handler: ({ caller, params }) => findEntry(db, shelfOf(caller), params.id) });
+  server.route({
+    ...calls.lookalikes,
+    handler: async ({ caller, query }) =>
+      wholeList(await findLookalikes(db, shelfOf(caller), settleEntry(query, caller.company.country))),
+  });
+  server.route({
+    ...listJobsOf(registry),
+    handler: ({ caller, params, query }) => findEntryJobs(db, caller, registry, params.id, query),
+  });
+
+  server.route({
+    ...calls.create,
+    handler: ({ caller, body }) => doWork(parts, caller, (work) => addEntry(work, registry, body)),
+  });
+  server.route({
+    ...calls.update,
+    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => editEntry(work, registry, params.id, body)),
+  });
+
+  server.route({
+    ...calls.foreseeRemoval,
+    handler: ({ caller, params }) => foreseeRemoval(db, shelfOf(caller), params.id),
+  });
+  server.route({
+    ...calls.remove,
+    handler: ({ caller, params }) => db.transaction((tx) => removeEntry(tx, shelfOf(caller), params.id)),
+  });
+  server.route({
+    ...calls.archive,
+    handler: ({ caller, params }) => setArchived(db, shelfOf(caller), params.id, true),
+  });
+  server.route({
+    ...calls.restore,
+    handler: ({ caller, params }) => setArchived(db, shelfOf(caller), params.id, false),
+  });
+}
 
 export function registryRoutes(server: Server, parts: Parts): void {
   const { db } = parts;
-  for (const registry of registryName.options) {
-    const { list, get }: RegistryEndpoints<z.ZodType, z.ZodType> = { clients, passengers, suppliers, vehicles }[
-      registry
-    ];
+
+  for (const registry of registryName.options) entryRoutes(server, parts, registry);
+
+  for (const registry of mergeableRegistry.options) {
     server.route({
-      ...list,
-      handler: async ({ caller, query }) => wholeList(await searchEntries(db, registry, caller.companyId, query)),
+      ...mergeInto(registry),
+      handler: ({ caller, params, body }) =>
+        doWork(parts, caller, (work) => mergeEntries(work, registry, params.id, body.duplicateId)),
     });
-    server.route({ ...get, handler: ({ caller, params }) => findEntry(db, registry, caller.companyId, params.id) });
   }
 
+  for (const registry of ['suppliers', 'vehicles'] as const) {
+    server.route({
+      ...listMonthsOf(registry),
+      handler: async ({ caller, params, query: { until = dayIn(caller.company.timeZone).slice(0, 7) } }) =>
+        wholeList(await findMonths(db, caller, registry, params.id, until)),
+    });
+  }
+
+  server.route({ ...listBusyVehicles, handler: async ({ caller }) => wholeList(await findBusyVehicles(db, caller)) });
+
   server.route({
-    ...clients.create,
-    handler: ({ caller, body }) => doWork(parts, caller, (work) => addClient(work, body)),
+    ...countEntries,
+    handler: async ({ caller: { companyId } }) => {
+      const counts = registryName.options.map(async (registry) => [
+        registry,
+        await countShelf(db, { registry, companyId }),
+      ]);
+      return Object.fromEntries(await Promise.all(counts));
+    },
   });
+
   server.route({
-    ...passengers.create,
-    handler: ({ caller, body }) => doWork(parts, caller, (work) => addPassenger(work, body)),
+    ...listCategories,
+    handler: async ({ caller: { companyId } }) => ({
+      suppliers: await findCategories(db, { registry: 'suppliers', companyId }),
+      vehicles: await findCategories(db, { registry: 'vehicles', companyId }),
+    }),
   });
-  server.route({ ...suppliers.create, handler: ({ caller, body }) => insertSupplier(db, caller, body) });
-  server.route({ ...vehicles.create, handler: ({ caller, body }) => insertVehicle(db, caller, body) });
 }

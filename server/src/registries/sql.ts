@@ -1,78 +1,87 @@
 import { raw } from 'sql-template-tag';
 
-import { normalisePhone } from '@berlina/domain/core/phone';
-import type {
-  Client,
-  ClientForm,
-  Passenger,
-  PassengerForm,
-  RegistryName,
-  RegistrySearch,
-  Supplier,
-  SupplierForm,
-  Vehicle,
-  VehicleForm,
-} from '@berlina/domain/registries/schemas';
+import { Problem } from '@berlina/domain/core/problem';
+import { fieldsOf } from '@berlina/domain/registries/fields';
+import type { EntryOf, EntryValues, RegistryName } from '@berlina/domain/registries/schemas';
 
-import type { Caller } from '../core/access';
-import { type Db, sql } from '../core/database';
+import { type Db, empty, type Sql, sql } from '../core/database';
 
-const columns = {
-  clients: sql`*, nullif(concat_ws(', ', street, nullif(concat_ws(' ', postcode, town, province), '')), '') as billing_address`,
-  passengers: sql`*`,
-  suppliers: sql`*`,
-  vehicles: sql`*, not archived as active`,
+/** One company's part of one registry. */
+export interface Shelf<Name extends RegistryName = RegistryName> {
+  registry: Name;
+  companyId: string;
+}
+
+export type StoredValues = EntryValues & { id: string };
+
+const snakeCase = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+function storedFields(registry: RegistryName): (keyof EntryValues)[] {
+  return registry === 'clients' ? [...fieldsOf.clients, 'billingAddress'] : [...fieldsOf[registry]];
+}
+
+function columnsOf(registry: RegistryName, prefix = ''): Sql {
+  return raw(
+    storedFields(registry)
+      .map((field) => prefix + snakeCase(field))
+      .join(', '),
+  );
+}
+
+/** The entries as rows of their table, named `given`. */
+function asRows(registry: RegistryName, entries: StoredValues[]): Sql {
+  const fields = (['id', 'version', ...storedFields(registry)] as const).map(
+    (field) => [snakeCase(field), field] as const,
+  );
+  const rows = entries.map((entry) => Object.fromEntries(fields.map(([column, field]) => [column, entry[field]])));
+  return sql`json_populate_recordset(null::${raw(registry)}, ${JSON.stringify(rows)}) given`;
+}
+
+const derivedColumns: Partial<Record<RegistryName, Sql>> = {
+  passengers: sql`, (select name from clients where id = e.client_id) as client_name`,
+  vehicles: sql`, not e.archived as active`,
 };
 
-export function searchEntries<Entry>(
-  db: Db,
-  registry: RegistryName,
-  companyId: string,
-  search: RegistrySearch,
-): Promise<Entry[]> {
-  const title = registry === 'vehicles' ? sql`fold(plate)` : sql`fold(name)`;
-  return db.all(sql`
-    select ${columns[registry]} from ${raw(registry)}
-    where company_id = ${companyId} and archived = ${search.show === 'archived'} and strpos(${title}, fold(${search.q})) > 0
-    order by ${title} limit ${search.limit}`);
+/** Entries that meet a condition on `e`, which may go on to order and limit them. */
+export function selectEntries({ registry, companyId }: Shelf, condition: Sql): Sql {
+  return sql`
+    select e.id, e.version, e.archived, e.title_words, ${columnsOf(registry, 'e.')} ${derivedColumns[registry] ?? empty}
+    from ${raw(registry)} e where e.company_id = ${companyId} and ${condition}`;
 }
 
-export function findEntry<Entry>(db: Db, registry: RegistryName, companyId: string, id: string): Promise<Entry> {
-  return db.one(sql`select ${columns[registry]} from ${raw(registry)} where company_id = ${companyId} and id = ${id}`);
+export function findEntry<Name extends RegistryName>(db: Db, shelf: Shelf<Name>, id: string): Promise<EntryOf[Name]> {
+  return db.one(selectEntries(shelf, sql`e.id = ${id}`));
 }
 
-export function insertClient(db: Db, { company }: Caller, form: ClientForm): Promise<Client> {
+export async function insertEntries(tx: Db, { registry, companyId }: Shelf, entries: StoredValues[]): Promise<void> {
+  await tx.run(sql`
+    insert into ${raw(registry)} (company_id, id, ${columnsOf(registry)})
+    select ${companyId}, id, ${columnsOf(registry)} from ${asRows(registry, entries)}`);
+}
+
+/** Writes each entry over the version that it names. */
+export async function updateEntries(tx: Db, { registry, companyId }: Shelf, entries: StoredValues[]): Promise<void> {
+  const odometerTime = sql`,
+    odometer_at = case when given.odometer_km is distinct from e.odometer_km then now() else e.odometer_at end`;
+  const written = await tx.run(sql`
+    update ${raw(registry)} e
+    set (${columnsOf(registry)}) = (${columnsOf(registry, 'given.')}), version = e.version + 1
+      ${registry === 'vehicles' ? odometerTime : empty}
+    from ${asRows(registry, entries)}
+    where e.company_id = ${companyId} and e.id = given.id and e.version = given.version`);
+  if (written < entries.length) throw new Problem('stale_version');
+}
+
+export function countShelf(db: Db, { registry, companyId }: Shelf): Promise<{ current: number; archived: number }> {
   return db.one(sql`
-    insert into clients (company_id, kind, name, email, phone, vat_number, tax_code, street, postcode, town, province,
-      country, recipient_code, pec, payment_method, payment_terms_days, language, notes)
-    values (${company.id}, ${form.kind}, ${form.name}, ${form.email}, ${normalisePhone(form.phone, company.country)},
-      ${form.vatNumber}, ${form.taxCode}, ${form.street}, ${form.postcode}, ${form.town}, ${form.province},
-      ${form.country}, ${form.recipientCode}, ${form.pec}, ${form.paymentMethod}, ${form.paymentTermsDays},
-      ${form.language}, ${form.notes})
-    returning ${columns.clients}`);
+    select count(*) filter (where not archived) as current, count(*) filter (where archived) as archived
+    from ${raw(registry)} where company_id = ${companyId}`);
 }
 
-export function insertPassenger(db: Db, { company }: Caller, form: PassengerForm): Promise<Passenger> {
-  return db.one(sql`
-    insert into passengers (company_id, client_id, name, email, phone, notes)
-    values (${company.id}, ${form.clientId}, ${form.name}, ${form.email},
-      ${normalisePhone(form.phone, company.country)}, ${form.notes})
-    returning ${columns.passengers}`);
-}
-
-export function insertSupplier(db: Db, { company }: Caller, form: SupplierForm): Promise<Supplier> {
-  return db.one(sql`
-    insert into suppliers (company_id, name, category, email, phone, vat_number, notes)
-    values (${company.id}, ${form.name}, ${form.category}, ${form.email},
-      ${normalisePhone(form.phone, company.country)}, ${form.vatNumber}, ${form.notes})
-    returning ${columns.suppliers}`);
-}
-
-export function insertVehicle(db: Db, { company }: Caller, form: VehicleForm): Promise<Vehicle> {
-  return db.one(sql`
-    insert into vehicles (company_id, plate, model, seats, licence_number, odometer_km, insurance_expires_on,
-      inspection_expires_on, licence_expires_on, service_due_km)
-    values (${company.id}, ${form.plate}, ${form.model}, ${form.seats}, ${form.licenceNumber}, ${form.odometerKm},
-      ${form.insuranceExpiresOn}, ${form.inspectionExpiresOn}, ${form.licenceExpiresOn}, ${form.serviceDueKm})
-    returning ${columns.vehicles}`);
+export async function findCategories(db: Db, { registry, companyId }: Shelf): Promise<string[]> {
+  const rows = await db.all<{ category: string }>(sql`
+    select mode() within group (order by category) as category from ${raw(registry)}
+    where company_id = ${companyId} and category is not null and not archived
+    group by lower(category) order by count(*) desc, 1 limit 50`);
+  return rows.map(({ category }) => category);
 }

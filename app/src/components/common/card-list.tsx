@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Query } from '@/api/hooks';
@@ -14,6 +14,8 @@ interface Props<Item> {
   /** Scrolls away with the list. */
   header?: ReactElement;
   footer?: ReactElement;
+  /** Such as the search. When it changes, the list goes back to its top. */
+  topOn?: string;
 }
 
 /** A list of any length. It scrolls by itself, so put it in a `fixed` screen or sheet. Rows are recycled: keep no state in them. */
@@ -23,11 +25,16 @@ export function CardList<Item extends { id: string }>({
   empty,
   header,
   footer,
+  topOn,
 }: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [topOn]);
+
   return (
     <Loaded query={query}>
       {(items) => (
         <FlashList
+          ref={list}
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}

@@ -1,19 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { EntryOf, RegistryName } from '@berlina/domain/registries/schemas';
+import { type EntryOf, type EntryValues, type RegistryName, titleOf } from '@berlina/domain/registries/schemas';
 
-import { useEntries, useEntry } from '@/api/registries';
-import { CardList } from '@/components/common/card-list';
-import { EmptyState } from '@/components/common/empty-state';
-import { ListRow } from '@/components/common/list-row';
-import { SearchBox } from '@/components/common/search-box';
+import { useEntry, useRememberEntry } from '@/api/registries';
+import { Button } from '@/components/common/button';
 import { Sheet } from '@/components/common/sheet';
 import { PickerBox } from '@/components/forms/picker-box';
 import { type PickerFieldProps, usePickerField } from '@/components/forms/picker-fields';
 import { useTranslate } from '@/hooks/use-translate';
 
-const titleOf = (entry: EntryOf[RegistryName]): string => ('plate' in entry ? entry.plate : entry.name);
+import { EntryForm } from './entry-form';
+import { EntrySearch } from './entry-search';
 
 interface PickerProps<Name extends RegistryName> {
   registry: Name;
@@ -24,28 +22,53 @@ interface PickerProps<Name extends RegistryName> {
   onClose: () => void;
 }
 
-/** Searches a registry. It closes itself once an entry is picked. */
+/** What was searched for in vain starts the new entry. */
+function startingValues(registry: RegistryName, searched: string): EntryValues {
+  if (registry === 'vehicles') return { plate: searched };
+  if (searched.includes('@')) return { email: searched };
+  return /^[\d\s+]+$/.test(searched) ? { phone: searched } : { name: searched };
+}
+
+/** Searches a registry, and adds what isn't there yet. It closes itself once an entry is picked. */
 export function EntryPicker<Name extends RegistryName>({
   registry,
   title,
+  clientId,
   onPick,
   onClose,
 }: PickerProps<Name>): ReactElement {
   const t = useTranslate();
-  const [q, setQ] = useState('');
+  const remember = useRememberEntry(registry);
+  const [typed, setTyped] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const q = typed.trim();
+
   const pick = (entry: EntryOf[Name]): void => {
+    remember(entry);
     onClose();
     onPick(entry);
   };
+  const addLabel = q ? t('registries.addNamed', { name: q }) : t(`registries.${registry}.add`);
+  const add = <Button grow writes look="tinted" icon="plus" label={addLabel} onPress={() => setAdding(true)} />;
 
   return (
-    <Sheet title={title} onClose={onClose} fixed>
-      <SearchBox label={t('common.search')} value={q} onChange={setQ} />
-      <CardList
-        query={useEntries(registry, { q })}
-        renderItem={(entry) => <ListRow title={titleOf(entry)} onPress={() => pick(entry)} />}
-        empty={<EmptyState icon="magnify" message={t('common.noMatches')} />}
+    <Sheet title={title} onClose={onClose} footer={add} fixed>
+      <EntrySearch
+        registry={registry}
+        typed={typed}
+        onType={setTyped}
+        firstOfClientId={clientId ?? undefined}
+        onPick={pick}
       />
+      {isAdding && (
+        <EntryForm
+          registry={registry}
+          values={{ ...startingValues(registry, q), clientId }}
+          onSaved={pick}
+          onUseExisting={pick}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </Sheet>
   );
 }
@@ -70,7 +93,7 @@ export function EntryField<Typed extends FieldValues, Name extends RegistryName>
   return (
     <PickerBox
       {...box}
-      shown={chosen && titleOf(chosen)}
+      shown={chosen ? titleOf(chosen) : value && '…'}
       renderPicker={(close) => <EntryPicker registry={registry} title={box.label} onPick={pick} onClose={close} />}
     />
   );

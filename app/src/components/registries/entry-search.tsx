@@ -1,0 +1,59 @@
+import { type ReactElement, useDeferredValue } from 'react';
+
+import type { EntryOf, RegistryName } from '@berlina/domain/registries/schemas';
+
+import { useEntries } from '@/api/registries';
+import { CardList } from '@/components/common/card-list';
+import { EmptyState } from '@/components/common/empty-state';
+import { Stack } from '@/components/common/layout';
+import { SearchBox } from '@/components/common/search-box';
+import { useTranslate } from '@/hooks/use-translate';
+import { useWide } from '@/hooks/use-wide';
+
+import { EntryRow, registryIcons } from './entry-row';
+import { PaperChips } from './paper-chips';
+
+interface Props<Name extends RegistryName> {
+  registry: Name;
+  typed: string;
+  onType: (typed: string) => void;
+  firstOfClientId?: string;
+  otherThanId?: string;
+  onPick: (entry: EntryOf[Name]) => void;
+}
+
+/** A search box and its results, to fill a sheet. */
+export function EntrySearch<Name extends RegistryName>({
+  registry,
+  typed,
+  onType,
+  firstOfClientId,
+  otherThanId,
+  onPick,
+}: Props<Name>): ReactElement {
+  const t = useTranslate();
+  const q = useDeferredValue(typed.trim());
+  const found = useEntries(registry, { q, firstOfClientId });
+
+  return (
+    <>
+      <SearchBox label={t('common.search')} value={typed} onChange={onType} autoFocus={useWide()} />
+      <CardList
+        query={{ ...found, data: found.data?.filter(({ id }) => id !== otherThanId) }}
+        topOn={q}
+        renderItem={(entry) => (
+          <Stack gap="xs">
+            <EntryRow entry={entry} onPress={() => onPick(entry)} />
+            {'plate' in entry && <PaperChips vehicle={entry} />}
+          </Stack>
+        )}
+        empty={
+          <EmptyState
+            icon={registryIcons[registry]}
+            message={t(q || otherThanId ? 'common.noMatches' : `registries.${registry}.empty`)}
+          />
+        }
+      />
+    </>
+  );
+}

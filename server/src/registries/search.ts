@@ -1,0 +1,81 @@
+import { join } from 'sql-template-tag';
+import { z } from 'zod';
+
+import type { Page } from '@berlina/domain/core/endpoint';
+import { id } from '@berlina/domain/core/fields';
+import type { Entry, RegistrySearch } from '@berlina/domain/registries/schemas';
+
+import { type Db, empty, type Sql, sql } from '../core/database';
+import { pageFrom, readCursor } from '../core/paging';
+import { selectEntries, type Shelf } from './sql';
+
+const MAX_WORDS = 8;
+// In a shorter word, or in a number, one changed character is another entry rather than a typo.
+const MAY_HOLD_A_TYPO = /^(?=.*\p{L}).{4,}$/u;
+
+const position = z.tuple([z.int().min(0), z.string().regex(/^[^\0]*$/), id]);
+
+type Found = Entry & { titleWords: string };
+
+function wordsOf(q: string): string[] {
+  // A phone is stored without the 00 or the trunk 0 that people dial, and a VAT number without its IT.
+  const text = /^(IT)?[\d\s+()./-]{8,}$/i.test(q) ? q.replace(/\(0\)|\D/g, '').replace(/^00?/, '') : q;
+  return text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu)?.slice(0, MAX_WORDS) ?? [];
+}
+
+const holds = (word: string): Sql => sql`e.search_text like '%' || squash(${word}) || '%'`;
+const startsATitleWord = (word: string): Sql => sql`e.title_words like '%' || spaced_words(${word}) || '%'`;
+const nearlyHolds = (word: string): Sql =>
+  MAY_HOLD_A_TYPO.test(word) ? sql`(${holds(word)} or e.typo_keys && typo_keys(${word}))` : holds(word);
+
+/** A condition on `e`: it holds every word of the text, give or take a typo in each. */
+export function resembles(text: string): Sql {
+  const words = wordsOf(text);
+  return words.length > 0 ? join(words.map(nearlyHolds), ' and ') : sql`false`;
+}
+
+/** Conditions on `e` that share no entry, from the best kind of match to the loosest. */
+function ranksFor(q: string): Sql[] {
+  const words = wordsOf(q);
+  if (words.length === 0) return q ? [] : [sql`true`];
+
+  const holdsAll = join(words.map(holds), ' and ');
+  const startsTitle = sql`e.title_words like spaced_words(${q}) || '%'`;
+  const startsWords = join(words.map(startsATitleWord), ' and ');
+  const exact = [
+    sql`${holdsAll} and ${startsTitle}`,
+    sql`${holdsAll} and not ${startsTitle} and ${startsWords}`,
+    sql`${holdsAll} and not ${startsTitle} and not (${startsWords})`,
+  ];
+  return words.some((word) => MAY_HOLD_A_TYPO.test(word))
+    ? [...exact, sql`${resembles(q)} and not (${holdsAll})`]
+    : exact;
+}
+
+function narrowedRanks({ registry }: Shelf, { q, clientId, firstOfClientId }: RegistrySearch): Sql[] {
+  const ranks = ranksFor(q);
+  const owner = clientId ?? firstOfClientId;
+  if (registry !== 'passengers' || !owner) return ranks;
+  const own = ranks.map((rank) => sql`${rank} and e.client_id = ${owner}`);
+  return clientId ? own : [...own, ...ranks.map((rank) => sql`${rank} and e.client_id is distinct from ${owner}`)];
+}
+
+/** Reads rank after rank, each in alphabetical order, only until the page is full. So a common word costs no more than a rare one. */
+export async function searchEntries(db: Db, shelf: Shelf, search: RegistrySearch): Promise<Page<Entry>> {
+  const [firstRank = 0, afterTitle, afterId] = readCursor(search.cursor, position) ?? [];
+  const found: (Found & { rank: number })[] = [];
+
+  for (const [rank, condition] of narrowedRanks(shelf, search).entries()) {
+    if (rank < firstRank || found.length > search.limit) continue;
+    const after = afterId && rank === firstRank ? sql`and (e.title_words, e.id) > (${afterTitle}, ${afterId})` : empty;
+    const rows = await db.all<Found>(
+      selectEntries(
+        shelf,
+        sql`e.archived = ${search.show === 'archived'} and ${condition} ${after}
+          order by e.title_words, e.id limit ${search.limit + 1 - found.length}`,
+      ),
+    );
+    found.push(...rows.map((row) => ({ ...row, rank })));
+  }
+  return pageFrom(found, search.limit, (last) => [last.rank, last.titleWords, last.id]);
+}

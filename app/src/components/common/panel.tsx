@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { radius, space } from '@/constants/layout';
 import { PaletteContext, useAppPalette } from '@/hooks/use-palette';
@@ -14,16 +15,36 @@ interface Props extends PropsWithChildren {
   tall?: boolean;
   /** Drawn over the panel and its backdrop. */
   above?: ReactNode;
+  /**
+   * For a panel that may close together with the sheet under it. iOS would dismiss only the upper of two modals and
+   * leave the app frozen behind the other, so there this one is no modal.
+   */
+  topmost?: boolean;
 }
 
 /** The frame of sheets and questions: at the foot of a phone, centred on a wide screen. Back and Escape close it. */
-export function Panel({ label, onClose, tall, above, children }: Props): ReactElement {
+export function Panel({ label, onClose, tall, above, topmost, children }: Props): ReactElement {
   // Not the colours of the card that opened it.
   const palette = useAppPalette();
   const insets = useSafeAreaInsets();
   const isWide = useWide();
   const shape = isWide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, space.lg) };
 
+  const content = (
+    <PaletteContext value={palette}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
+        <View style={[styles.fill, isWide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}>
+          <Rise style={[styles.panel, shape, tall && styles.tall, { backgroundColor: palette.surface }]}>
+            {children}
+          </Rise>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </PaletteContext>
+  );
+
+  if (topmost && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal
       transparent
@@ -33,17 +54,7 @@ export function Panel({ label, onClose, tall, above, children }: Props): ReactEl
       aria-label={label}
       onRequestClose={onClose}
     >
-      <PaletteContext value={palette}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
-          <View style={[styles.fill, isWide ? styles.centre : styles.foot, { paddingTop: insets.top + space.xl }]}>
-            <Rise style={[styles.panel, shape, tall && styles.tall, { backgroundColor: palette.surface }]}>
-              {children}
-            </Rise>
-            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          </View>
-        </KeyboardAvoidingView>
-        {above}
-      </PaletteContext>
+      {content}
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { sql } from '@berlina/server/core/database';
 
 import { seedPlanning } from './planning';
 import { seedRequests } from './requests';
+import { seedAlerts } from './alerts';
 import { seedBilling } from './billing';
 import { seedJobs } from './jobs';
 import { seedRegistries } from './registries';
@@ -17,4 +18,5 @@ export async function seedIfEmpty(berlina: SeedTarget): Promise<void> {
   await seedPlanning(team, registries);
   await seedRequests(team, registries);
   await seedBilling(team, registries);
+  await seedAlerts(team);
 }

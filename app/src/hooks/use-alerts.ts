@@ -23,15 +23,21 @@ export function useUnseenMove(jobId: string): { previousPickupAt: string | null 
 }
 
 /**
- * Opening a job counts as seeing the alerts that this device has about it. One that arrives later stays unseen, because
- * a screen left open in a cradle proves nothing.
+ * Opening a job counts as seeing the alerts sent about it so far. One that comes later stays unseen, because a screen
+ * left open in a cradle proves nothing.
  */
 export function useMarkAlertsSeen(jobId: string): void {
   const inbox = useSignedIn().alerts;
-  const isLoaded = useStore(inbox, ({ alerts }) => alerts !== undefined);
   useFocusEffect(
     useCallback(() => {
-      if (isLoaded) void inbox.markSeen((alert) => alert.jobId === jobId);
-    }, [inbox, isLoaded, jobId]),
+      let isInView = true;
+      const mark = (): unknown => isInView && inbox.markSeen((alert) => alert.jobId === jobId);
+      mark();
+      // A link in a mail opens the job before this device has the alert.
+      void inbox.sync().then(mark);
+      return () => {
+        isInView = false;
+      };
+    }, [inbox, jobId]),
   );
 }

@@ -14,6 +14,7 @@ import { SubmitButton } from '@/components/forms/form-frames';
 import { WholeNumberField } from '@/components/forms/number-fields';
 import { NOT_SAVED, useEditor } from '@/components/forms/use-editor';
 import { RouteRail } from '@/components/jobs/route-rail';
+import { useMarkAlertsSeen } from '@/hooks/use-alerts';
 import { useTimeWords } from '@/hooks/use-clock';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useDriverState, useMyJob } from '@/hooks/use-my-jobs';
@@ -36,6 +37,7 @@ function StartForm({ job }: { job: MyJob }): ReactElement {
   const { driver, formats } = useSignedIn();
   const lastKm = useDriverState('odometers')[job.vehicleId ?? ''];
   const last = lastKm === undefined ? '' : formats.km(lastKm);
+  useMarkAlertsSeen(job.id);
 
   const editor = useEditor({
     schema: startReport,

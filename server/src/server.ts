@@ -11,6 +11,7 @@ import { addApiRoutes } from './api';
 import { sendProblem } from './core/errors';
 import type { Parts, Server } from './core/parts';
 import { securityHeaders } from './core/security-headers';
+import { appLinkRoutes } from './pages/app-links';
 import { pageAssetRoutes } from './pages/assets';
 import { registrationPages } from './pages/registration';
 import { bookingPages } from './pages/booking';
@@ -41,6 +42,7 @@ export function buildServer(parts: Parts): Server {
   server.register(async (api) => addApiRoutes(api, parts), { prefix: '/api' });
   server.register(async (pages) => {
     pageAssetRoutes(pages);
+    appLinkRoutes(pages, parts);
     bookingPages(pages, parts);
     registrationPages(pages, parts);
   });

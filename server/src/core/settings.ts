@@ -20,6 +20,15 @@ const environment = z
     PORT: z.coerce.number(mustBe('a number')).min(0, mustBe('a port')).max(65535, mustBe('a port')).default(3000),
     HOST: z.string().default('0.0.0.0'),
     TRUST_PROXY: z.string().default('loopback'),
+    APP_ID: z.string().default('com.berlina.app'),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, mustBe('10 capitals and digits'))
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .regex(/^([A-F\d:]{95}(,\s*|$))+$/, mustBe('fingerprints like 14:6D:E9:…'))
+      .optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], mustBe('silent, error, warn or info')).default('info'),
   })
   .transform((env) => ({
@@ -33,6 +42,9 @@ const environment = z
     port: env.PORT,
     host: env.HOST,
     trustProxy: env.TRUST_PROXY,
+    appId: env.APP_ID,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidFingerprints: env.ANDROID_CERT_SHA256?.match(/[^,\s]+/g),
     logLevel: env.LOG_LEVEL,
   }));
 

@@ -1,0 +1,3 @@
+import { startOnPhone } from '@/device/phone/start-on-phone';
+
+startOnPhone();

@@ -63,7 +63,7 @@ const trips = [
   },
 ];
 
-function cycle<Item>(items: Item[], index: number): Item {
+export function cycle<Item>(items: Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 

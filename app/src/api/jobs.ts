@@ -13,8 +13,9 @@ import { type Query, useReply } from './hooks';
 const officeJobsIn = ({ items }: { items: unknown[] }): OfficeJob[] => items as OfficeJob[];
 const asOfficeJob = (job: unknown): OfficeJob => job as OfficeJob;
 
-export function useJobsOfDay(date: string): Query<OfficeJob[]> {
-  return useReply(listJobsOfDay, { query: { date } }, { select: officeJobsIn });
+/** While it isn't `subscribed`, changes are fetched only once it is again. */
+export function useJobsOfDay(date: string, subscribed = true): Query<OfficeJob[]> {
+  return useReply(listJobsOfDay, { query: { date } }, { select: officeJobsIn, subscribed });
 }
 
 function copiesIn(reply: unknown, id: string): OfficeJob[] {

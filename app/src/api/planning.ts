@@ -19,6 +19,8 @@ import {
   type FirstSteps,
   hasStepsLeft,
 } from '@berlina/domain/planning/overview';
+import { vehicles } from '@berlina/domain/registries/endpoints';
+import type { Vehicle } from '@berlina/domain/registries/schemas';
 
 import { type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
 
@@ -50,6 +52,10 @@ export function useJobSearch(q: string): PagedQuery<OfficeJob> {
 export function useSuggestedCrews(id: string): Query<ReplyOf<typeof suggestCrews>> {
   // Never from memory: the list would change order under a finger that is about to assign.
   return useReply(suggestCrews, { params: { id } }, { gcTime: 0 });
+}
+
+export function useFleet(): Query<Vehicle[]> {
+  return useReply(vehicles.list, { query: { limit: 500 } }, { select: ({ items }) => items });
 }
 
 export function useAbsences(): Query<ReplyOf<typeof listAbsences>['items']> {

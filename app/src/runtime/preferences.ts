@@ -17,6 +17,8 @@ export interface Preferences {
   driving: boolean;
   expensePaidBy: 'driver' | 'company';
   locationExplained: boolean;
+  /** How a wide screen shows Day. */
+  dayView: 'list' | 'driver' | 'vehicle';
 }
 
 export interface PreferenceStore extends StoreApi<Preferences> {
@@ -33,6 +35,7 @@ export function createPreferences(storage: KeyValueStore): PreferenceStore {
     driving: false,
     expensePaidBy: 'driver',
     locationExplained: false,
+    dayView: 'driver',
   }));
   // Only what was chosen is stored, so the language follows the system until someone picks one.
   let chosen: Partial<Preferences> = {};

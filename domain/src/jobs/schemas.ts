@@ -90,6 +90,7 @@ export const officeJob = sharedJob.extend({
   driverPhone: z.string().nullable(),
   /** A driver has an alert about this job that they haven't opened. */
   alertUnseen: z.boolean(),
+  unseenBy: z.array(z.object({ name: z.string(), phone: z.string().nullable() })),
   /** A driver's report crossed an office change, and waits to be accepted or discarded. */
   needsReview: z.boolean(),
   updatedAt: z.string(),

@@ -16,6 +16,10 @@ export const absence = z.object({
 });
 export type Absence = z.infer<typeof absence>;
 
+export function absencesOn(date: string, absences: Absence[] = []): Absence[] {
+  return absences.filter(({ firstDay, lastDay }) => firstDay <= date && date <= lastDay);
+}
+
 export function isOfCrew(away: Absence, crew: Pick<Absence, 'driverId' | 'vehicleId'>): boolean {
   return [crew.driverId, crew.vehicleId].includes(away.driverId ?? away.vehicleId);
 }

@@ -36,6 +36,11 @@ const officeColumns = sql`
   exists (
     select from notifications where company_id = j.company_id and job_id = j.id and read_at is null
   ) as alert_unseen,
+  array(
+    select json_build_object('name', name, 'phone', phone) from members where id = any(array(
+      select member_id from notifications where company_id = j.company_id and job_id = j.id and read_at is null
+    )) order by name
+  ) as unseen_by,
   exists (
     select from driver_actions where company_id = j.company_id and job_id = j.id and review = 'pending'
   ) as needs_review`;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { clockOf, dayOf } from '@berlina/domain/core/time';
@@ -20,16 +20,18 @@ interface Props extends PropsWithChildren {
   job: OfficeJob;
   /** For a list that spans several days. */
   dated?: boolean;
+  /** More `Detail`s, after the driver and vehicle. */
+  details?: ReactNode;
 }
 
 /** A job in any of the office's lists. A tap opens it. Its children, such as buttons, stand below. */
-export function JobCard({ job, dated, children }: Props): ReactElement {
+export function JobCard({ job, dated, details, children }: Props): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
   const navigation = useNavigation();
 
   return (
-    <Card outline={job.status === 'unassigned' ? 'warningLine' : undefined}>
+    <Card outline={job.status === 'unassigned' || job.needsReview ? 'warningLine' : undefined}>
       <Touchable onPress={() => navigation.navigate('Job', { jobId: job.id })} style={styles.summary}>
         <Row gap="sm" spread wrap>
           <Text variant={dated ? 'heading' : 'time'} figures>
@@ -49,6 +51,8 @@ export function JobCard({ job, dated, children }: Props): ReactElement {
           <Detail icon="account-outline" text={job.driverName} />
           <Detail icon="car-outline" text={job.vehiclePlate} />
           <Detail icon="handshake-outline" text={job.supplierName} />
+          {details}
+          {job.needsReview && <Detail icon="file-compare" colour="warning" text={t('day.needsReview')} />}
         </Details>
       </Touchable>
       {children}

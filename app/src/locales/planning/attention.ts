@@ -4,7 +4,6 @@ export const attention = inBothLanguages({
   en: {
     title: 'Needs attention',
     lead: 'Next 24 h:',
-    all: 'All',
     requests: { one: '1 request', other: '%{count} requests' },
     requestsWaiting: 'Waiting to be confirmed',
     late: { one: '1 not started', other: '%{count} not started' },
@@ -17,7 +16,6 @@ export const attention = inBothLanguages({
   it: {
     title: 'Da gestire',
     lead: 'Prossime 24 h:',
-    all: 'Tutti',
     requests: { one: '1 richiesta', other: '%{count} richieste' },
     requestsWaiting: 'In attesa di conferma',
     late: { one: '1 non iniziato', other: '%{count} non iniziati' },

@@ -11,11 +11,9 @@ export const away = inBothLanguages({
     lastDay: 'Last day',
     why: 'Reason',
     reason: { sick: 'Sick', leave: 'On leave', workshop: 'Workshop', other: 'Other' },
-    between: '%{from} to %{to}',
     toReassign: { one: '1 job to reassign', other: '%{count} jobs to reassign' },
     covered: 'No jobs to reassign on these days.',
     isAway: '%{name} is away',
-    onLane: 'Away',
     removed: '%{name} is available again',
   },
   it: {
@@ -28,11 +26,9 @@ export const away = inBothLanguages({
     lastDay: 'Ultimo giorno',
     why: 'Motivo',
     reason: { sick: 'Malattia', leave: 'Ferie', workshop: 'Officina', other: 'Altro' },
-    between: 'Da %{from} a %{to}',
     toReassign: { one: '1 servizio da riassegnare', other: '%{count} servizi da riassegnare' },
     covered: 'Nessun servizio da riassegnare in questi giorni.',
     isAway: '%{name} non è disponibile',
-    onLane: 'Non disponibile',
     removed: '%{name} è di nuovo disponibile',
   },
 });

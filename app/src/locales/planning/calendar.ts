@@ -7,9 +7,7 @@ export const calendar = inBothLanguages({
     month: 'Month',
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
-    noJobs: 'No jobs',
     more: 'And %{count} more',
-    notKept: 'Not loaded',
   },
   it: {
     span: 'Mostra',
@@ -17,8 +15,6 @@ export const calendar = inBothLanguages({
     month: 'Mese',
     previousWeek: 'Settimana precedente',
     nextWeek: 'Settimana successiva',
-    noJobs: 'Nessun servizio',
     more: 'E altri %{count}',
-    notKept: 'Non caricato',
   },
 });

@@ -1,0 +1,24 @@
+import type { DayCount } from '@berlina/domain/planning/overview';
+
+import { useMonthCounts } from '@/api/planning';
+import { useFormats } from '@/hooks/use-signed-in';
+import { useTranslate } from '@/hooks/use-translate';
+
+interface DaySummary {
+  weekday: string;
+  count: DayCount | undefined;
+  /** All that the day's cell shows, in words, for screen readers. */
+  label: string;
+}
+
+export function useDaySummary(day: string): DaySummary {
+  const t = useTranslate();
+  const formats = useFormats();
+  const count = useMonthCounts(day.slice(0, 7)).data?.(day);
+  const parts = [
+    formats.day(day, 'full'),
+    count && t('day.jobs', { count: count.jobs }),
+    count?.unassigned && t('attention.unassigned', { count: count.unassigned }),
+  ];
+  return { weekday: formats.day(day, 'weekday'), count, label: parts.filter(Boolean).join(', ') };
+}

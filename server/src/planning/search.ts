@@ -56,8 +56,9 @@ export async function findJobsMatching(
     return findOfficeJobs(db, caller, sql`j.id = any(array(${ids}))`, order);
   }
 
+  const hasComingLeft = last ? sql`(${midnight}, '') <= ${last}` : sql`true`;
   const sides = await Promise.all([
-    findSide(sql`j.pickup_at >= ${midnight}`, sql`>`, sql`asc`),
+    findSide(sql`j.pickup_at >= ${midnight} and ${hasComingLeft}`, sql`>`, sql`asc`),
     findSide(sql`j.pickup_at < ${midnight}`, sql`<`, sql`desc`),
   ]);
   return pageOfJobs(sides.flat(), limit);

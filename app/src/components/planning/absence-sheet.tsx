@@ -45,7 +45,7 @@ export function AbsenceSheet({ absence, onSaved, onClose }: Props): ReactElement
   });
   const { control, setValue } = editor.form;
   const vehicleId = useWatch({ control, name: 'vehicleId' });
-  const { value: driverId, choose, box } = usePickerField({ editor, name: 'driverId', label: t('away.subject') });
+  const { value: driverId, box } = usePickerField({ editor, name: 'driverId', label: t('away.subject') });
   const subjectId = driverId ?? vehicleId;
 
   const choices: Choice<string>[] = [
@@ -60,7 +60,7 @@ export function AbsenceSheet({ absence, onSaved, onClose }: Props): ReactElement
     const isVehicle = fleet.some((vehicle) => vehicle.id === id);
     if (isVehicle !== Boolean(vehicleId)) setValue('reason', isVehicle ? 'workshop' : 'sick');
     setValue('vehicleId', isVehicle ? id : null, { shouldDirty: true });
-    choose(isVehicle ? null : id);
+    setValue('driverId', isVehicle ? null : id, { shouldDirty: true, shouldValidate: true });
   }
 
   return (

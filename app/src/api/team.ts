@@ -1,8 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { listMembers } from '@berlina/domain/accounts/endpoints';
-import type { Member } from '@berlina/domain/accounts/schemas';
+import { type Invitation, previewInvite } from '@berlina/domain/accounts/invites';
+import type { TeamMember } from '@berlina/domain/accounts/team';
+
+import { useServices } from '@/hooks/use-services';
 
 import { type Query, useReply } from './hooks';
 
-export function useMembers(): Query<Member[]> {
+export function useMembers(): Query<TeamMember[]> {
   return useReply(listMembers, {}, { select: ({ items }) => items });
+}
+
+export function useInvitation(token: string): Query<Invitation> {
+  const { api } = useServices();
+  // The token travels in the body, which `useReply` leaves out of its key.
+  return useQuery({
+    queryKey: [previewInvite.url, token],
+    queryFn: () => api.call(previewInvite, { body: { token } }),
+  });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { email, failsWith, id } from '../core/fields';
+import { email, failsWith, id, optional, phone, requiredText } from '../core/fields';
 import { language } from '../core/language';
 
 export const role = z.enum(['owner', 'office', 'driver']);
@@ -39,8 +39,26 @@ export type Session = z.infer<typeof session>;
 
 export const newPassword = z.string().min(8, failsWith('password_too_short')).max(200);
 
-export const credentials = z.object({ email, password: z.string().min(1).max(200), companyId: id.optional() });
+const password = z.string().min(1).max(200);
+
+export const credentials = z.object({ email, password, companyId: id.optional() });
 export type Credentials = z.infer<typeof credentials>;
+
+export const mailedCode = z
+  .string()
+  .overwrite((typed) => typed.replace(/\s/g, ''))
+  .regex(/^\d{6}$/, failsWith('code_incomplete'));
+
+export const passwordReset = z.object({ email, code: mailedCode, password: newPassword, companyId: id.optional() });
+export type PasswordReset = z.infer<typeof passwordReset>;
+
+/** Asked for again before something that can't be undone. */
+export const passwordProof = z.object({ password });
+
+export const passwordChange = passwordProof.extend({ newPassword });
+
+export const profileForm = z.object({ name: requiredText(100), phone: optional(phone) });
+export type ProfileForm = z.infer<typeof profileForm>;
 
 /** The details of `company_choice_needed`. */
 export const companyChoice = z.object({ companies: z.array(company.pick({ id: true, name: true })) });

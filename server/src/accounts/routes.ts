@@ -1,25 +1,84 @@
-import { getMembership, listMembers, signIn, signOut } from '@berlina/domain/accounts/endpoints';
+import {
+  changePassword,
+  deleteAccount,
+  getMembership,
+  requestResetCode,
+  resetPassword,
+  signIn,
+  signOut,
+  updateProfile,
+} from '@berlina/domain/accounts/endpoints';
+import { languageFrom } from '@berlina/domain/core/language';
 
 import { announce } from '../core/live';
-import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
+import { doWork } from '../core/work';
+import { companyRoutes } from './company-routes';
+import { checkOwnPassword, setPassword } from './passwords';
+import { mailResetCode, resetPasswordWith } from './reset-password';
 import { endSession } from './sessions';
 import { signInWith } from './sign-in';
-import { findMembers } from './sql';
+import { findCaller, writeProfile } from './sql';
+import { eraseMember } from './team';
+import { inviteRoutes, teamRoutes } from './team-routes';
 
-export function accountRoutes(server: Server, { db }: Parts): void {
-  server.route({ ...signIn, handler: ({ body }) => signInWith(db, body) });
+function sessionRoutes(server: Server, parts: Parts): void {
+  server.route({ ...signIn, handler: ({ body, ip }) => signInWith(parts, body, ip) });
 
   server.route({
     ...signOut,
     handler: async ({ caller: { companyId, memberId }, sessionToken }) => {
-      await endSession(db, sessionToken);
-      await announce(db, { companyId, memberId, topics: ['team'] });
+      await endSession(parts.db, sessionToken);
+      await announce(parts.db, { companyId, memberId, topics: ['team'] });
       return {};
     },
   });
 
+  server.route({
+    ...requestResetCode,
+    handler: async ({ body, headers, ip }) => {
+      await mailResetCode(parts, body.email, languageFrom(headers['accept-language']), ip);
+      return {};
+    },
+  });
+
+  server.route({ ...resetPassword, handler: ({ body }) => resetPasswordWith(parts, body) });
+}
+
+function ownAccountRoutes(server: Server, parts: Parts): void {
   server.route({ ...getMembership, handler: ({ caller }) => caller });
 
-  server.route({ ...listMembers, handler: async ({ caller }) => wholeList(await findMembers(db, caller.companyId)) });
+  server.route({
+    ...updateProfile,
+    handler: async ({ caller, body }) => {
+      await writeProfile(parts.db, caller, caller.memberId, body);
+      return findCaller(parts.db, caller.memberId);
+    },
+  });
+
+  server.route({
+    ...changePassword,
+    handler: async (request) => {
+      await checkOwnPassword(parts, request);
+      await doWork(parts, request.caller, (work) => setPassword(work, request.body.newPassword, request.sessionToken));
+      return {};
+    },
+  });
+
+  server.route({
+    ...deleteAccount,
+    handler: async (request) => {
+      await checkOwnPassword(parts, request);
+      await doWork(parts, request.caller, (work) => eraseMember(work, request.caller.memberId));
+      return {};
+    },
+  });
+}
+
+export function accountRoutes(server: Server, parts: Parts): void {
+  sessionRoutes(server, parts);
+  ownAccountRoutes(server, parts);
+  teamRoutes(server, parts);
+  inviteRoutes(server, parts);
+  companyRoutes(server, parts);
 }

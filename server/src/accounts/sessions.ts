@@ -1,3 +1,4 @@
+import type { Session } from '@berlina/domain/accounts/schemas';
 import type { Language } from '@berlina/domain/core/language';
 import { Problem } from '@berlina/domain/core/problem';
 
@@ -17,6 +18,14 @@ export async function openSession(
     insert into sessions (token_hash, company_id, member_id, expires_at)
     values (${hashToken(token)}, ${companyId}, ${memberId}, ${freshExpiry})`);
   return token;
+}
+
+export async function sessionFor(db: Db, caller: Caller): Promise<Session> {
+  return { token: await openSession(db, caller), member: caller.member, company: caller.company };
+}
+
+export async function endSessionsOf(db: Db, memberId: string, keptToken = ''): Promise<void> {
+  await db.run(sql`delete from sessions where member_id = ${memberId} and token_hash <> ${hashToken(keptToken)}`);
 }
 
 export async function endSession(db: Db, token: string): Promise<void> {

@@ -1,27 +1,24 @@
 import type { Credentials, Session } from '@berlina/domain/accounts/schemas';
 import { Problem } from '@berlina/domain/core/problem';
 
-import type { Db } from '../core/database';
-import { hashPassword, verifyPassword } from './passwords';
-import { openSession } from './sessions';
-import { findMembershipsByEmail } from './sql';
+import type { Caller } from '../core/access';
+import type { Store } from './attempts';
+import { membershipsOpenedBy } from './passwords';
+import { sessionFor } from './sessions';
 
-export async function signInWith(db: Db, { email, password, companyId }: Credentials): Promise<Session> {
-  const memberships = await findMembershipsByEmail(db, email);
-  // An unknown address takes as long as a wrong password.
-  if (memberships.length === 0) await hashPassword(password);
-
-  const verdicts = await Promise.all(memberships.map(({ passwordHash }) => verifyPassword(passwordHash, password)));
-  const matching = memberships.filter(
-    (found, index) => verdicts[index] && (!companyId || found.companyId === companyId),
-  );
-  if (matching.length === 0) throw new Problem('wrong_credentials');
-
-  const [chosen, ...others] = matching.filter(({ member }) => member.status === 'active');
+/** The one active membership among those that someone has proved to be theirs. With several, they are asked which. */
+export function soleMembership(proven: Caller[]): Caller {
+  const [chosen, ...others] = proven.filter(({ member }) => member.status === 'active');
   if (!chosen) throw new Problem('access_removed');
   if (others.length > 0) {
     const companies = [chosen, ...others].map(({ company: { id, name } }) => ({ id, name }));
     throw new Problem('company_choice_needed', { details: { companies } });
   }
-  return { token: await openSession(db, chosen), member: chosen.member, company: chosen.company };
+  return chosen;
+}
+
+export async function signInWith(store: Store, credentials: Credentials, ip: string): Promise<Session> {
+  const opened = await membershipsOpenedBy(store, { ...credentials, ip });
+  if (opened.length === 0) throw new Problem('wrong_credentials');
+  return sessionFor(store.db, soleMembership(opened));
 }

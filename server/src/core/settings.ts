@@ -1,8 +1,12 @@
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 export class SettingsError extends Error {}
 
 const mustBe = (what: string): { error: string } => ({ error: `must be ${what}` });
+
+const isProxyAddress = (address: string): boolean =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(address) || ipaddr.isValid(address) || ipaddr.isValidCIDR(address);
 
 const environment = z
   .object({
@@ -19,7 +23,6 @@ const environment = z
     ALLOW_PRIVATE_MAILBOXES: z.stringbool(mustBe('true or false')).default(false),
     PORT: z.coerce.number(mustBe('a number')).min(0, mustBe('a port')).max(65535, mustBe('a port')).default(3000),
     HOST: z.string().default('0.0.0.0'),
-    TRUST_PROXY: z.string().default('loopback'),
     APP_ID: z.string().default('com.berlina.app'),
     APPLE_TEAM_ID: z
       .string()
@@ -29,6 +32,11 @@ const environment = z
       .string()
       .regex(/^([A-F\d:]{95}(,\s*|$))+$/, mustBe('fingerprints like 14:6D:E9:…'))
       .optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine((list) => list.split(/\s*,\s*/).every(isProxyAddress), mustBe('a list of addresses, like 10.0.0.0/8'))
+      .default('loopback'),
+    REGISTRATION_OPEN: z.stringbool(mustBe('true or false')).default(true),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], mustBe('silent, error, warn or info')).default('info'),
   })
   .transform((env) => ({
@@ -45,13 +53,15 @@ const environment = z
     appId: env.APP_ID,
     appleTeamId: env.APPLE_TEAM_ID,
     androidFingerprints: env.ANDROID_CERT_SHA256?.match(/[^,\s]+/g),
+    registrationOpen: env.REGISTRATION_OPEN,
     logLevel: env.LOG_LEVEL,
   }));
 
 export type Settings = z.infer<typeof environment>;
 
 export function readSettings(env: Record<string, string | undefined>): Settings {
-  const { data, error } = environment.safeParse(env);
+  // A line such as `PORT=` in an environment file leaves the setting unset.
+  const { data, error } = environment.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
   if (!error) return data;
   const faults = error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
   throw new SettingsError(['Berlina cannot start with these settings:', ...faults].join('\n'));

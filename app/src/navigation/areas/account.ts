@@ -1,8 +1,11 @@
+import { CompanyScreen } from '@/screens/settings/company/company-screen';
+import { DriverSettingsScreen, OfficeSettingsScreen } from '@/screens/settings/settings-screens';
+import { TeamScreen } from '@/screens/settings/team/team-screen';
+
 import type { StackScreens, Tab } from '../routes';
 
 export type AccountParams = {
   SignIn: undefined;
-  ForgotPassword: undefined;
   AcceptInvite: { token: string };
   OfficeSettings: undefined;
   Team: undefined;
@@ -11,6 +14,12 @@ export type AccountParams = {
 
 export const accountScreens: StackScreens = {};
 
-export const accountTabs: Tab[] = [];
+export const accountTabs: Tab[] = [
+  { name: 'Settings', path: 'my-settings', icon: 'cog-outline', component: DriverSettingsScreen },
+];
 
-export const companyScreens: StackScreens = {};
+export const companyScreens: StackScreens = {
+  OfficeSettings: { path: 'settings', component: OfficeSettingsScreen },
+  Team: { path: 'settings/team', component: TeamScreen },
+  Company: { path: 'settings/company', component: CompanyScreen },
+};

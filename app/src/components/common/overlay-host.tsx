@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -65,12 +65,8 @@ function QuestionPanel({
   answer,
 }: Question & { answer: (agreed: boolean) => void }): ReactElement {
   const t = useTranslate();
-  // It would cover the answers.
-  useEffect(() => {
-    if (Keyboard.isVisible()) Keyboard.dismiss();
-  }, []);
   return (
-    <Panel topmost label={title} onClose={() => answer(false)}>
+    <Panel label={title} onClose={() => answer(false)}>
       <View style={styles.question}>
         <SectionTitle title={title} />
         {message ? <Text colour="secondary">{message}</Text> : null}

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -15,15 +15,21 @@ interface Props extends PropsWithChildren {
   tall?: boolean;
   /** Drawn over the panel and its backdrop. */
   above?: ReactNode;
-  /**
-   * For a panel that may close together with the sheet under it. iOS would dismiss only the upper of two modals and
-   * leave the app frozen behind the other, so there this one is no modal.
-   */
-  topmost?: boolean;
+}
+
+const InPanel = createContext(false);
+
+/**
+ * When two modals close in one step, iOS dismisses only the upper one and leaves the app frozen behind the other. So
+ * there a panel inside a panel is no modal. It also covers the system's sheets: open those from the outer panel only.
+ */
+function OverModal({ children }: PropsWithChildren): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  return <FullWindowOverlay>{children}</FullWindowOverlay>;
 }
 
 /** The frame of sheets and questions: at the foot of a phone, centred on a wide screen. Back and Escape close it. */
-export function Panel({ label, onClose, tall, above, topmost, children }: Props): ReactElement {
+export function Panel({ label, onClose, tall, above, children }: Props): ReactElement {
   // Not the colours of the card that opened it.
   const palette = useAppPalette();
   const insets = useSafeAreaInsets();
@@ -44,7 +50,7 @@ export function Panel({ label, onClose, tall, above, topmost, children }: Props)
     </PaletteContext>
   );
 
-  if (topmost && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  if (use(InPanel) && Platform.OS === 'ios') return <OverModal>{content}</OverModal>;
   return (
     <Modal
       transparent
@@ -54,7 +60,7 @@ export function Panel({ label, onClose, tall, above, topmost, children }: Props)
       aria-label={label}
       onRequestClose={onClose}
     >
-      {content}
+      <InPanel value>{content}</InPanel>
     </Modal>
   );
 }

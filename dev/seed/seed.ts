@@ -16,7 +16,7 @@ export async function seedIfEmpty(berlina: SeedTarget): Promise<void> {
   const registries = await seedRegistries(team);
   await seedJobs(team, registries);
   await seedPlanning(team, registries);
-  await seedRequests(team, registries);
+  await seedRequests(team);
   await seedBilling(team, registries);
   await seedAlerts(team);
 }

@@ -8,6 +8,8 @@ create table booking_requests (
     case when status = 'pending' and kind = 'other' then 'other' else status end
   ) stored,
   received_at timestamptz(3) not null default now(),
+  -- Orders those that were received in the same second.
+  arrival bigint generated always as identity,
 
   -- The message. An email has a fingerprint, so that it is listed once however often it is fetched.
   fingerprint bytea,
@@ -35,7 +37,8 @@ create table booking_requests (
   return_job_id uuid,
   reject_reason text,
   reply_mail_id uuid references outgoing_mail on delete set null,
-  opened_at timestamptz,
+  reply_over_limit boolean not null default false,
+  opened_at timestamptz(3),
   reminded_at timestamptz,
   -- When it entered its tray.
   filed_at timestamptz(3) not null default now(),
@@ -80,6 +83,9 @@ create table mailboxes (
   -- How far it has been read. The server's ids hold only as long as uid_validity stays the same.
   uid_validity text not null,
   last_uid bigint not null,
+  read_at timestamptz not null default now(),
+  -- Set when the ids start again: mail that arrived before this has been dealt with.
+  not_before timestamptz,
   checking_until timestamptz,
   checked_at timestamptz not null default now(),
   problem text

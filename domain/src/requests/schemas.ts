@@ -4,7 +4,7 @@ import { day, email, id, optional, phone, requiredText, text } from '../core/fie
 import { language } from '../core/language';
 import { address, flightNumber, passengerCount } from '../jobs/plan';
 import { officeJob } from '../jobs/schemas';
-import { highlight, parsedRequest, requestKind } from './reading';
+import { highlight, type ParsedRequest, parsedRequest, requestKind } from './reading';
 
 export const MAX_MESSAGE_BYTES = 25 * 1024 * 1024;
 
@@ -76,6 +76,12 @@ export const tripForm = z.object({
   returnTime: optional(clock),
 });
 
+/** The trip with a blank for each value that no job could hold. */
+export function validTrip(values: Partial<Record<keyof ParsedRequest, unknown>>): ParsedRequest {
+  const valid = tripForm.keyof().options.filter((field) => tripForm.shape[field].safeParse(values[field]).success);
+  return tripForm.parse(Object.fromEntries(valid.map((field) => [field, values[field]])));
+}
+
 export const requestForm = tripForm.extend({ fromEmail: optional(email), notes: optional(text(2000)) });
 
 type Changes<Shape> = {
@@ -102,11 +108,16 @@ export type Rejection = z.infer<typeof rejection>;
 
 export const pastedText = z.object({ text: requiredText(50_000) });
 
+const glance = bookingRequest.pick({ id: true, kind: true, fromEmail: true, fromName: true, parsed: true });
+export type RequestGlance = z.infer<typeof glance>;
+
 export const requestSummary = z.object({
   waiting: z.number(),
   unopenedOthers: z.number(),
   /** The newest that nobody has opened, for telling the office. */
-  unopened: z.array(bookingRequest.pick({ id: true, kind: true, fromEmail: true, fromName: true, parsed: true })),
+  unopened: z.array(glance),
+  /** Those whose reply could not be delivered, until somebody opens them. */
+  undelivered: z.array(glance),
   mailboxProblem: z.string().nullable(),
 });
 export type RequestSummary = z.infer<typeof requestSummary>;

@@ -26,3 +26,22 @@ export type Mailbox = z.infer<typeof mailbox>;
 
 export const requestSources = z.object({ mailbox: mailbox.nullable(), bookingUrl: z.string(), formUrl: z.string() });
 export type RequestSources = z.infer<typeof requestSources>;
+
+const imapHosts = new Map([
+  ['icloud', 'imap.mail.me.com'],
+  ['me', 'imap.mail.me.com'],
+  ['yahoo', 'imap.mail.yahoo.com'],
+  ['libero', 'imapmail.libero.it'],
+  ['virgilio', 'in.virgilio.it'],
+]);
+
+/** A first guess at the server that holds an address's mail. */
+export function usualImapHost(address: string): string {
+  const [, domain] = address.trim().toLowerCase().split('@');
+  return domain ? (imapHosts.get(domain.replace(/\.(com|it|co\.uk)$/, '')) ?? `imap.${domain}`) : '';
+}
+
+/** Microsoft's servers take only its own sign-in. */
+export function refusesPasswords(host: string): boolean {
+  return /(^|\.)(outlook|hotmail|live|office365)\./i.test(host);
+}

@@ -1,3 +1,5 @@
 import type { Chore } from '../core/chores';
+import { watchMailboxes, watchMailboxesBetweenMinutes } from './mailbox/watch-mailboxes';
+import { remindOffice } from './remind-office';
 
-export const requestChores: Chore[] = [];
+export const requestChores: Chore[] = [watchMailboxes, watchMailboxesBetweenMinutes, remindOffice];

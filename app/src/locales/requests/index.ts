@@ -1,1 +1,2 @@
-export {};
+export { requests } from './requests';
+export { requestSources } from './sources';

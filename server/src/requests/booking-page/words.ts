@@ -1,0 +1,43 @@
+import { inBothLanguages } from '@berlina/domain/core/language';
+
+export const words = inBothLanguages({
+  en: {
+    title: 'Book a chauffeur',
+    lead: 'Tell us about your trip, and we will confirm it by email.',
+    trip: 'Your trip',
+    addReturn: 'Add a return trip',
+    contact: 'Your details',
+    optional: 'optional',
+    send: 'Request booking',
+    privacy: (company: string) => `${company} uses these details to answer your request and run your trip.`,
+    call: 'Or call',
+    otherLanguage: { code: 'it', name: 'Italiano' },
+    sentTitle: 'Request sent',
+    sentLead: 'Thank you. It has reached our office.',
+    next: 'What happens next',
+    nextSteps: 'We check that a car is free and reply by email. Your trip is booked once you have our confirmation.',
+    again: 'Book another trip',
+    missingTitle: 'No booking page here',
+    missingLead: 'Check the address, or ask the company for its link.',
+  },
+  it: {
+    title: 'Prenota un autista',
+    lead: 'Ci descriva il viaggio: le daremo conferma via email.',
+    trip: 'Il viaggio',
+    addReturn: 'Aggiungi il ritorno',
+    contact: 'I suoi dati',
+    optional: 'facoltativo',
+    send: 'Invia la richiesta',
+    privacy: (company: string) => `${company} usa questi dati per rispondere alla richiesta e svolgere il servizio.`,
+    call: 'Oppure chiami',
+    otherLanguage: { code: 'en', name: 'English' },
+    sentTitle: 'Richiesta inviata',
+    sentLead: 'Grazie. È arrivata al nostro ufficio.',
+    next: 'Che cosa succede ora',
+    nextSteps:
+      'Verifichiamo la disponibilità e le rispondiamo via email. Il viaggio è prenotato quando riceve la conferma.',
+    again: 'Prenota un altro viaggio',
+    missingTitle: 'Pagina di prenotazione non trovata',
+    missingLead: 'Controlli l’indirizzo o chieda il link all’azienda.',
+  },
+});

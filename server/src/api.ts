@@ -4,6 +4,8 @@ import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { billingRoutes } from './billing/routes';
 import { planningRoutes } from './planning/routes';
+import { recordRoutes } from './records/routes';
+import { keptEntryRoutes } from './registries/kept-entries';
 import { requestRoutes } from './requests/routes';
 import { guardAccess } from './core/access';
 import { healthRoutes } from './core/health';
@@ -34,5 +36,7 @@ export function addApiRoutes(api: Server, parts: Parts): void {
   healthRoutes(api, parts);
   jobRoutes(api, parts);
   liveRoutes(api, parts);
+  keptEntryRoutes(api, parts);
+  recordRoutes(api, parts);
   registryRoutes(api, parts);
 }

@@ -4,6 +4,8 @@ import type { Endpoint, InputOf, Topic } from '@berlina/domain/core/endpoint';
 import { pathOf } from '@berlina/domain/core/path';
 import { MINUTE_MS } from '@berlina/domain/core/time';
 
+export const FRESH_FOR_MS = MINUTE_MS;
+
 export function createReplyCache(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -11,7 +13,7 @@ export function createReplyCache(): QueryClient {
       queries: {
         networkMode: 'always',
         retry: false,
-        staleTime: MINUTE_MS,
+        staleTime: FRESH_FOR_MS,
         gcTime: 30 * MINUTE_MS,
         refetchOnWindowFocus: false,
       },

@@ -11,25 +11,44 @@ import {
   type WorkingRegistry,
 } from '@berlina/domain/registries/activity';
 import { countEntries, identity, listCategories, registries, type Removal } from '@berlina/domain/registries/endpoints';
+import { getKeptEntries, KEPT_ENTRIES, searchKept } from '@berlina/domain/registries/kept-entries';
 import type { Entry, EntryOf, EntryValues, RegistryName, RegistrySearch } from '@berlina/domain/registries/schemas';
 
-import { useServices } from '@/hooks/use-services';
+import { useOnline, useServices } from '@/hooks/use-services';
 
 import { cacheKeyOf } from './cache';
 import { type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
 
 const itemsOf = <Item>({ items }: { items: Item[] }): Item[] => items;
 
+/** The entries that are kept on the device. The office's cache fetches them, not this hook. */
+function useKeptEntries<Name extends RegistryName>(registry: Name): EntryOf[Name][] | undefined {
+  return useReply(getKeptEntries, {}, { enabled: false }).data?.[registry] as EntryOf[Name][] | undefined;
+}
+
+/** The server's answer or, offline and until that comes, the device's own. */
 export function useEntries<Name extends RegistryName>(
   registry: Name,
   query: Partial<RegistrySearch>,
 ): PagedQuery<EntryOf[Name]> {
-  return usePagedReply(registries[registry as RegistryName].list, { query }) as PagedQuery<EntryOf[Name]>;
+  const fetched = usePagedReply(registries[registry as RegistryName].list, { query }) as PagedQuery<EntryOf[Name]>;
+  const kept = useKeptEntries(registry);
+  const isOnline = useOnline();
+  if (!kept || query.show === 'archived' || (isOnline && fetched.data)) return fetched;
+
+  const { q = '', clientId } = query;
+  const data = searchKept(kept, q).filter((entry) => !clientId || ('clientId' in entry && entry.clientId === clientId));
+  const mayMislead = data.length === 0 || kept.length === KEPT_ENTRIES;
+  return isOnline && mayMislead ? fetched : { ...fetched, data };
 }
 
 export function useEntry<Name extends RegistryName>(registry: Name, id: string | null): Query<EntryOf[Name]> {
   const { get } = registries[registry as RegistryName];
-  return useReply(get, { params: { id: id ?? '' } }, { enabled: Boolean(id) }) as Query<EntryOf[Name]>;
+  const { data, error, refetch } = useReply(get, { params: { id: id ?? '' } }, { enabled: Boolean(id) }) as Query<
+    EntryOf[Name]
+  >;
+  const kept = useKeptEntries(registry);
+  return { data: data ?? kept?.find((entry) => entry.id === id), error, refetch };
 }
 
 /** Gives `useEntry` an entry that a list or a save has just brought, so that it shows with no wait. */

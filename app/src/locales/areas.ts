@@ -6,6 +6,7 @@ export * from './driving';
 export * from './editor';
 export * from './job';
 export * from './planning';
+export * from './records';
 export * from './registries';
 export * from './requests';
 export * from './tabs';

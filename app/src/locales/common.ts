@@ -34,6 +34,7 @@ export const common = inBothLanguages({
     offline: {
       title: 'Offline.',
       readOnly: 'Changes need a connection.',
+      partlyKept: 'Offline, only the %{kept} most recently used entries are here.',
       notKept: 'This is not saved on this device. It opens when you are back online.',
     },
     unsaved: {
@@ -77,6 +78,7 @@ export const common = inBothLanguages({
     offline: {
       title: 'Offline.',
       readOnly: 'Per le modifiche serve la connessione.',
+      partlyKept: 'Offline ci sono solo le %{kept} voci usate più di recente.',
       notKept: 'Non è salvato su questo dispositivo. Si aprirà quando torni online.',
     },
     unsaved: {

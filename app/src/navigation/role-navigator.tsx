@@ -12,6 +12,7 @@ import { openScreens, visitorScreens } from './visitor-navigator';
 interface Destination {
   component: unknown;
   path?: string;
+  alias?: string[];
   screens?: Record<string, string>;
 }
 
@@ -25,7 +26,8 @@ const office = { OfficeTabs: tabsDestination(officeTabs), ...officeScreens };
 
 function destinationsOf(role: Role | undefined, isDriving: boolean): Record<string, Destination> {
   if (!role) return visitorScreens;
-  if (role === 'driver') return driver;
+  // A driver may be sent the office's link to a job.
+  if (role === 'driver') return { ...driver, MyJob: { ...(driver.MyJob as Destination), alias: ['jobs/:jobId'] } };
   return isDriving ? { ...driver, ...office } : { ...office, ...driver };
 }
 

@@ -6,6 +6,7 @@ import { type MemberStorage, memberStorage } from '@/offline/member-storage';
 import { type Driving, startDriving } from './driving';
 import { keepRepliesFresh } from './live-updates';
 import { watchAlerts } from './alert-watch';
+import { keepOfficeData } from './office-cache';
 import { watchRequests } from './request-watch';
 import type { Services } from './services';
 
@@ -21,7 +22,13 @@ function startMemberRuntime(services: Services, membership: Membership): MemberR
   const storage = memberStorage(services.device.storage, services.config.serverUrl, membership);
   const alerts = watchAlerts(services, storage);
   const driving = startDriving(services, membership.member.id, storage);
-  const stops = [driving.stop, keepRepliesFresh(services), alerts.close, watchRequests(services, storage)];
+  const stops = [
+    driving.stop,
+    keepRepliesFresh(services),
+    keepOfficeData(services, storage),
+    alerts.close,
+    watchRequests(services, storage),
+  ];
 
   return {
     ...driving,

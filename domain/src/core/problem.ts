@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { accountProblems } from '../accounts/problems';
 import { drivingProblems } from '../driving/problems';
 import { jobProblems } from '../jobs/problems';
+import { recordProblems } from '../records/problems';
 import { registryProblems } from '../registries/problems';
 import { billingProblems } from '../billing/problems';
 import { planningProblems } from '../planning/problems';
@@ -19,6 +20,7 @@ const problems = {
   ...billingProblems,
   ...planningProblems,
   ...requestProblems,
+  ...recordProblems,
   ...registryProblems,
 } satisfies ProblemList;
 

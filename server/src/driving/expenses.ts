@@ -1,8 +1,10 @@
 import { Problem } from '@berlina/domain/core/problem';
+import { shiftMonth } from '@berlina/domain/core/time';
 import type { ExpenseAction } from '@berlina/domain/driving/actions';
 import type { DriverExpense } from '@berlina/domain/driving/snapshot';
 import { changesBetween } from '@berlina/domain/jobs/history';
 
+import type { Caller } from '../core/access';
 import { type Db, type Sql, sql } from '../core/database';
 import type { Work } from '../core/work';
 import { insertHistory } from '../jobs/sql';
@@ -19,6 +21,16 @@ export function findExpenses(db: Db, companyId: string, condition: Sql): Promise
     from expenses e where e.company_id = ${companyId} and (${condition}) order by e.created_at, e.id`);
 }
 
+/** A condition on `e`: recorded in this month, in the company's zone. */
+export function spentIn({ company: { timeZone } }: Caller, month: string): Sql {
+  return sql`e.created_at >= day_start(${`${month}-01`}, ${timeZone})
+    and e.created_at < day_start(${`${shiftMonth(month, 1)}-01`}, ${timeZone})`;
+}
+
+export function findMonthExpenses(db: Db, caller: Caller, driverId: string, month: string): Promise<DriverExpense[]> {
+  return findExpenses(db, caller.companyId, sql`e.driver_id = ${driverId} and ${spentIn(caller, month)}`);
+}
+
 /** An expense that the caller may see: a driver's own, or any for the office. */
 export async function findOwnExpense({ tx, caller }: Pick<Work, 'tx' | 'caller'>, id: string): Promise<DriverExpense> {
   const [expense] = await findExpenses(tx, caller.companyId, sql`e.id = ${id}`);
@@ -27,12 +39,12 @@ export async function findOwnExpense({ tx, caller }: Pick<Work, 'tx' | 'caller'>
   return expense;
 }
 
-export async function applyExpense(work: Work, action: ExpenseAction): Promise<void> {
+export async function applyExpense(work: Work, action: ExpenseAction, driverId: string): Promise<void> {
   const { tx, caller } = work;
   if (action.kind === 'addExpense') {
     await tx.run(sql`
       insert into expenses (company_id, id, job_id, driver_id, type, amount_cents, paid_by, created_at)
-      values (${caller.companyId}, ${action.actionId}, ${action.jobId}, ${caller.memberId}, ${action.type},
+      values (${caller.companyId}, ${action.actionId}, ${action.jobId}, ${driverId}, ${action.type},
         ${action.amountCents}, ${action.paidBy}, ${action.at})`);
     return insertHistory(tx, caller, action.jobId, 'expenseAdded', changesBetween(NO_EXPENSE, action, FIELDS));
   }

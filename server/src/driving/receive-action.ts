@@ -59,7 +59,7 @@ export async function receiveAction(work: Work, sent: DriverAction): Promise<Act
       ${outcome === 'held' ? 'pending' : null})`);
 
   // A review keeps the expenses whichever way it goes, so they are stored at once and their receipts can follow.
-  if (!isProgress(action)) await applyExpense(work, action);
+  if (!isProgress(action)) await applyExpense(work, action, caller.memberId);
   else if (outcome === 'applied') await applyProgress(work, job, action);
 
   if (outcome === 'held' && !background.hasHeldAction) await insertHistory(tx, caller, jobId, 'reportHeld', []);

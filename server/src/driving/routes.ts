@@ -1,12 +1,10 @@
-import { shiftMonth } from '@berlina/domain/core/time';
 import type { DriverAction } from '@berlina/domain/driving/actions';
 import { actionEndpoints, getSnapshot, listMyExpenses } from '@berlina/domain/driving/endpoints';
 
-import { sql } from '../core/database';
 import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
 import { doWork } from '../core/work';
-import { findExpenses } from './expenses';
+import { findMonthExpenses } from './expenses';
 import { positionRoutes } from './positions';
 import { receiptRoutes } from './receipt-routes';
 import { receiveAction } from './receive-action';
@@ -35,11 +33,7 @@ export function drivingRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...listMyExpenses,
-    handler: async ({ caller: { companyId, memberId, company }, query: { month } }) => {
-      const inMonth = sql`e.driver_id = ${memberId} and e.created_at >= day_start(${`${month}-01`}, ${company.timeZone})
-        and e.created_at < day_start(${`${shiftMonth(month, 1)}-01`}, ${company.timeZone})`;
-      return wholeList(await findExpenses(db, companyId, inMonth));
-    },
+    handler: async ({ caller, query }) => wholeList(await findMonthExpenses(db, caller, caller.memberId, query.month)),
   });
 
   positionRoutes(server, parts);

@@ -11,7 +11,7 @@ export function describeAction(action: DriverAction, t: Translate, formats: Form
     case 'close': {
       const facts = [
         t('unsent.action.close', { km: formats.km(action.endKm) }),
-        action.paid && action.paymentMethod && t(`closing.paidBy.${action.paymentMethod}`),
+        action.paid && action.paymentMethod && t(`closing.paidBy.${action.paymentMethod}`).toLowerCase(),
         action.receivedCents !== null && formats.money(action.receivedCents),
         action.noShow && t('closing.noShow'),
         action.note,
@@ -23,7 +23,7 @@ export function describeAction(action: DriverAction, t: Translate, formats: Form
       return t(`unsent.action.${action.kind}`, {
         type: t(`job.expenseType.${action.type}`),
         amount: formats.money(action.amountCents),
-        payer: t(`expenses.payer.${action.paidBy}`).toLowerCase(),
+        payer: t(`record.payer.${action.paidBy}`).toLowerCase(),
       });
     default:
       return t(`unsent.action.${action.kind}`);

@@ -11,6 +11,7 @@ import { useTranslate } from '@/hooks/use-translate';
 import { useWide } from '@/hooks/use-wide';
 
 import { EntryRow, registryIcons } from './entry-row';
+import { KeptEntriesNote } from './kept-entries-note';
 import { PaperChips } from './paper-chips';
 
 interface Props<Name extends RegistryName> {
@@ -38,6 +39,7 @@ export function EntrySearch<Name extends RegistryName>({
   return (
     <>
       <SearchBox label={t('common.search')} value={typed} onChange={onType} autoFocus={useWide()} />
+      <KeptEntriesNote registry={registry} />
       <CardList
         query={{ ...found, data: found.data?.filter(({ id }) => id !== otherThanId) }}
         topOn={q}

@@ -5,8 +5,8 @@ import { isOpen } from '@berlina/domain/jobs/status';
 import { Banner } from '@/components/common/banner';
 import { Card } from '@/components/common/card';
 import { Fact, Facts } from '@/components/common/facts';
+import { RunFacts } from '@/components/driving/run-facts';
 import { useTimeWords } from '@/hooks/use-clock';
-import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyJob } from '@/offline/driver-view';
 
@@ -25,11 +25,8 @@ export function PaymentNotice({ job: { paymentMethod, paid, status } }: { job: M
 
 export function JobFacts({ job }: { job: MyJob }): ReactElement {
   const t = useTranslate();
-  const formats = useFormats();
   const { duration } = useTimeWords();
-  const { startKm, endKm, paymentMethod } = job;
-  const moment = (at: string | null, km: number | null = null): string =>
-    [at && formats.time(at), km !== null && formats.km(km)].filter(Boolean).join(', ');
+  const { paymentMethod } = job;
 
   return (
     <Card>
@@ -46,15 +43,7 @@ export function JobFacts({ job }: { job: MyJob }): ReactElement {
           )}
         />
         <Fact label={t('myJobs.duration')} value={job.durationMinutes ? duration(job.durationMinutes) : null} />
-        <Fact label={t('closing.start')} value={moment(job.startedAt, startKm)} />
-        <Fact label={t('myJobs.arrived')} value={moment(job.arrivedAt)} />
-        <Fact label={t('myJobs.onBoard')} value={job.noShow ? t('closing.noShow') : moment(job.boardedAt)} />
-        <Fact label={t('closing.end')} value={moment(job.closedAt, endKm)} />
-        <Fact
-          label={t('closing.distance')}
-          value={startKm !== null && endKm !== null ? formats.km(endKm - startKm) : null}
-        />
-        <Fact fullWidth label={t('closing.note')} value={job.driverNote} />
+        <RunFacts job={job} />
       </Facts>
     </Card>
   );

@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/screen';
 import { SyncBanner } from '@/components/driving/sync-banner';
 import { useNow, useTimeWords, useToday } from '@/hooks/use-clock';
 import { useDriverState } from '@/hooks/use-my-jobs';
+import { useOnline } from '@/hooks/use-services';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyJob } from '@/offline/driver-view';
@@ -27,6 +28,7 @@ export function MyJobsScreen(): ReactElement {
   const { dayName } = useTimeWords();
   const today = useToday();
   const now = useNow();
+  const isOnline = useOnline();
   const jobs = useDriverState('jobs');
 
   const open = jobs.filter(({ status }) => isOpen(status));
@@ -56,6 +58,7 @@ export function MyJobsScreen(): ReactElement {
         />
       }
     >
+      {!isOnline && <LastUpdate />}
       <GroupedJobs
         jobs={[...open.filter((job) => job !== hero), ...done]}
         groupOf={groupOf}
@@ -70,7 +73,7 @@ export function MyJobsScreen(): ReactElement {
           )
         }
         empty={<></>}
-        footer={<LastUpdate />}
+        footer={isOnline ? <LastUpdate /> : undefined}
       />
     </Screen>
   );

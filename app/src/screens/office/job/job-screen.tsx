@@ -14,6 +14,7 @@ import { useOnline } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { JobRecord } from '../job-record/job-record';
 import { CancellationBanner } from './cancellation';
 import { ChangeList } from './change-list';
 import { JobActions } from './job-actions';
@@ -61,7 +62,12 @@ function StoredJob({ job, history }: { job: OfficeJob; history: ReactElement }):
 
   const header = { title: t('job.title', { reference }), actions: <StatusChip status={job.status} /> };
   // What became of the job stands above its plan.
-  const outcome = <CancellationBanner job={job} />;
+  const outcome = (
+    <>
+      <CancellationBanner job={job} />
+      <JobRecord job={job} />
+    </>
+  );
 
   // A connection that drops in the middle of an edit leaves the form in place, with Save waiting for it.
   if (!isOnline && !editor.hasUnsavedChanges) {

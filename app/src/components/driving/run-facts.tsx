@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { dayIn, dayOf } from '@berlina/domain/core/time';
+import type { SharedJob } from '@berlina/domain/jobs/schemas';
+
+import { Fact } from '@/components/common/facts';
+import { useSignedIn } from '@/hooks/use-signed-in';
+import { useTranslate } from '@/hooks/use-translate';
+
+/** A job's times and kilometres, to stand in `Facts`. Its children come before the driver's note. */
+export function RunFacts({ job, children }: PropsWithChildren<{ job: SharedJob }>): ReactElement {
+  const t = useTranslate();
+  const { formats, company } = useSignedIn();
+  const { startKm, endKm } = job;
+
+  function moment(at: string | null, km: number | null = null): string {
+    const when =
+      at && (dayIn(company.timeZone, at) === dayOf(job.pickupAt) ? formats.time(at) : formats.dayAndTime(at, 'short'));
+    return [when, km !== null && formats.km(km)].filter(Boolean).join(', ');
+  }
+
+  return (
+    <>
+      <Fact label={t('closing.start')} value={moment(job.startedAt, startKm)} />
+      <Fact label={t('closing.end')} value={moment(job.closedAt, endKm)} />
+      <Fact label={t('myJobs.arrived')} value={moment(job.arrivedAt)} />
+      <Fact label={t('myJobs.onBoard')} value={job.noShow ? t('closing.noShow') : moment(job.boardedAt)} />
+      <Fact
+        label={t('closing.distance')}
+        value={startKm !== null && endKm !== null ? formats.km(endKm - startKm) : null}
+      />
+      {children}
+      <Fact fullWidth label={t('closing.note')} value={job.driverNote} />
+    </>
+  );
+}

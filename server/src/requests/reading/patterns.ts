@@ -3,6 +3,9 @@
  * and every look around a match has a fixed reach, so reading time grows linearly with the text.
  */
 
+/** Of one kind in one passage. A booking has a handful. */
+export const MAX_MENTIONS = 40;
+
 export interface Span {
   start: number;
   end: number;
@@ -31,13 +34,18 @@ export function exactly(words: string): RegExp {
   return pattern`^${words}$`;
 }
 
+/** The patterns are long, and `matchAll` would copy one at every call. */
+const repeating = new WeakMap<RegExp, RegExp>();
+
 export function matchesOf(regex: RegExp, text: string): Match[] {
-  return Array.from(text.matchAll(new RegExp(regex, 'g')), (match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-    text: match[0],
-    groups: match.groups ?? {},
-  }));
+  const every = repeating.get(regex) ?? new RegExp(regex, `g${regex.flags}`);
+  repeating.set(regex, every);
+  const matches: Match[] = [];
+  for (let match = every.exec(text); match; match = every.exec(text)) {
+    matches.push({ start: match.index, end: every.lastIndex, text: match[0], groups: match.groups ?? {} });
+    if (!match[0]) every.lastIndex++;
+  }
+  return matches;
 }
 
 /** Hides what has been recognised from later patterns, keeping every position. */

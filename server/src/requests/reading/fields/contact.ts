@@ -18,10 +18,13 @@ function readPhone(source: Scan): Found<string> | undefined {
   return likeliest.find((phone) => phone.isMobile) ?? likeliest[0];
 }
 
-function writerName({ author, body, signature }: Part): Found<string> | null {
+function writerName({ origin, author, body, signature }: Part): Found<string> | null {
   const headerName = personNamed(author.name ?? '');
   const written = firstAnswer([signature, body], (source) => readOwnName(source, headerName, source === signature));
-  return written ?? (isFullName(headerName) ? { ...NOT_IN_TEXT, value: headerName } : null);
+  return (
+    written ??
+    (headerName && (isFullName(headerName) || origin === 'latest') ? { ...NOT_IN_TEXT, value: headerName } : null)
+  );
 }
 
 /** The lead passenger's name and phone, each of them the writer's when the message gives no other. */
@@ -31,7 +34,10 @@ export function readContact(parts: Part[], sources: Scan[]): Record<'name' | 'ph
   const writer = writers.map(writerName).find(Boolean) ?? null;
   const traveller = firstAnswer(sources, readTravellerName);
   return {
-    name: traveller && !writer?.value.endsWith(` ${traveller.value}`) ? traveller : writer,
+    name:
+      !traveller || (writer && !isFullName(traveller.value) && writer.value.split(' ').includes(traveller.value))
+        ? writer
+        : traveller,
     phone: firstAnswer([...sources, ...writers.map((part) => part.signature)], readPhone),
   };
 }

@@ -5,14 +5,15 @@ import { matchesOf, pattern, wordsOf } from '../patterns';
 import { CUES, VEHICLE } from '../vocabulary/cues';
 import type { Label } from '../vocabulary/labels';
 import { GREETING } from '../vocabulary/mail';
-import { SELF, TITLE, TRAVELLER } from '../vocabulary/people';
+import { SELF, TITLE, TRAVELLER, TRAVELS } from '../vocabulary/people';
 import { STREET } from '../vocabulary/places';
 
-const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: is| e)?[,:]? \(?(?:il |la |l')?|(?<!\n)(?=${TITLE}[. ])|(?:${VEHICLE}|booking|book) for |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
+const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: is| e)?[,:]? \(?(?:il |la |l')?|(?=${TITLE}[. ])|(?:${VEHICLE}|booking|book|following|below) for |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
+const BEFORE_TRAVELLING = pattern`(?:^|[\n.,] ?)(?=(?:[a-z'-]{2,20} ){1,2}[a-z'-]{2,20},? (?:\([^)]{1,40}\) )?${TRAVELS}\b)`;
 const SELF_INTRODUCTION = pattern`\b${SELF} (?:il |la |l')?`;
 const NOT_THE_TRAVELLER = pattern`\b(?:${GREETING}|${STREET}|driver|autista|studio)[ .,]{1,2}$`;
 const AIRLINE_STYLE = /(?<![A-Z])(?<last>[A-Z'-]{2,30})\/(?<first>[A-Z]{2,30}) (?:MRS?|MS|DR)\b/;
-const STARTS_WITH_TITLE = pattern`^${TITLE}[. ]`;
+const BEFORE_SURNAME = pattern`\b(?:${TITLE}|cartello|cognome|surname|a nome)[.: ]`;
 const AFTER_COLLECT = pattern`^${CUES.collect} $`;
 
 function labelledName(source: Passage, label: Label): Found<string> | undefined {
@@ -32,10 +33,10 @@ function namesAfter(introduction: RegExp, source: Passage): Found<string>[] {
     // "Pick up Porta Nuova" names a place, and "pick up Ann Lee from" a person.
     if (
       AFTER_COLLECT.test(match.text) &&
-      !/^ (?:from|at|in|a|al|all[a']|da|presso|\()/.test(source.folded.slice(name.end, name.end + 8))
+      !/^ (?:from|at|on|ore|in|a|al|all[a']|da|presso|\()/.test(source.folded.slice(name.end, name.end + 8))
     )
       return [];
-    return isFullName(name.value) || STARTS_WITH_TITLE.test(source.folded.slice(match.end, name.start)) ? [name] : [];
+    return isFullName(name.value) || BEFORE_SURNAME.test(source.folded.slice(match.start, name.start)) ? [name] : [];
   });
 }
 
@@ -47,7 +48,7 @@ export function readTravellerName(source: Passage): Answer<string> {
     const value = personNamed(text);
     return value ? [{ start, end, value }] : [];
   });
-  const told = namesAfter(INTRODUCTION, source);
+  const told = [...namesAfter(INTRODUCTION, source), ...namesAfter(BEFORE_TRAVELLING, source)];
   return (
     labelledName(source, 'traveller') ??
     (given && family ? { ...given, value: `${given.value} ${family.value}` } : given) ??

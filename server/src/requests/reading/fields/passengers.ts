@@ -2,6 +2,7 @@ import { agreed, type Answer, fieldAt, fieldsLabelled, type Found, preferred } f
 import { onFirstLeg, type Scan } from '../mentions/scan';
 import { after, before } from '../mentions/surroundings';
 import { matchesOf, pattern } from '../patterns';
+import { VEHICLE } from '../vocabulary/cues';
 import type { Label } from '../vocabulary/labels';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import {
@@ -27,12 +28,14 @@ const STATED_TOTAL = pattern`\b${TOTAL}[ .:]{1,2}${COUNT} ?${PEOPLE}\b`;
 const TOTAL_AFTER = pattern`${COUNT} (?:${PEOPLE} |of us )?(?:in )?${TOTAL}\b`;
 const PEOPLE_COUNT = pattern`${COUNT} ?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostri|ns) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
 const COUNT_AFTER_WORD = pattern`\b(?:pax|passengers|passeggeri|persone)[ :.nx]{1,4}${COUNT}${NOTHING_ELSE}`;
+const VEHICLE_FOR = pattern`\b${VEHICLE} (?:for|per|x) (?!una? )${COUNT}${NOTHING_ELSE}`;
 const ADULT_COUNT = pattern`${COUNT} ?${ADULTS}\b`;
 const CHILD_COUNT = pattern`(?:${COUNT}|\ban?) ?(?:small |young |little )?${CHILDREN}\b(?! ${EQUIPMENT})`;
 const GROUP = pattern`\b${WE_ARE} (?!una? )${COUNT}${NOTHING_ELSE}`;
 const SELF_AND_OTHERS = pattern`\b(?:me|myself|io|lui|lei|him|her) (?:plus|piu|\+|and|e) ?(?:i |le |altr[ie] |my )?(?!una? )${COUNT}${NOTHING_ELSE}`;
+const PLUS_OTHERS = pattern`(?<=[a-z] )\+ ?${COUNT}${NOTHING_ELSE}`;
 const WITH_OTHERS = pattern`(?:\b(?:with|con|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi )?${COUNT} (?:suoi )?(?!pax|person|people|passe)${COMPANIONS}\b`;
-const COUPLE = pattern`\b(?:(?:and|e|ed|with|con) ${OWN}${PARTNER}|${PARTNER} (?:and (?:i|me|myself)|ed? io)|mr\.? (?:and|&) mrs|siamo una coppia)\b`;
+const COUPLE = pattern`\b(?:(?:and|e|ed|with|con|accompanied by|accompagnat[oa] da(?:l|lla)?|insieme a(?:l|lla)?|me,|myself,|io,) ${OWN}${PARTNER}|${PARTNER} (?:and (?:i|me|myself)|ed? io)|mr\.? (?:and|&) mrs|siamo una coppia|we are a couple|both of us|coniugi)\b`;
 const MORE_PEOPLE = pattern`\b(?:${COMPANIONS}|family|famiglia|parents|genitori)\b`;
 const ONE = pattern`\b${ALONE}\b(?! (?:and|e|ed|plus) (?:${OWN}${PARTNER}|\S{1,8} ${COMPANIONS}))`;
 const LISTED_PERSON = pattern`(?<=\n|: )(?<count>\d)[.)] ${TITLE}\b`;
@@ -74,9 +77,14 @@ export function readPassengers(source: Scan): Answer<number> {
       [...counts(STATED_TOTAL), ...counts(TOTAL_AFTER)],
       adults.length === 1 ? sum([...adults, ...counts(CHILD_COUNT)]) : [],
       counts(GROUP),
+      counts(PLUS_OTHERS, 1).filter((count) => ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? '')),
+      couple.length === 1 && people.length === 0 && counts(CHILD_COUNT).length > 0
+        ? sum([...couple, ...counts(CHILD_COUNT)])
+        : [],
       couple.length === 0 ? preferred(counts(SELF_AND_OTHERS, 1), people.length > 1 ? [] : counts(WITH_OTHERS, 1)) : [],
       people,
       counts(COUNT_AFTER_WORD),
+      counts(VEHICLE_FOR),
       counts(LISTED_PERSON).slice(-1),
       counts(ONE),
       couple.length === 1

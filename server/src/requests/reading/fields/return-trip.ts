@@ -3,7 +3,12 @@ import { shiftDay } from '@berlina/domain/core/time';
 import type { Answer } from '../message/passage';
 import { datesIn } from '../mentions/dates';
 import { onReturn, type Scan } from '../mentions/scan';
-import { wordIn } from '../patterns';
+import { isHub } from '../mentions/places';
+import { before } from '../mentions/surroundings';
+import { anyOf, wordIn, wordsOf } from '../patterns';
+import { RETURN } from '../vocabulary/cues';
+import { FLYING } from '../vocabulary/flights';
+import { STREET } from '../vocabulary/places';
 import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
 import { readDate } from './date';
 import { type Ends, readTime } from './time';
@@ -15,9 +20,28 @@ export interface FirstLeg extends Ends {
 
 const ON_NEXT_DAY = wordIn(NEXT_DAY);
 const ON_LATER_DAY = wordIn(LATER_DAY);
+const RETURNING = wordIn(RETURN);
+const FLIES = wordIn(FLYING);
+const STREET_WORD = wordIn(anyOf`${STREET}, hotel`);
 const END_OF_NIGHT = '05:00';
 
+/** A second trip to somewhere else is no return. */
+function leadsBack(words: string, { from = '', to = '' }: FirstLeg): boolean {
+  const told = wordsOf(words);
+  const start = wordsOf(from).filter((word) => word.length > 2 && !STREET_WORD.test(word));
+  return (
+    RETURNING.test(words) ||
+    start.slice(0, 2).some((word) => told.includes(word)) ||
+    ((isHub(from) || isHub(to)) && FLIES.test(words))
+  );
+}
+
 export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string>; time: Answer<string> } {
+  const words = source.returnStretches
+    .map((stretch) => before(source.folded, stretch) + source.folded.slice(stretch.start, stretch.end))
+    .join('\n');
+  if (!leadsBack(words, first)) return { date: undefined, time: undefined };
+
   const time = readTime(source, onReturn(source, source.times), { from: first.to, to: first.from });
   // "Back on Sunday" counts from the way out.
   const dates = onReturn(source, source.dates).map((date) => {
@@ -29,7 +53,7 @@ export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string
 
   const isEarlier = first.time !== undefined && time.value <= first.time;
   if (date === null || (date && date.value !== first.date)) return { date, time };
-  const words = source.returnStretches.map(({ start, end }) => source.folded.slice(start, end)).join('\n');
+
   if (ON_NEXT_DAY.test(words) || (isEarlier && time.value < END_OF_NIGHT))
     return { date: { ...time, value: shiftDay(first.date, 1) }, time };
   if (isEarlier) return { date, time: null };

@@ -1,9 +1,10 @@
 import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
-import { isHub } from '../mentions/places';
+import { isAddress, isHub } from '../mentions/places';
 import type { Scan } from '../mentions/scan';
-import { after, cuesBefore, sentenceAround } from '../mentions/surroundings';
+import { after, cuesBefore, isWithin, sentenceAround } from '../mentions/surroundings';
 import type { TimeMention } from '../mentions/times';
-import { pattern } from '../patterns';
+import { pattern, wordIn } from '../patterns';
+import { FLYING } from '../vocabulary/flights';
 import { CUES } from '../vocabulary/cues';
 import { isInDoubt } from './doubt';
 
@@ -16,6 +17,7 @@ export interface Ends {
 type Purpose = 'pickup' | 'unstated' | 'arrival' | 'carrier' | 'other';
 
 const NAMED_AFTER = pattern`^ (?:(?<carrier>flight|train|ferry)(?! ?[:§]| is| no| number)|(?<pickup>pick[- ]?up)|meeting|appointment|departure)\b`;
+const FLIES = wordIn(FLYING);
 const CARRIER_ABOVE = pattern`\b${CUES.carrier}\b[^\n]{0,60}\n[^\n]{0,25}$`;
 /** "At 4" is 16:00 as likely as 04:00, unless there is a plane to catch. */
 const FIRST_PLAUSIBLE = { toHub: '03:30', elsewhere: '06:00' };
@@ -55,7 +57,9 @@ function purposeOf(source: Scan, time: TimeMention): Purpose {
 /** When the car is wanted. At an airport or a station that is the arrival, unless another time is given. */
 export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends): Answer<string> {
   const endsAtHub = to !== undefined && isHub(to);
-  const startsAtHub = from ? isHub(from) : !endsAtHub && source.flights.length > 0;
+  const startsAtHub =
+    isHub(from ?? '') ||
+    (!endsAtHub && !isAddress(from ?? '') && (source.flights.length > 0 || FLIES.test(source.folded)));
   const firstPlausible = endsAtHub ? FIRST_PLAUSIBLE.toHub : FIRST_PLAUSIBLE.elsewhere;
   const judged = times.map((time) => {
     const isUnsure = isInDoubt(source, time) || (time.isBare && time.value < firstPlausible);
@@ -63,6 +67,8 @@ export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends)
   });
   const purposes: Purpose[] = startsAtHub ? ['pickup', 'arrival', 'unstated'] : ['pickup', 'unstated'];
   if (startsAtHub && !endsAtHub) purposes.push('carrier');
-  const answer = agreed(preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose))));
-  return answer;
+  const candidates = preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)));
+  // Below a form's own time come those of later trips, and the time at which it was sent.
+  const field = candidates.map((time) => fieldAt(source, time)).find(Boolean);
+  return agreed(field ? candidates.filter((time) => isWithin(field, time)) : candidates);
 }

@@ -23,7 +23,8 @@ export function readTrip(scans: Scan[]): Trip {
     time: readTime(source, onFirstLeg(source, source.times), ends),
   }));
   const time = firstAnswer(sources, (source) => source.time);
-  const date = firstAnswer(sources, (source) => readDate(source, onFirstLeg(source, source.dates), source.time));
+  const known = scans.flatMap((source) => onFirstLeg(source, source.dates));
+  const date = firstAnswer(sources, (source) => readDate(source, onFirstLeg(source, source.dates), source.time, known));
   const returns = scans.map((source) => ({
     ...source,
     back: readReturn(source, { ...ends, date: date?.value, time: time?.value }),

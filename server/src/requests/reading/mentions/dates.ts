@@ -4,8 +4,8 @@ import { isExists } from 'date-fns';
 import { daysBetween, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
 import type { Found } from '../message/passage';
-import { exactly, type Match, matchesOfAny, pattern, wordIn } from '../patterns';
-import { MONTH, NEAR_DAYS, NEXT_WEEK, PAST, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
+import { exactly, type Match, MAX_MENTIONS, matchesOfAny, pattern, wordIn } from '../patterns';
+import { LATE_DAY, MONTH, MORNING, NEAR_DAYS, NEXT_WEEK, PAST, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
 import { after, before } from './surroundings';
@@ -13,6 +13,7 @@ import { after, before } from './surroundings';
 export interface DateMention extends Found<string | null> {
   /** How much the words say: "4 May", "the 4th", "Tuesday" or "tomorrow". */
   form: 'full' | 'day' | 'weekday' | 'relative';
+  weekday?: number;
 }
 
 const FULL_WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
@@ -29,8 +30,8 @@ const FORMS = [
   pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
   pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
   pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the) ${DAY}[.-](?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
-  pattern`\b${WEEKDAY},? (?:the )?${DAY}${NOT_A_COUNT}`,
-  pattern`\b(?:il |l'|giorno |the (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
+  pattern`\b${WEEKDAY},? (?:(?:${MORNING}|${LATE_DAY}|prossimo) )?\(?(?:the )?${DAY}${NOT_A_COUNT}`,
+  pattern`\b(?:il |del |(?:del)?l'|giorno |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
   pattern`\b(?<near>${NEAR_DAYS.join('|')})\b`,
   pattern`\b(?:in|tra|fra) (?<ahead>\d\d?|${NUMBER_WORD}) (?:days|giorni)\b`,
   pattern`\b(?<weekday>${FULL_WEEKDAY})(?![a-z])`,
@@ -102,9 +103,11 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
   const sentence = `${before(folded, match)}§${after(folded, match)}`;
   return NOT_COMING.test(sentence)
     ? []
-    : [{ start, end, form: 'weekday', value: comingWeekday(weekday, today, sentence) }];
+    : [{ start, end, form: 'weekday', weekday, value: comingWeekday(weekday, today, sentence) }];
 }
 
 export function datesIn(folded: string, today: string): DateMention[] {
-  return matchesOfAny(FORMS, folded).flatMap((match) => mentionOf(match, folded, today));
+  return matchesOfAny(FORMS, folded)
+    .slice(0, MAX_MENTIONS)
+    .flatMap((match) => mentionOf(match, folded, today));
 }

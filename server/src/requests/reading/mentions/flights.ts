@@ -1,12 +1,13 @@
 import { fieldAt, type Found, type Passage } from '../message/passage';
-import { anyOf, exactly, matchesOf, pattern, wordIn } from '../patterns';
-import { AIRLINE_CODE, FLYING, NOT_AN_AIRLINE, TRAIN } from '../vocabulary/flights';
+import { anyOf, exactly, matchesOfAny, pattern, wordIn } from '../patterns';
+import { AIRLINE_BY_NAME, AIRLINE_CODE, FLYING, NOT_AN_AIRLINE, TRAIN } from '../vocabulary/flights';
 import { NOT_A_PHONE } from '../vocabulary/people';
 import { AIRPORT } from '../vocabulary/places';
 import { before } from './surroundings';
 
 const CODE =
   /(?<![\w/#@.+-])(?<airline>[a-z]{2}|[a-z]\d|\d[a-z]|ezy|eju|ezs|ryr|wzz)[ -]?(?<number>\d{1,4})(?![\w@]|[-/:.]\d)/;
+const NAMED = pattern`\b(?<airline>${Object.keys(AIRLINE_BY_NAME).join('|')})(?: airlines| airways)?(?: flight)? #?(?<number>\d{2,4})\b(?![-/:.]\d)`;
 const KNOWN_AIRLINE = exactly(AIRLINE_CODE);
 const ORDINARY_WORD = exactly(NOT_AN_AIRLINE);
 const ANNOUNCED = pattern`\b(?:flight|flt|volo)\b[^\d]{0,25}$`;
@@ -15,12 +16,15 @@ const AIR_TRAVEL = wordIn(anyOf`${FLYING}, ${AIRPORT}`);
 
 export function flightsIn(passage: Passage, visible: string): Found<string>[] {
   const isAboutFlying = AIR_TRAVEL.test(passage.folded);
-  return matchesOf(CODE, visible).flatMap((match) => {
+  return matchesOfAny([CODE, NAMED], visible).flatMap((match) => {
     const {
       start,
       end,
       groups: { airline = '', number = '' },
     } = match;
+    const code = AIRLINE_BY_NAME[airline];
+    if (code) return [{ start, end, value: (code + number).toUpperCase() }];
+
     const lead = before(passage.folded, match);
     const isAnnounced = ANNOUNCED.test(lead);
     const isKnown = KNOWN_AIRLINE.test(airline);

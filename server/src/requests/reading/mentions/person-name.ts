@@ -1,15 +1,22 @@
 import type { Found } from '../message/passage';
 import { anyOf, exactly, foldInPlace, matchesOf, pattern, wordIn } from '../patterns';
 import { WEEKDAYS } from '../vocabulary/calendar';
+import { GIVEN_NAME } from '../vocabulary/given-names';
 import { FAREWELL } from '../vocabulary/mail';
-import { ORGANISATION, SURNAME_LINK, TITLE } from '../vocabulary/people';
+import { NUMBER_WORD } from '../vocabulary/numbers';
+import { ADULTS, ORGANISATION, PEOPLE, SURNAME_LINK, TITLE } from '../vocabulary/people';
 import { AIRPORT, PLAIN_WORD, STREET } from '../vocabulary/places';
 
 const REACH = 80;
 const MAX_WORDS = 5;
 const TITLES = pattern`^(?:i\. ?a\. )?(?:${TITLE}(?:\. ?| )(?:(?:and|&|e) )?){0,3}`;
+const A_GIVEN_NAME = exactly(GIVEN_NAME);
 const LINK = exactly(SURNAME_LINK);
 const NO_NAME = exactly(anyOf`${PLAIN_WORD}, ${TITLE}, ${WEEKDAYS.join('|')}`);
+/** Where a name is known to stand, "Will Price" is one. */
+const NEVER_A_NAME = exactly(
+  anyOf`${TITLE}, ${PEOPLE}, ${ADULTS}, ${NUMBER_WORD}, and, with, con, the, tel, cell, mob, via, tbc, tba, just, only, solo, same, yes`,
+);
 const NO_PERSON = wordIn(
   anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^${FAREWELL}, ${AIRPORT}, airport, aeroporto, station, stazione`,
 );
@@ -18,8 +25,14 @@ function capitalised(name: string): string {
   return name.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (initial) => initial.toUpperCase());
 }
 
+function givenNameFirst(name: string): string {
+  const words = name.split(' ');
+  const isGiven = words.map((word) => A_GIVEN_NAME.test(foldInPlace(word)));
+  return isGiven.indexOf(true) === words.length - 1 ? [...words.slice(-1), ...words.slice(0, -1)].join(' ') : name;
+}
+
 /** The name that starts at `from`, without its title. */
-export function personNameAt(text: string, from: number): Found<string> | undefined {
+export function personNameAt(text: string, from: number, isKnownName = false): Found<string> | undefined {
   const start = from + (TITLES.exec(foldInPlace(text.slice(from, from + REACH)))?.[0].length ?? 0);
   let end = start;
   for (const word of matchesOf(/[A-Za-zÀ-ž][\wÀ-ž'’-]{0,30}|[^ ]/, text.slice(start, start + REACH)).slice(
@@ -32,18 +45,19 @@ export function personNameAt(text: string, from: number): Found<string> | undefi
       (!/^(?:da|al|di|del|della|la|le|lo)$/.test(word.text) || !text.slice(start, end).includes(' '))
     )
       continue;
-    if (!/^\p{Lu}\D+$/u.test(word.text) || NO_NAME.test(folded)) break;
+    if (!/^\p{Lu}\D+$/u.test(word.text) || (isKnownName && folded.length > 2 ? NEVER_A_NAME : NO_NAME).test(folded))
+      break;
     end = start + word.end;
   }
   const name = text.slice(start, end);
-  if (!name || NO_PERSON.test(foldInPlace(name))) return undefined;
-  return { start, end, value: name.replace(/\p{Lu}{2,30}/gu, capitalised) };
+  if (!/^\p{Lu}|^v[ao]n /u.test(name) || NO_PERSON.test(foldInPlace(name))) return undefined;
+  return { start, end, value: givenNameFirst(name.replace(/\p{Lu}{2,30}/gu, capitalised)) };
 }
 
 /** A name that fills the text, however it is typed: "ROSSI, MARIO", "mario rossi", "Mario Rossi | Acme". */
 export function personNamed(text: string): string | undefined {
   const ordered = text.slice(0, REACH).replace(/^([\p{L}'’-]{2,30})(?:, |\/)(\p{L}{2,30})(?: (?:MRS?|MS))?$/u, '$2 $1');
-  return personNameAt(ordered === ordered.toLowerCase() ? capitalised(ordered) : ordered, 0)?.value;
+  return personNameAt(ordered === ordered.toLowerCase() ? capitalised(ordered) : ordered, 0, true)?.value;
 }
 
 export function isFullName(name: string | undefined): name is string {

@@ -1,7 +1,7 @@
 import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
 
 import type { Found } from '../message/passage';
-import { matchesOf, pattern } from '../patterns';
+import { matchesOf, MAX_MENTIONS, pattern } from '../patterns';
 import { NOT_A_PHONE } from '../vocabulary/people';
 
 export interface PhoneMention extends Found<string> {
@@ -13,7 +13,6 @@ const OTHER_NUMBER = pattern`\b${NOT_A_PHONE}(?: (?:n|no|nr|number|numero))?[ .:
 const DATE_OR_TIME = /^\d\d?[./]\d\d?[ /-]/;
 /** Airline systems write a contact number with its country code and no plus. */
 const AIRLINE_CONTACT = /\bctc[mp]? ?$/;
-const MAX_CANDIDATES = 30;
 
 function phoneFrom(digits: string, country: string): PhoneNumber | undefined {
   const phone = parsePhoneNumberFromString(digits, isSupportedCountry(country) ? country : undefined);
@@ -22,7 +21,7 @@ function phoneFrom(digits: string, country: string): PhoneNumber | undefined {
 
 export function phonesIn(folded: string, country: string): PhoneMention[] {
   return matchesOf(DIGITS, folded)
-    .slice(0, MAX_CANDIDATES)
+    .slice(0, MAX_MENTIONS)
     .flatMap(({ text, start }) => {
       const lead = folded.slice(Math.max(0, start - 30), start);
       if (OTHER_NUMBER.test(lead) || DATE_OR_TIME.test(text)) return [];

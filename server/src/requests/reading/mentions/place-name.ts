@@ -14,6 +14,7 @@ import {
   TRAILING_VENUE,
   VENUE,
 } from '../vocabulary/places';
+import { TOWN } from '../vocabulary/towns';
 
 interface Word {
   folded: string;
@@ -25,10 +26,12 @@ interface Word {
 
 const REACH = 160;
 const WORD = pattern`(?:${STREET}|${VENUE}|${KNOWN_HUB})(?![a-z'])|(?:st|ss|[a-z])\.(?= ?[a-z])|(?:d|l|de|un|[a-z]{1,2}ll)'|\d{1,5}(?:/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?|[a-zß-ž][a-zß-ž\d]{0,30}(?:['-][a-z]{1,20}){0,3}'?|[^ ]`;
+const A_TOWN = exactly(TOWN);
 const KINDS = [
   ['street', exactly(STREET)],
   ['venue', exactly(VENUE)],
   ['hub', exactly(anyOf`${KNOWN_HUB}, t[1-5]`)],
+  ['name', A_TOWN],
   ['link', exactly(NAME_LINK)],
   ['number', /^\d{1,5}(?:\/?[a-z]|\/\d{1,3})?$/],
   [
@@ -59,12 +62,29 @@ function isAmong(word: Word | undefined, ...kinds: Word['kind'][]): boolean {
   return word !== undefined && kinds.includes(word.kind);
 }
 
+/** The length of "(FCO)" or "(Via Roma 4)", and 0 for any other remark. */
+function bracketedAddress(words: Word[]): number {
+  const inside = words.slice(
+    1,
+    Math.max(
+      0,
+      words.findIndex((word) => word.folded === ')'),
+    ),
+  );
+  const isAddress = isAmong(inside[0], 'street', 'venue')
+    ? inside.every((word) => word.kind !== 'plain' || word.folded === ',')
+    : inside.length === 1 && isAmong(inside[0], 'name', 'hub');
+  return isAddress ? inside.length + 2 : 0;
+}
+
 /** How many of the coming words still belong to the place. */
-function wordsToAdd(taken: Word[], [word, next, third]: Word[], isDestinationAhead: boolean): number {
+function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean): number {
+  const [word, next] = coming;
   const last = taken.at(-1);
   if (!word || !last) return 0;
   const hasStreet = taken.some((each) => each.kind === 'street');
-  const isHub = taken.some((each) => A_HUB.test(each.folded));
+  const isHub =
+    taken[0]?.folded !== 'hotel' && !isAmong(taken[0], 'street') && taken.some((each) => A_HUB.test(each.folded));
   // People who type without capitals still put a name after "via" or "hotel".
   const head = taken.findLast((each) => !isAmong(each, 'unknown', 'link'));
   const awaitsName =
@@ -74,6 +94,7 @@ function wordsToAdd(taken: Word[], [word, next, third]: Word[], isDestinationAhe
       !taken.some((each) => isAmong(each, 'name', 'hub')));
   const startsName = isAmong(next, 'name', 'hub');
 
+  if (/^(?:train|bus|ferry|main|international|city) /.test(word.rest) && isAmong(next, 'venue')) return 2;
   if (isAmong(word, 'name', 'hub', 'venue')) return last.kind === 'number' && hasStreet && word.kind !== 'name' ? 0 : 1;
   if (word.kind === 'street') return isAmong(next, 'name', 'hub', 'link', 'unknown', 'number') ? 1 : 0;
   if (word.kind === 'unknown') return awaitsName && taken.slice(-3).some((each) => each === head) ? 1 : 0;
@@ -86,23 +107,25 @@ function wordsToAdd(taken: Word[], [word, next, third]: Word[], isDestinationAhe
       ? 1
       : 0;
   if (LINKED.test(last.rest) || (awaitsName && ARTICLE.test(word.folded))) return startsName ? 2 : 0;
-  if (word.folded === '(') return startsName && third?.folded === ')' ? 3 : 0;
+  if (word.folded === '(') return bracketedAddress(coming);
   if (word.folded === ',') {
+    if (taken.every((each) => each.kind === 'venue')) return 0;
     if (next?.kind === 'number')
       return !COUNT.test(next.rest) && (next.folded.length === 5 || (hasStreet && last.kind !== 'number')) ? 2 : 0;
     if (isHub && !hasStreet) return /^(?:terminal|t\d|molo)$/.test(next?.folded ?? '') ? 2 : 0;
-    return isAmong(next, 'name') || (isAmong(next, 'street') && !hasStreet) ? 2 : 0;
+    return isAmong(next, 'name') || (isAmong(next, 'street', 'venue') && !hasStreet) ? 2 : 0;
   }
   if (/^(?:in|on|at|-)$/.test(word.folded) && isAmong(next, 'street')) return hasStreet || isHub ? 0 : 2;
-  const isAddress = (hasStreet || taken.some((each) => each.kind === 'venue')) && !isHub;
+
   const givesTown = word.folded === 'in' || (/^ad?$/.test(word.folded) && !isDestinationAhead);
-  return isAddress && givesTown && isAmong(next, 'name') ? 2 : 0;
+  return !isHub && !NAMES_NOTHING.test(last.folded) && givesTown && isAmong(next, 'name') ? 2 : 0;
 }
 
 export interface PlaceName {
   end: number;
   /** A street, a venue or an airport, where a bare name could also be a person's or a firm's. */
   isCertain: boolean;
+  isTown: boolean;
 }
 
 /** The place whose name starts at `from`, if one does. After "da", an "a" opens the destination and not the town. */
@@ -114,7 +137,9 @@ export function placeNameAt(
 ): PlaceName | undefined {
   const words = wordsFrom(text, visible, from);
   const isNumbered = NUMBERED_STREET.test(words[0]?.rest ?? '');
-  if (!isNumbered && !isAmong(words[0], 'street', 'venue', 'hub', 'name')) return undefined;
+  const hasArticle =
+    ARTICLE.test(words[0]?.folded ?? '') && /^(?!I )\p{Lu}\p{Ll}{0,2}[ '’]\p{Lu}/u.test(text.slice(from, from + 5));
+  if (!isNumbered && !hasArticle && !isAmong(words[0], 'street', 'venue', 'hub', 'name')) return undefined;
 
   let length = 0;
   for (let more = 1; more > 0; more = wordsToAdd(words.slice(0, length), words.slice(length), isDestinationAhead))
@@ -129,6 +154,7 @@ export function placeNameAt(
     return undefined;
   return {
     end: taken.at(-1)?.end ?? from,
+    isTown: taken.some((word) => A_TOWN.test(word.folded)),
     isCertain: isNumbered || taken.some((word) => isAmong(word, 'street', 'venue', 'hub')),
   };
 }

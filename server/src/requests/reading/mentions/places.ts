@@ -1,25 +1,42 @@
 import { fieldAt, type Found } from '../message/passage';
 import { foldInPlace, matchesOf, pattern, wordIn } from '../patterns';
 import { type Cue, CUES } from '../vocabulary/cues';
-import { ARROW, ARTICLE, AT, FROM, HUB, KNOWN_HUB, PREMISES, STREET, TO, VENUE } from '../vocabulary/places';
-import { placeNameAt } from './place-name';
+import {
+  ARROW,
+  ARTICLE,
+  AT,
+  FROM,
+  HUB,
+  KNOWN_HUB,
+  PREMISES,
+  STREET,
+  STREET_SUFFIX,
+  TO,
+  VENUE,
+} from '../vocabulary/places';
+import { TOWN } from '../vocabulary/towns';
+import { type PlaceName, placeNameAt } from './place-name';
 import type { Scan } from './scan';
 import { before, cuesBefore } from './surroundings';
 
-export interface PlaceMention extends Found<string> {
+export interface PlaceMention extends Found<string>, PlaceName {
   /** The word that leads to it. `cue` is a verb or noun with no preposition: "destinazione Erbusco". */
   lead: 'from' | 'to' | 'at' | 'arrow' | 'dash' | 'cue' | undefined;
   cues: Cue[];
-  isCertain: boolean;
+  /** "Our hotel in Rome": enough for where to go, and no address to collect anyone from. */
+  isVague: boolean;
 }
 
 const LEADS = ['from', 'to', 'at', 'arrow', 'dash', 'cue'] as const;
-const ON_THE_WAY = String.raw`(?:${ARTICLE} ?){0,2}(?:${PREMISES}(?: ${ARTICLE})?(?:,| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
+const ON_THE_WAY = String.raw`(?:${ARTICLE} ?){0,2}(?:(?<premises>${PREMISES})(?: ${ARTICLE})?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
 const LEAD = pattern`(?:\b(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: is| e)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
-const LISTED_START = pattern`^(?:\d|(?:${STREET}|${VENUE}|${KNOWN_HUB})(?![a-z]))`;
+const LISTED_START = pattern`^(?:\d|(?:${STREET}|${VENUE}|${KNOWN_HUB}|${TOWN})(?![a-z]))`;
+/** A sentence's first word has a capital letter without being a name. */
+const WORD_BEFORE_ADDRESS = pattern`^(?!(?:${TOWN}|${STREET}|${VENUE}) )[a-z]{2,20},? ${STREET} `;
 const A_HUB = wordIn(HUB);
 const AN_ADDRESS = pattern`^(?:${STREET}|porto (?:cervo|rotondo|ercole|venere)) |\bhotel\b`;
-const MAX_PLACES = 120;
+const A_STREET_OR_VENUE = wordIn(`(?:${STREET}|${VENUE}|(?<=\\d.{3,50})${STREET_SUFFIX})`);
+const MAX_STARTS = 250;
 
 /** An airport, station or port: somewhere that a passenger arrives at a known time. */
 export function isHub(place: string): boolean {
@@ -27,20 +44,28 @@ export function isHub(place: string): boolean {
   return A_HUB.test(folded) && !AN_ADDRESS.test(folded);
 }
 
+export function isAddress(place: string): boolean {
+  return A_STREET_OR_VENUE.test(foldInPlace(place)) && !isHub(place);
+}
+
 export function placesIn(source: Scan): PlaceMention[] {
   const { text, visible, folded } = source;
   const places: PlaceMention[] = [];
-  for (const word of matchesOf(/[a-z\d]+/, visible)) {
+  const starts = matchesOf(/[a-z\d]+/, visible).filter(
+    ({ start }) => /\p{Lu}/u.test(text.charAt(start)) || LISTED_START.test(visible.slice(start, start + 30)),
+  );
+  for (const word of starts.slice(0, MAX_STARTS)) {
     const { start } = word;
-    if (places.length === MAX_PLACES) break;
+
     if (start < (places.at(-1)?.end ?? 0)) continue;
-    if (!/\p{Lu}/u.test(text.charAt(start)) && !LISTED_START.test(visible.slice(start, start + 30))) continue;
 
     const leads = LEAD.exec(before(visible, word).slice(-60))?.groups;
     const lead = LEADS.find((name) => leads?.[name]);
-    const name = placeNameAt(text, visible, start, lead === 'from');
+    if (!lead && WORD_BEFORE_ADDRESS.test(visible.slice(start, start + 50)) && !before(visible, word).trim()) continue;
+    const name = placeNameAt(text, visible, start, lead !== 'to' && lead !== 'at' && lead !== 'arrow');
     if (!name || fieldAt(source, word)?.label === 'unrelated') continue;
-    places.push({ ...name, start, value: text.slice(start, name.end), lead, cues: cuesBefore(folded, word) });
+    const isVague = Boolean(leads?.premises) && !name.isCertain && /\b(?:in|a|di) $/.test(before(visible, word));
+    places.push({ ...name, isVague, start, value: text.slice(start, name.end), lead, cues: cuesBefore(folded, word) });
   }
   return places;
 }

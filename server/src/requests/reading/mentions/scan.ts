@@ -51,7 +51,7 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
     times,
     flights,
     phones,
-    returnStretches: returnStretches(passage, dates, times),
+    returnStretches: returnStretches(passage, { dates, times }),
   };
 }
 

@@ -3,19 +3,15 @@ import { type Cue, CUES } from '../vocabulary/cues';
 import { TITLE } from '../vocabulary/people';
 
 const REACH = 220;
-const SENTENCE_END = pattern`\n|[!?;]|(?<!\b(?:${TITLE}|[a-z]|arr|dep|tel|cell|mob|st|no|nr|ns|rif|ref|ca|approx|loc|staz))\.(?= |$)`;
+const SENTENCE_END = pattern`[\n!?;]|\.(?= |$)(?<!\b(?:${TITLE}|[a-z]|arr|dep|tel|cell|mob|st|no|nr|ns|rif|ref|ca|approx|loc|staz|sept?|oct|nov|dec|jan|feb|aug)\.)`;
 const ANY_CUE = pattern`\b(?:${Object.entries(CUES)
   .map(([cue, words]) => `(?<${cue}>${words})`)
   .join('|')})(?![a-z])`;
 
 /** The part of the sentence that comes before the span. */
 export function before(folded: string, { start }: Span): string {
-  return (
-    folded
-      .slice(Math.max(0, start - REACH), start)
-      .split(SENTENCE_END)
-      .at(-1) ?? ''
-  );
+  const reached = folded.slice(Math.max(0, start - REACH), start);
+  return reached.slice(matchesOf(SENTENCE_END, reached).at(-1)?.end);
 }
 
 export function after(folded: string, { end }: Span): string {

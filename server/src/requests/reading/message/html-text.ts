@@ -1,6 +1,6 @@
 import { compile } from 'html-to-text';
 
-const MAX_CHARACTERS = 2_000_000;
+const MAX_CHARACTERS = 500_000;
 /** The HTML parser slows down with the depth of nesting, which the number of tags bounds. */
 const MAX_TAGS = 8_000;
 

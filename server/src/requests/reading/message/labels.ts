@@ -6,9 +6,9 @@ const MEANINGS = Object.entries(LABELS).map(([label, words]) => ({ label: label 
 const LABEL_WORDS = new RegExp(wordIn(`(?:${[...Object.values(LABELS), LABEL_FILLER].join('|')})`), 'g');
 
 function labelOf(text: string, strangeWordsAllowed: number): Label | undefined {
-  if (text.length > MAX_LENGTH || /\d/.test(text)) return undefined;
+  if (text.length > MAX_LENGTH) return undefined;
   const words = wordsOf(text.replace(/\(.{0,30}\)/, '')).join(' ');
-  if (wordsOf(words.replace(LABEL_WORDS, '')).length > strangeWordsAllowed) return undefined;
+  if (/\d/.test(words) || wordsOf(words.replace(LABEL_WORDS, '')).length > strangeWordsAllowed) return undefined;
   return MEANINGS.find((meaning) => meaning.words.test(words))?.label;
 }
 

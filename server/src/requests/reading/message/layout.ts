@@ -1,20 +1,38 @@
-import { matchesOf } from '../patterns';
+import { matchesOf, type Span } from '../patterns';
 import { bareLabel, labelBeforeColon } from './labels';
 import type { Line, Piece } from './lines';
+import { preferred } from './passage';
 
 /** A line as the reader sees it, put together from pieces of the message. */
 export type Row = Piece[];
 
 /** Mail programs wrap prose at about 72 characters. */
 const WRAPPED = { from: 66, to: 82 };
+const MAX_COLUMNS = 20;
+const MAX_HEADING = 45;
+const MAX_ROWS = 400;
+const NEXT_LABEL = /(?:(?<=\d)|[.,;]| [-–/]) (?=(?<label>\p{L}[\p{L} -]{0,24}): )/u;
 const CHAT_STAMP = /^\[?[\d/.:, ]{12,22}(?:[AP]M)?(?:\]| -) [^:]{1,40}: /;
 
 function partOf({ text, start }: Piece, from: number, to?: number): Piece {
   return { text: text.slice(from, to), start: start + from };
 }
 
+/** Between a table's cells, after the label of "Date - 4 May", or before each label of "Adults: 2 Children: 1". */
+function dividersOf({ text, folded }: Line): Span[] {
+  const isLabelled = labelBeforeColon(folded) !== undefined;
+  return preferred(
+    matchesOf(/[\t|]/, text),
+    matchesOf(/ {3,80}|\.{4,80}/, text),
+    matchesOf(/ [-–=] /, text.slice(0, 40))
+      .filter((dash) => bareLabel(text.slice(0, dash.start)))
+      .slice(0, 1),
+    isLabelled ? matchesOf(NEXT_LABEL, text).filter(({ groups }) => bareLabel(groups.label ?? '')) : [],
+  );
+}
+
 function cellsOf(line: Line): Piece[] {
-  const dividers = matchesOf(/[\t|]/.test(line.text) ? /[\t|]/ : / {3,80}|\.{4,80}/, line.text);
+  const dividers = dividersOf(line);
   const starts = [0, ...dividers.map((divider) => divider.end)];
   return starts.map((start, index) => partOf(line, start, dividers[index]?.start));
 }
@@ -51,7 +69,7 @@ function continues(previous: Line | undefined, line: Line): boolean {
 }
 
 function isValue(line: Line): boolean {
-  return !bareLabel(cellsOf(line)[0]?.text ?? '') && !labelBeforeColon(line.folded);
+  return !bareLabel(cellsOf(line)[0]?.text ?? '') && !/^[^:\d]{1,40}:/.test(line.folded);
 }
 
 /** Rewrites tables and labels above their values as "label: value" rows, and joins wrapped prose. */
@@ -63,6 +81,7 @@ export function rowsOf(allLines: Line[]): Row[] {
   let columns: Piece[] = [];
   let skipUntil = 0;
   for (const [index, line] of lines.entries()) {
+    if (rows.length >= MAX_ROWS) break;
     if (index < skipUntil) continue;
     const cells = cellsOf(line);
     const valueIndex = lines[index + 1]?.folded ? index + 1 : index + 2;
@@ -71,9 +90,11 @@ export function rowsOf(allLines: Line[]): Row[] {
     if (cells.length < 2 && line.folded) columns = [];
 
     if (!line.folded) rows.push([]);
-    else if (isHeaderRow(cells)) columns = cells;
+    else if (isHeaderRow(cells)) columns = cells.slice(0, MAX_COLUMNS).map((cell) => partOf(cell, 0, MAX_HEADING));
     else if (columns.length > 0)
-      rows.push(...columns.map((label, column) => field(label, ...cells.slice(column, column + 1))));
+      rows.push(
+        ...columns.slice(0, cells.length).map((label, column) => field(label, ...cells.slice(column, column + 1))),
+      );
     else if (across) rows.push(...across);
     else if (bareLabel(line.text) && value && isValue(value)) {
       rows.push(field(line, value));

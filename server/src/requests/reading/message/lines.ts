@@ -12,13 +12,14 @@ export interface Line extends Piece {
 }
 
 const MAX_CHARACTERS = 12_000;
+const MAX_LINES = 600;
 
 /** The lines that the reader looks at, without their quote marks. */
 export function linesOf(text: string, offset: number): Line[] {
   let next = offset;
   return text
     .slice(0, MAX_CHARACTERS)
-    .split('\n')
+    .split('\n', MAX_LINES)
     .map((whole) => {
       const margin = /^[>\s]*/.exec(whole)?.[0] ?? '';
       const start = next + margin.length;

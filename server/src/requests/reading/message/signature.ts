@@ -1,3 +1,4 @@
+import { isFullName, personNameAt } from '../mentions/person-name';
 import { pattern, wordIn, wordsOf } from '../patterns';
 import { ASKS } from '../vocabulary/intents';
 import { FAREWELL, FOOTER, THANKS } from '../vocabulary/mail';
@@ -8,7 +9,7 @@ const CLOSING = pattern`(?:^|[.,/!?] |\be |\band |& )(?:${FAREWELL}|${THANKS})[ 
 const ALWAYS_ENDS = pattern`^(?:--$|${FOOTER}\b)`;
 const POSTSCRIPT = /^(?:p\.? ?s|n\.?b)\b/;
 const ASKING = wordIn(ASKS);
-const TRIP_LABELS = ['pickup', 'dropoff', 'flight', 'when'];
+const TRIP_LABELS = ['pickup', 'dropoff', 'flight', 'when', 'traveller', 'name', 'firstName', 'adults'];
 const LINES_AHEAD = 24;
 
 /** "Thanks!" may also open a message, or stand above its details. */
@@ -22,7 +23,10 @@ function goesOn(rest: Line[]): boolean {
   );
 }
 
-function signs({ folded }: Line, name: string[]): boolean {
+/** The sender's name, or anyone's that starts a paragraph and fills its line. */
+function signs({ text, folded }: Line, [previous, gap]: Line[], name: string[]): boolean {
+  if (bareLabel((gap?.folded ? gap : previous)?.text ?? '')) return false;
+  if (isFullName(text) && personNameAt(text, 0)?.value === text && gap?.folded === '' && !bareLabel(text)) return true;
   const words = wordsOf(folded.split(/[|,·]| - /, 1).join(''));
   return (
     name.length > 1 &&
@@ -37,7 +41,9 @@ export function splitSignature(lines: Line[], author: string | null): { body: Li
   const last = lines.findIndex(
     (line, index) =>
       index > 0 &&
-      (ALWAYS_ENDS.test(line.folded) || CLOSING.test(line.folded) || signs(line, name)) &&
+      (ALWAYS_ENDS.test(line.folded) ||
+        CLOSING.test(line.folded) ||
+        signs(line, lines.slice(Math.max(0, index - 2), index), name)) &&
       !goesOn(lines.slice(index + 1, index + LINES_AHEAD)),
   );
   if (last < 0) return { body: lines, signature: [] };

@@ -2,7 +2,8 @@ import { dayIn } from '@berlina/domain/core/time';
 import type { ReadingContext } from '@berlina/domain/requests/reading';
 
 import { type Scan, scan } from '../mentions/scan';
-import { foldInPlace, pattern } from '../patterns';
+import { foldInPlace, pattern, wordIn } from '../patterns';
+import { ACCEPTS } from '../vocabulary/intents';
 import { FORWARD_PREFIX, REPLY_PREFIX } from '../vocabulary/mail';
 import { formAuthor, isMachine, isOwn } from './customer';
 import { linesOf } from './lines';
@@ -35,6 +36,7 @@ export interface Thread {
 
 const FORWARD = pattern`^(?:\[.{1,20}\] ?)?${FORWARD_PREFIX} ?:`;
 const REPLY = pattern`^(?:\[.{1,20}\] ?)?${REPLY_PREFIX} ?:`;
+const ACCEPTING = wordIn(ACCEPTS);
 const MAX_SUBJECT = 300;
 const MAX_SECTIONS = 6;
 
@@ -68,18 +70,17 @@ export function threadOf(message: Message, context: ReadingContext): Thread {
   const current = all.filter((part) => part.origin !== 'quoted');
   // History counts only for an answer such as "yes, go ahead", which has no day of its own.
   const standsAlone = current.some((part) => part.body.dates.length > 0);
-  const history = standsAlone
-    ? []
-    : all.filter(
-        (part) =>
-          part.origin === 'quoted' &&
-          isCustomers(part) &&
-          part.body.dates.every(({ value }) => !value || value >= writtenOn),
-      );
+  const history = standsAlone ? [] : all.filter((part) => part.origin === 'quoted' && isCustomers(part));
   const parts = [...(current.some(isCustomers) ? current.filter(isCustomers) : current), ...history];
 
   const subjectDay = sections.findLast((section) => section.origin === 'forwarded')?.writtenOn ?? writtenOn;
   const subject = scan(linesOf(subjectLine, 0), subjectDay, context.country);
-  const sources = [...parts.map((part) => part.body), ...(isReply && standsAlone ? [] : [subject])];
+  const accepts = !standsAlone && current.some((part) => ACCEPTING.test(part.body.folded));
+  const offers = accepts ? all.filter((part) => part.origin === 'quoted' && !isCustomers(part)) : [];
+  const sources = [
+    ...parts.map((part) => part.body),
+    ...offers.map((part) => ({ ...part.body, phones: [] })),
+    ...(isReply && standsAlone ? [] : [subject]),
+  ];
   return { text: heading + message.body, subject, isReply, parts, sources };
 }

@@ -67,5 +67,5 @@ export const DEADLINE = anyOf`
   (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess)[oa],
   (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:call|spoke|earlier|confirm|reply|know)`;
 export const UNSETTLED = anyOf`
-  tbc, tbd, tba, to be (?:confirmed|advised|decided), da (?:definire|confermare|stabilire|comunicare), probably, maybe, perhaps, forse, probabilmente,
+  tbc, tbd, tba, to be (?:confirmed|advised|decided), da (?:definire|confermare|stabilire|comunicare), week of, settimana del, sometime, probably, maybe, perhaps, forse, probabilmente,
   not sure, (?:don't|do not) know, non (?:lo )?(?:so|sappiamo)`;

@@ -8,3 +8,24 @@ export const AIRLINE_CODE = anyOf`
 export const NOT_AN_AIRLINE = anyOf`at, to, on, in, is, of, by, or, us, me, no, nr, am, pm, be, my, we, il, la, lo, le, al, da, di, de, ha, un, t\d, h\d, \dh, x\d, \dx, n\d`;
 export const FLYING = anyOf`flights?, flt, fly, flying, land(?:s|ing)?, airport, arr, vol[oi], atterr[a-z]{1,6}, aeroporto, apt`;
 export const TRAIN = anyOf`train, treno, freccia[a-z]{0,7}, italo, eurocity, intercity`;
+
+/** For "Delta 182". An airline that flies under several codes is left out. */
+export const AIRLINE_BY_NAME: Record<string, string> = {
+  'aer lingus': 'ei',
+  'air canada': 'ac',
+  'air france': 'af',
+  american: 'aa',
+  'british airways': 'ba',
+  delta: 'dl',
+  emirates: 'ek',
+  iberia: 'ib',
+  ita: 'az',
+  klm: 'kl',
+  lufthansa: 'lh',
+  qatar: 'qr',
+  ryanair: 'fr',
+  swiss: 'lx',
+  turkish: 'tk',
+  united: 'ua',
+  vueling: 'vy',
+};

@@ -15,10 +15,11 @@ export const LABELS = {
   booker: anyOf`booker, agent, requester, requested by, richiedente, prenotato`,
   firstName: anyOf`first name, given name`,
   lastName: anyOf`^(?:last name|surname|family name|cognome)$`,
-  traveller: anyOf`passengers?, pax, guests?, travell?ers?, people, persons, party, lead, passegger[oia], ospit[ei], persone, viaggiator[ei], quanti`,
+  traveller: anyOf`passengers?, pax, guests?, travell?ers?, people, persons, party, lead, how many, of pass, speaker, relator[ei], partecipanti, trasportati, assistit[oa], paziente, patient, rider, passegger[oia], ospit[ei], persone, viaggiator[ei], quanti`,
   name: anyOf`name, client, customer, contact, who, nome, nominativo, cliente, referente`,
-  dropoff: anyOf`drop ?off, drop, d o, destination, to, end (?:address|location), destinazione, ^a$, a dove, (?:luogo|indirizzo|punto|localita) (?:di )?arrivo, rilascio`,
-  pickup: anyOf`pick ?up, p ?u, from, collection, collect, meeting (?:place|point), start, departure, partenza, ritiro, prelievo, presa, ritrovo, origine, ^da$, da dove`,
+  dropoff: anyOf`drop ?off, drop, d ?o$, destination, going, take you, to, end (?:address|location), destinazione, ^a$, a dove, andare, portiamo, (?:luogo|indirizzo|punto|localita) (?:di )?arrivo, rilascio`,
+  pickup: anyOf`pick(?:ed)? ?(?:you )?up, p ?u, from, collection, collect, reporting, meeting (?:place|point), start, departure, partenza, ritiro, prelievo, presa, ritrovo, origine, ^da$, da dove, prendert?[ei]`,
+  hub: anyOf`^(?:arrival )?(?:airport|station|port|aeroporto|stazione|porto)\b`,
   arrival: anyOf`arrival, arrivo`,
   return: anyOf`return, ritorno, rientro`,
   note: anyOf`notes?, message, comments?, messaggio, richieste`,
@@ -27,7 +28,7 @@ export type Label = keyof typeof LABELS;
 
 /** The other words of a label. One without a colon is made of nothing else. */
 export const LABEL_FILLER = anyOf`
-  of, and, the, your, full, number, no, nr, num, n, count, total, how many, location, address, place, point, airport, hotel, service, transfer, travel, trip, order, booking, where,
+  of, and, the, your, full, number, no, nr, num, n, count, total, how many, location, address, place, point, airport, hotel, service, transfer, travel, trip, order, booking, where, what, which, should, shall, can, do, would, like, we, you, are, is, be, picked, preferred, reporting, final, s, need, us, requested, scheduled, estimated, local, journey, ride, size, details, dove, ti, vuoi, devi, veniamo, che, siete, previst[oa],
   di, del, della, dei, e, il, tuo, numero, luogo, indirizzo, punto, servizio, viaggio, corsa, totale, cognome, aeroporto, in, carico`;
 
 export const NO_VALUE = anyOf`n/?a, n\.?d\.?, none, no, yes, si, nessun[oa], (?:as|see|same|come|vedi|stess[oa]|a disposizione)\b.{0,60}`;

@@ -15,7 +15,7 @@ export const GREETING = anyOf`dear, hi, hello, attn, gentile, gent\.m[oa], egreg
 export const FAREWELL = anyOf`
   (?:(?:kind|best|warm|warmest|with) ){0,2}regards, best(?: wishes)?, (?:yours )?(?:sincerely|faithfully), cheers, greetings, warmly, br, rgds,
   (?:(?:cordiali|distinti|cari|con i migliori) )?saluti, cordialmente, cordialita, un (?:caro |cordiale )?saluto, buon lavoro, buona (?:giornata|serata), a presto, baci`;
-export const THANKS = anyOf`(?:many |with )?thanks(?: a lot| in advance)?, thank you(?: so much| very much| in advance)?, grazie(?: mille| in anticipo)?, ringrazio`;
+export const THANKS = anyOf`(?:many |with )?thanks(?: a lot| a mil| so much| again| in advance)?, thank you(?: so much| very much| in advance)?, grazie(?: mille| in anticipo)?, ringrazio`;
 export const FOOTER = anyOf`
   sent from (?:my|outlook|mail|yahoo), get outlook, inviato da(?:l mio)? (?:iphone|ipad|outlook|smartphone|galaxy|libero|yahoo|posta), this (?:e-?mail|message) (?:and any|is confidential|is intended|may contain|was sent from),
   confidentiality, disclaimer, registered (?:office|in), sede legale, ai sensi d[a-z]{1,4}, le informazioni contenute, questo messaggio (?:e riservato|e i suoi|e confidenziale|contiene)`;

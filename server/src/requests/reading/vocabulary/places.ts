@@ -1,4 +1,5 @@
 import { anyOf } from '../patterns';
+import { VEHICLE } from './cues';
 
 export const STREET = anyOf`
   via, viale, v\.le, corso, c\.so, piazza, p\.z?za, piazzale, p\.le, piazzetta, largo, vicolo, vico, strada, ripa, riva, alzaia, lungo(?:mare|tevere|lago|dora), lungarno,
@@ -10,7 +11,7 @@ const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, s
 
 /** Stands before or after a name, and names no place alone. */
 export const VENUE = anyOf`
-  ${HUB_WORD}, hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, masseria, tenuta, cantina, villa, palazzo, castello, ristorante, restaurant, trattoria,
+  ${HUB_WORD}, hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, camping, campeggio, villaggio, locanda, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, masseria, podere, fattoria, casale, tenuta, cantina, villa, palazzo, castello, ristorante, restaurant, trattoria,
   ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery`;
 
 export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus`;
@@ -29,9 +30,9 @@ export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', 
 /** Inside a name only straight after these: Teatro alla Scala, Ponte a Ema, Greve in Chianti. */
 export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), [a-z]{3,12} in chianti`;
 
-export const FROM = anyOf`from, da, dal, dallo, dalla, dall', dalle, ex`;
+export const FROM = anyOf`from, out of, da, dal, dallo, dalla, dall', dalle, ex`;
 export const TO = anyOf`to, for, per, x, verso, fino a(?:l|lla|ll')?, direzione`;
-export const AT = anyOf`at, in, into, on, outside, presso, c/o, a, ad, al, allo, alla, all', agli, ai, alle, nel, nella`;
+export const AT = anyOf`at, in, into, on, outside, in front of, presso, c/o, a, ad, al, allo, alla, all', agli, ai, alle, nel, nella`;
 export const ARROW = anyOf`[-=]{0,2}>, →, ➔, ➡`;
 
 /** May stand between a preposition and the place: "from our office in", "presso la sua abitazione in". */
@@ -47,4 +48,6 @@ export const PLAIN_WORD = anyOf`
   car, van, transfer, driver, booking, request, quote, arrival, departure, arriving, leaving, going, tel, phone, mobile, cell, whatsapp, email, room, eur, euro, mercedes, iphone, ipad, easter, christmas,
   io, noi, mi, ci, vi, si, e, ed, o, ma, con, che, non, un, una, un', ore, h, ora, data, siamo, sono, ho, ha, abbiamo, solo, poi, circa, quanto, come, dove, perche, se, serve, grazie, saluti, buongiorno, buonasera, salve, ciao,
   volo, treno, person[ae], passegger[oia], adulti, auto, servizio, richiesta, prenotazione, preventivo, arrivo, partenza, destinazione, ritiro, andata, ritorno, rientro, giorno, camera, urgente, entro, pasqua, natale,
-  ${FROM}, ${TO}, ${AT}`;
+  when, where, which, who, because, after, before, until, have, has, was, do, does, also, both, all, its, im, going, now, asap, ok, cheers, urgent, enquiry, inquiry, price, reservation, private, trip, tour, lift, way,
+  quindi, quando, dopo, prima, anche, pero, devo, deve, devono, vorrei, volevo, direi, va, ecco, oppure, senza, mio, mia, nostro, mattina, pomeriggio, sera, prezzo, costo, info, [a-z]{2,12}(?:iamo|ebbe|remo|emmo),
+  ${VEHICLE}, ${FROM}, ${TO}, ${AT}`;

@@ -1,0 +1,114 @@
+import { describe, expect, test } from 'vitest';
+
+import type { ParsedRequest } from '@berlina/domain/requests/reading';
+
+import { readingContext } from '../../../test/reading-context';
+import { readText } from './read-text';
+
+const read = (text: string) => readText(text, readingContext);
+
+function reads(cases: [string, Partial<ParsedRequest>][]) {
+  test.each(cases)('%j', (text, expected) => {
+    expect(read(text).parsed).toMatchObject(expected);
+  });
+}
+
+describe('dates, in a message of Wednesday 13 January 2027', () => {
+  reads([
+    ['Auto per dopodomani', { date: '2027-01-15' }],
+    ['A car on Monday please', { date: '2027-01-18' }],
+    ['Una macchina martedì 2', { date: '2027-02-02' }],
+    ['Pickup on 04/03', { date: '2027-03-04' }],
+    ['Pickup on 03/24/2027', { date: '2027-03-24' }],
+    ['Servizio del 5 ago', { date: '2027-08-05' }],
+    ['ARR FCO 09APR 0715', { date: '2027-04-09', time: '07:15', pickup: 'FCO' }],
+    ['Da Piazza 20 Settembre 3 a Ciampino', { date: null, pickup: 'Piazza 20 Settembre 3' }],
+    ['Please answer by 20 January. We need a car on 2 February.', { date: '2027-02-02' }],
+  ]);
+});
+
+describe('times', () => {
+  reads([
+    ['Ritiro ore 16,45', { time: '16:45' }],
+    ['Passate alle nove meno un quarto di sera', { time: '20:45' }],
+    ['Collect us at half past six in the evening', { time: '18:30' }],
+    ['Pick up at 12:15am', { time: '00:15' }],
+    ['Da via Dante 4 a Fiumicino, il volo parte alle 11.20', { time: null }],
+    ['We land at Pisa airport at 13:05 on BA602', { time: '13:05', flight: 'BA602' }],
+    ['We land at Pisa airport at 13:05, so meet us at 13:45', { time: '13:45' }],
+  ]);
+});
+
+describe('what is in doubt stays blank', () => {
+  reads([
+    ['A car on 3 or 4 March', { date: null }],
+    ['A car on Monday 2 March', { date: null }],
+    ['A car on 31/02/2027', { date: null }],
+    ['A car next Friday', { date: null }],
+    ['A car at 4 from Via Roma 1 to Hotel Aurora', { time: null }],
+    ['Ritiro tra le 9 e le 10', { time: null }],
+    ['Saremo 3 o 4 persone', { passengers: null }],
+    ['Collect us from our hotel in Rome', { pickup: null }],
+    ['Pickup: to be confirmed', { pickup: null }],
+  ]);
+});
+
+describe('places', () => {
+  reads([
+    ['da via verdi 8 x capodichino', { pickup: 'via verdi 8', dropoff: 'capodichino' }],
+    ['Hotel Aurora -> Aeroporto di Bari', { pickup: 'Hotel Aurora', dropoff: 'Aeroporto di Bari' }],
+    [
+      'We arrive at Ciampino on FR3072 from Stansted and are staying at Villa Flora in Tivoli.',
+      { pickup: 'Ciampino', dropoff: 'Villa Flora in Tivoli' },
+    ],
+    ['Partenza: Corso Italia 9, Lecce\nArrivo: Otranto', { pickup: 'Corso Italia 9, Lecce', dropoff: 'Otranto' }],
+  ]);
+});
+
+describe('people', () => {
+  reads([
+    ['2 adults, 2 children and a baby, with 1 child seat', { passengers: 5 }],
+    ['Adults: 2 Children: 1', { passengers: 3 }],
+    ['Siamo io e mia moglie', { passengers: 2 }],
+    ['Auto per il dott. Ferri Giorgio, cell. 347 1234567', { name: 'Giorgio Ferri', phone: '+393471234567' }],
+    ['Dear Mr Bruno, a car please.\n\nRegards,\nAnn Lee\nFax +39 06 4549 2210', { name: 'Ann Lee', phone: null }],
+  ]);
+});
+
+describe('return trips', () => {
+  reads([
+    [
+      'Sabato ore 19 da via Po 2 al Teatro Regio, ritorno a mezzanotte',
+      { returnDate: '2027-01-17', returnTime: '00:00' },
+    ],
+    [
+      'A car on 5 March at 9am from Via Po 2. Back on Sunday at 6pm.',
+      { returnDate: '2027-03-07', returnTime: '18:00' },
+    ],
+    [
+      '4 May 10:00 Hotel Eden to Siena\n7 May 09:30 Siena to Verona',
+      { date: '2027-05-04', time: '10:00', returnDate: null },
+    ],
+  ]);
+});
+
+test.each([
+  ['Devo disdire la macchina di domani', 'cancellation'],
+  ['Could you move the pickup to 10:30?', 'change'],
+  ['My flight was cancelled, so I need a car today at 3pm from Via Po 2', 'booking'],
+  ['A car tomorrow from Via Po 2, please. If we have to cancel, is there a fee?', 'booking'],
+  ['In allegato la fattura di dicembre', 'other'],
+])('%j is of the kind %s', (text, kind) => {
+  expect(read(text).kind).toBe(kind);
+});
+
+test('ignores the stamps of a copied chat, and highlights the words that it used', () => {
+  const { text, highlights, language } = read('[13/01/27, 09:12:44] Pina: Ciao,  domani alle 7.30 da Via Chiaia 5');
+
+  expect(highlights.map(({ field, start, end }) => [field, text.slice(start, end)])).toEqual([
+    ['date', 'domani'],
+    ['time', '7.30'],
+    ['pickup', 'Via Chiaia 5'],
+  ]);
+  expect(language).toBe('it');
+});

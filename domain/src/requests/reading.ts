@@ -27,7 +27,7 @@ export type Highlight = z.infer<typeof highlight>;
 export interface Reading {
   kind: RequestKind;
   parsed: ParsedRequest;
-  /** The whole message as plain text, subject first. */
+  /** The message as plain text, subject first, up to 200,000 characters. */
   text: string;
   highlights: Highlight[];
   /** The language to reply in. */

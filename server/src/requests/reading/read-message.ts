@@ -7,16 +7,18 @@ import { readTrip } from './fields/trip';
 import { isOwn } from './message/customer';
 import { type Message, threadOf } from './message/thread';
 
+const MAX_KEPT_CHARACTERS = 200_000;
+
 /** One kind of line break, and none of the invisible characters that would split a word or that PostgreSQL refuses. */
 export function tidyText(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
-    .replace(/[\0\u00ad\u200b\u200e\u202a\u202c\ufeff]/g, '')
+    .replace(/[\0\u00ad\u200b\u200e\u202a\u202c\ufeff\p{Surrogate}]/gu, '')
     .trim();
 }
 
 export function readMessage(message: Message, context: ReadingContext): Reading {
-  const thread = threadOf({ ...message, body: tidyText(message.body) }, context);
+  const thread = threadOf({ ...message, body: tidyText(message.body.slice(0, MAX_KEPT_CHARACTERS)) }, context);
   const found = { ...readTrip(thread.sources), ...readContact(thread.parts, thread.sources) };
   const fields = parsedRequest.keyof().options;
   const parsed = parsedRequest.parse(Object.fromEntries(fields.map((field) => [field, found[field]?.value ?? null])));

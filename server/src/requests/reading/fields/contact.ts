@@ -1,6 +1,6 @@
 import { fieldAt, firstAnswer, type Found, preferred } from '../message/passage';
 import type { Part } from '../message/thread';
-import { isFullName, personNamed } from '../mentions/person-name';
+import { isFullName, senderName } from '../mentions/person-name';
 import type { Scan } from '../mentions/scan';
 import { before } from '../mentions/surroundings';
 import { anyOf, wordIn } from '../patterns';
@@ -19,7 +19,7 @@ function readPhone(source: Scan): Found<string> | undefined {
 }
 
 function writerName({ origin, author, body, signature }: Part): Found<string> | null {
-  const headerName = personNamed(author.name ?? '');
+  const headerName = senderName(author);
   const written = firstAnswer([signature, body], (source) => readOwnName(source, headerName, source === signature));
   return (
     written ??

@@ -1,7 +1,7 @@
 import { type Answer, fieldAt, fieldsLabelled, type Found, type Passage } from '../message/passage';
 import { isFullName, personNameAt, personNamed } from '../mentions/person-name';
 import { before } from '../mentions/surroundings';
-import { matchesOf, pattern, wordsOf } from '../patterns';
+import { matchesOf, MAX_MENTIONS, pattern, wordsOf } from '../patterns';
 import { CUES, VEHICLE } from '../vocabulary/cues';
 import type { Label } from '../vocabulary/labels';
 import { GREETING } from '../vocabulary/mail';
@@ -9,7 +9,7 @@ import { SELF, TITLE, TRAVELLER, TRAVELS } from '../vocabulary/people';
 import { STREET } from '../vocabulary/places';
 
 const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: is| e)?[,:]? \(?(?:il |la |l')?|(?=${TITLE}[. ])|(?:${VEHICLE}|booking|book|following|below) for |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
-const BEFORE_TRAVELLING = pattern`(?:^|[\n.,] ?)(?=(?:[a-z'-]{2,20} ){1,2}[a-z'-]{2,20},? (?:\([^)]{1,40}\) )?${TRAVELS}\b)`;
+const BEFORE_TRAVELLING = pattern`(?:^|[\n.,:] ?)(?=(?:[a-z'-]{2,20} ){1,2}[a-z'-]{2,20},? (?:\([^)]{1,40}\) )?${TRAVELS}\b)`;
 const SELF_INTRODUCTION = pattern`\b${SELF} (?:il |la |l')?`;
 const NOT_THE_TRAVELLER = pattern`\b(?:${GREETING}|${STREET}|driver|autista|studio)[ .,]{1,2}$`;
 const AIRLINE_STYLE = /(?<![A-Z])(?<last>[A-Z'-]{2,30})\/(?<first>[A-Z]{2,30}) (?:MRS?|MS|DR)\b/;
@@ -25,19 +25,30 @@ function labelledName(source: Passage, label: Label): Found<string> | undefined 
 }
 
 function namesAfter(introduction: RegExp, source: Passage): Found<string>[] {
-  return matchesOf(introduction, source.folded).flatMap((match) => {
-    const label = fieldAt(source, match)?.label;
-    if ((label && label !== 'traveller') || NOT_THE_TRAVELLER.test(before(source.folded, match))) return [];
-    const name = personNameAt(source.text, match.end);
-    if (!name) return [];
-    // "Pick up Porta Nuova" names a place, and "pick up Ann Lee from" a person.
-    if (
-      AFTER_COLLECT.test(match.text) &&
-      !/^ (?:from|at|on|ore|in|a|al|all[a']|da|presso|\()/.test(source.folded.slice(name.end, name.end + 8))
-    )
-      return [];
-    return isFullName(name.value) || BEFORE_SURNAME.test(source.folded.slice(match.start, name.start)) ? [name] : [];
-  });
+  return matchesOf(introduction, source.folded)
+    .slice(0, MAX_MENTIONS)
+    .flatMap((match) => {
+      const label = fieldAt(source, match)?.label;
+      if ((label && label !== 'traveller') || NOT_THE_TRAVELLER.test(before(source.folded, match))) return [];
+      const name = personNameAt(source.text, match.end);
+      if (!name) return [];
+      // "Pick up Porta Nuova" names a place, and "pick up Ann Lee from" a person.
+      if (
+        AFTER_COLLECT.test(match.text) &&
+        !/^ (?:from|at|on|ore|in|a|al|all[a']|da|presso|\()/.test(source.folded.slice(name.end, name.end + 8))
+      )
+        return [];
+      return isFullName(name.value) || BEFORE_SURNAME.test(source.folded.slice(match.start, name.start)) ? [name] : [];
+    });
+}
+
+/** "Mr Reid" may be "Thomas Reid" elsewhere in the message. */
+function inFull(name: Found<string>, { text }: Passage): Found<string> {
+  if (isFullName(name.value)) return name;
+  const given = matchesOf(/(?<=[,\p{Ll}] )\p{Lu}\p{Ll}{2,15} /u, text).find(({ end }) =>
+    text.startsWith(name.value, end),
+  );
+  return (given && personNameAt(text, given.start)) ?? name;
 }
 
 /** The lead passenger, where the message names one. */
@@ -53,7 +64,7 @@ export function readTravellerName(source: Passage): Answer<string> {
     labelledName(source, 'traveller') ??
     (given && family ? { ...given, value: `${given.value} ${family.value}` } : given) ??
     ticketed ??
-    told.find((name) => isFullName(name.value)) ??
+    told.map((name) => inFull(name, source)).find((name) => isFullName(name.value)) ??
     told[0]
   );
 }

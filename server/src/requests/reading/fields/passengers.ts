@@ -34,7 +34,7 @@ const CHILD_COUNT = pattern`(?:${COUNT}|\ban?) ?(?:small |young |little )?${CHIL
 const GROUP = pattern`\b${WE_ARE} (?!una? )${COUNT}${NOTHING_ELSE}`;
 const SELF_AND_OTHERS = pattern`\b(?:me|myself|io|lui|lei|him|her) (?:plus|piu|\+|and|e) ?(?:i |le |altr[ie] |my )?(?!una? )${COUNT}${NOTHING_ELSE}`;
 const PLUS_OTHERS = pattern`(?<=[a-z] )\+ ?${COUNT}${NOTHING_ELSE}`;
-const WITH_OTHERS = pattern`(?:\b(?:with|con|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi )?${COUNT} (?:suoi )?(?!pax|person|people|passe)${COMPANIONS}\b`;
+const WITH_OTHERS = pattern`(?:\b(?:with|con|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi )?${COUNT} (?:[a-z]{3,10} )?(?!pax|person|people|passe)${COMPANIONS}\b`;
 const COUPLE = pattern`\b(?:(?:and|e|ed|with|con|accompanied by|accompagnat[oa] da(?:l|lla)?|insieme a(?:l|lla)?|me,|myself,|io,) ${OWN}${PARTNER}|${PARTNER} (?:and (?:i|me|myself)|ed? io)|mr\.? (?:and|&) mrs|siamo una coppia|we are a couple|both of us|coniugi)\b`;
 const MORE_PEOPLE = pattern`\b(?:${COMPANIONS}|family|famiglia|parents|genitori)\b`;
 const ONE = pattern`\b${ALONE}\b(?! (?:and|e|ed|plus) (?:${OWN}${PARTNER}|\S{1,8} ${COMPANIONS}))`;
@@ -77,7 +77,12 @@ export function readPassengers(source: Scan): Answer<number> {
       [...counts(STATED_TOTAL), ...counts(TOTAL_AFTER)],
       adults.length === 1 ? sum([...adults, ...counts(CHILD_COUNT)]) : [],
       counts(GROUP),
-      counts(PLUS_OTHERS, 1).filter((count) => ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? '')),
+      people.length === 2 && /^ (?:e|and|\+) $/.test(source.visible.slice(people[0]?.end, people[1]?.start))
+        ? sum(people)
+        : [],
+      counts(PLUS_OTHERS, 1).filter(
+        (count) => !after(source.visible, count) || ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? ''),
+      ),
       couple.length === 1 && people.length === 0 && counts(CHILD_COUNT).length > 0
         ? sum([...couple, ...counts(CHILD_COUNT)])
         : [],

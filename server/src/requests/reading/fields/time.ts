@@ -1,9 +1,9 @@
 import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
 import { isAddress, isHub } from '../mentions/places';
 import type { Scan } from '../mentions/scan';
-import { after, cuesBefore, isWithin, sentenceAround } from '../mentions/surroundings';
+import { after, before, cuesBefore, isWithin, sentenceAround } from '../mentions/surroundings';
 import type { TimeMention } from '../mentions/times';
-import { pattern, wordIn } from '../patterns';
+import { foldInPlace, pattern, wordIn } from '../patterns';
 import { FLYING } from '../vocabulary/flights';
 import { CUES } from '../vocabulary/cues';
 import { isInDoubt } from './doubt';
@@ -17,6 +17,8 @@ export interface Ends {
 type Purpose = 'pickup' | 'unstated' | 'arrival' | 'carrier' | 'other';
 
 const NAMED_AFTER = pattern`^ (?:(?<carrier>flight|train|ferry)(?! ?[:§]| is| no| number)|(?<pickup>pick[- ]?up)|meeting|appointment|departure)\b`;
+const ARRIVAL_AFTER = pattern`^[ :-]{1,3}${CUES.arrive}\b`;
+const ARRIVING = wordIn(CUES.arrive);
 const FLIES = wordIn(FLYING);
 const CARRIER_ABOVE = pattern`\b${CUES.carrier}\b[^\n]{0,60}\n[^\n]{0,25}$`;
 /** "At 4" is 16:00 as likely as 04:00, unless there is a plane to catch. */
@@ -27,6 +29,8 @@ function purposeOf(source: Scan, time: TimeMention): Purpose {
   if (named) return named.groups?.pickup ? 'pickup' : 'other';
 
   const [nearest, ...earlier] = cuesBefore(source.folded, time).filter((cue) => cue !== 'stay');
+  if (!nearest && ARRIVAL_AFTER.test(after(source.visible, time)) && before(source.folded, time).length < 8)
+    return 'arrival';
   const sentence = sentenceAround(source.folded, time);
   const followsFlight = source.flights.some((flight) => flight.start >= sentence.start && flight.end <= time.start);
   switch (nearest) {
@@ -54,6 +58,10 @@ function purposeOf(source: Scan, time: TimeMention): Purpose {
   }
 }
 
+function arrivesAt(place: string | undefined, { folded }: Scan, time: TimeMention): boolean {
+  return place !== undefined && (before(folded, time).split(ARRIVING).at(-1)?.includes(foldInPlace(place)) ?? false);
+}
+
 /** When the car is wanted. At an airport or a station that is the arrival, unless another time is given. */
 export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends): Answer<string> {
   const endsAtHub = to !== undefined && isHub(to);
@@ -63,10 +71,15 @@ export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends)
   const firstPlausible = endsAtHub ? FIRST_PLAUSIBLE.toHub : FIRST_PLAUSIBLE.elsewhere;
   const judged = times.map((time) => {
     const isUnsure = isInDoubt(source, time) || (time.isBare && time.value < firstPlausible);
-    return { ...time, purpose: purposeOf(source, time), value: isUnsure ? null : time.value };
+    const purpose = purposeOf(source, time);
+    return {
+      ...time,
+      purpose: purpose === 'arrival' && !startsAtHub && !arrivesAt(from, source, time) ? 'other' : purpose,
+      value: isUnsure ? null : time.value,
+    };
   });
-  const purposes: Purpose[] = startsAtHub ? ['pickup', 'arrival', 'unstated'] : ['pickup', 'unstated'];
-  if (startsAtHub && !endsAtHub) purposes.push('carrier');
+  const purposes: Purpose[] = source.isTicket ? ['arrival'] : ['pickup', 'arrival', 'unstated'];
+  if (startsAtHub && !endsAtHub && !source.isTicket) purposes.push('carrier');
   const candidates = preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)));
   // Below a form's own time come those of later trips, and the time at which it was sent.
   const field = candidates.map((time) => fieldAt(source, time)).find(Boolean);

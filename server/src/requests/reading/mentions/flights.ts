@@ -31,7 +31,9 @@ export function flightsIn(passage: Passage, visible: string): Found<string>[] {
     const looksLikeCode = passage.text.startsWith(airline.toUpperCase(), start) || !match.text.includes(' ');
     if (ORDINARY_WORD.test(airline) && !(isKnown && looksLikeCode && number.length > 2)) return [];
     if (!isAnnounced && (SOMETHING_ELSE.test(lead) || fieldAt(passage, match)?.label === 'unrelated')) return [];
-    const isFlight = isAnnounced ? isKnown || looksLikeCode : isKnown && looksLikeCode && isAboutFlying;
+    const isFlight = isAnnounced
+      ? isKnown || looksLikeCode
+      : isKnown && [looksLikeCode, isAboutFlying, number.length > 2].filter(Boolean).length >= 2;
     return isFlight ? [{ start, end, value: (airline + number).toUpperCase() }] : [];
   });
 }

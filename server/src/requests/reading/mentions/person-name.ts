@@ -1,5 +1,6 @@
 import type { Found } from '../message/passage';
-import { anyOf, exactly, foldInPlace, matchesOf, pattern, wordIn } from '../patterns';
+import type { Author } from '../message/sections';
+import { anyOf, exactly, foldInPlace, matchesOf, pattern, wordIn, wordsOf } from '../patterns';
 import { WEEKDAYS } from '../vocabulary/calendar';
 import { GIVEN_NAME } from '../vocabulary/given-names';
 import { FAREWELL } from '../vocabulary/mail';
@@ -18,7 +19,7 @@ const NEVER_A_NAME = exactly(
   anyOf`${TITLE}, ${PEOPLE}, ${ADULTS}, ${NUMBER_WORD}, and, with, con, the, tel, cell, mob, via, tbc, tba, just, only, solo, same, yes`,
 );
 const NO_PERSON = wordIn(
-  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^${FAREWELL}, ${AIRPORT}, airport, aeroporto, station, stazione`,
+  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^(?:il|the), ^${FAREWELL}, ${AIRPORT}, airport, aeroporto, station, stazione`,
 );
 
 function capitalised(name: string): string {
@@ -42,7 +43,7 @@ export function personNameAt(text: string, from: number, isKnownName = false): F
     const folded = foldInPlace(word.text);
     if (
       LINK.test(folded) &&
-      (!/^(?:da|al|di|del|della|la|le|lo)$/.test(word.text) || !text.slice(start, end).includes(' '))
+      (!/^(?:da|dal|dalla|al|di|del|della|la|le|lo)$/.test(word.text) || !text.slice(start, end).includes(' '))
     )
       continue;
     if (!/^\p{Lu}\D+$/u.test(word.text) || (isKnownName && folded.length > 2 ? NEVER_A_NAME : NO_NAME).test(folded))
@@ -56,8 +57,21 @@ export function personNameAt(text: string, from: number, isKnownName = false): F
 
 /** A name that fills the text, however it is typed: "ROSSI, MARIO", "mario rossi", "Mario Rossi | Acme". */
 export function personNamed(text: string): string | undefined {
-  const ordered = text.slice(0, REACH).replace(/^([\p{L}'’-]{2,30})(?:, |\/)(\p{L}{2,30})(?: (?:MRS?|MS))?$/u, '$2 $1');
+  const ordered = text
+    .slice(0, REACH)
+    .replace(/^([\p{L}'’-]{2,30})(?:, |\/)(\p{L}{2,30})(?: (?:MRS?|MS))?$/u, '$2 $1')
+    .replace(/^(\p{L}{3,30}) (?:and|&|e) \p{Lu}\p{L}{2,30} (\p{L}{2,30})$/u, '$1 $2');
   return personNameAt(ordered === ordered.toLowerCase() ? capitalised(ordered) : ordered, 0, true)?.value;
+}
+
+/** "Cantine Ruffo" at cantineruffo.it is the firm's name. */
+export function senderName({ name, email }: Author): string | undefined {
+  const words = wordsOf(name?.slice(0, REACH) ?? '');
+  const [mailbox = '', domain = ''] = email?.split('@') ?? [];
+  const isFirm =
+    words.some((word) => word.length > 3 && domain.includes(word)) &&
+    !words.some((word) => mailbox.includes(word) || A_GIVEN_NAME.test(word));
+  return isFirm ? undefined : personNamed(name ?? '');
 }
 
 export function isFullName(name: string | undefined): name is string {

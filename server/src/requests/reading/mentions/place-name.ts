@@ -26,9 +26,10 @@ interface Word {
 
 const REACH = 160;
 const WORD = pattern`(?:${STREET}|${VENUE}|${KNOWN_HUB})(?![a-z'])|(?:st|ss|[a-z])\.(?= ?[a-z])|(?:d|l|de|un|[a-z]{1,2}ll)'|\d{1,5}(?:/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?|[a-zß-ž][a-zß-ž\d]{0,30}(?:['-][a-z]{1,20}){0,3}'?|[^ ]`;
+const A_STREET = exactly(STREET);
 const A_TOWN = exactly(TOWN);
 const KINDS = [
-  ['street', exactly(STREET)],
+  ['street', A_STREET],
   ['venue', exactly(VENUE)],
   ['hub', exactly(anyOf`${KNOWN_HUB}, t[1-5]`)],
   ['name', A_TOWN],
@@ -37,7 +38,7 @@ const KINDS = [
   [
     'plain',
     exactly(
-      anyOf`${PLAIN_WORD}, ${TITLE}, ${WEEKDAYS.join('|')}, ${CUES.collect}, ${CUES.carry}, ${CUES.arrive}, ${CUES.carrier}, [^a-zß-ž].{0,15}`,
+      anyOf`${PLAIN_WORD}, ${TITLE}, ${WEEKDAYS.join('|')}, ${CUES.collect}, ${CUES.carry}, ${CUES.arrive}, ${CUES.carrier}, ${CUES.stay}, (?!casa|studio)${PREMISES}, ${CUES.leave}, [^a-zß-ž].{0,15}`,
     ),
   ],
 ] as const;
@@ -53,7 +54,8 @@ function wordsFrom(text: string, visible: string, from: number): Word[] {
   const stretch = visible.slice(from, from + REACH);
   return matchesOf(WORD, stretch).map(({ text: folded, start, end }) => {
     const unlisted = /\p{Lu}/u.test(text.charAt(from + start)) ? 'name' : 'unknown';
-    const kind = KINDS.find(([, words]) => words.test(folded))?.[0] ?? unlisted;
+    const isHotelsName = unlisted === 'name' && stretch.endsWith('hotel ', start) && A_STREET.test(folded);
+    const kind = isHotelsName ? 'name' : (KINDS.find(([, words]) => words.test(folded))?.[0] ?? unlisted);
     return { folded, end: from + end, kind, rest: stretch.slice(start) };
   });
 }
@@ -73,7 +75,7 @@ function bracketedAddress(words: Word[]): number {
   );
   const isAddress = isAmong(inside[0], 'street', 'venue')
     ? inside.every((word) => word.kind !== 'plain' || word.folded === ',')
-    : inside.length === 1 && isAmong(inside[0], 'name', 'hub');
+    : inside.length > 0 && inside.every((word) => isAmong(word, 'name', 'hub', 'venue'));
   return isAddress ? inside.length + 2 : 0;
 }
 
@@ -113,12 +115,16 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
     if (next?.kind === 'number')
       return !COUNT.test(next.rest) && (next.folded.length === 5 || (hasStreet && last.kind !== 'number')) ? 2 : 0;
     if (isHub && !hasStreet) return /^(?:terminal|t\d|molo)$/.test(next?.folded ?? '') ? 2 : 0;
-    return isAmong(next, 'name') || (isAmong(next, 'street', 'venue') && !hasStreet) ? 2 : 0;
+    return isAmong(next, 'name') ||
+      (isAmong(next, 'street', 'venue') && (!hasStreet || (next?.kind === 'venue' && last.kind !== 'number')))
+      ? 2
+      : 0;
   }
   if (/^(?:in|on|at|-)$/.test(word.folded) && isAmong(next, 'street')) return hasStreet || isHub ? 0 : 2;
 
   const givesTown = word.folded === 'in' || (/^ad?$/.test(word.folded) && !isDestinationAhead);
-  return !isHub && !NAMES_NOTHING.test(last.folded) && givesTown && isAmong(next, 'name') ? 2 : 0;
+  const isNamedHub = isHub && taken.some((each) => each.kind !== 'venue');
+  return !isNamedHub && !NAMES_NOTHING.test(last.folded) && givesTown && isAmong(next, 'name') ? 2 : 0;
 }
 
 export interface PlaceName {

@@ -29,7 +29,7 @@ export interface PlaceMention extends Found<string>, PlaceName {
 
 const LEADS = ['from', 'to', 'at', 'arrow', 'dash', 'cue'] as const;
 const ON_THE_WAY = String.raw`(?:${ARTICLE} ?){0,2}(?:(?<premises>${PREMISES})(?: ${ARTICLE})?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
-const LEAD = pattern`(?:\b(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: is| e)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
+const LEAD = pattern`(?:\b(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: (?:point|address|location))?(?: is| would be| will be| e| sara| sarebbe)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
 const LISTED_START = pattern`^(?:\d|(?:${STREET}|${VENUE}|${KNOWN_HUB}|${TOWN})(?![a-z]))`;
 /** A sentence's first word has a capital letter without being a name. */
 const WORD_BEFORE_ADDRESS = pattern`^(?!(?:${TOWN}|${STREET}|${VENUE}) )[a-z]{2,20},? ${STREET} `;

@@ -44,7 +44,10 @@ function announced({ folded, fields }: Passage, { dates, times }: Moments): Span
       )
         return [];
       // "To Pompeii and back" and "andata e ritorno" announce a return without describing it.
-      if (/\b(?:and|andata e) $/.test(before(folded, opener)) && !/^ (?:at|on|alle|il) /.test(after(folded, opener)))
+      if (
+        /\b(?:and|andata e) $/.test(before(folded, opener)) &&
+        !/^ (?:again|around|at|on|alle|ore|verso|il) /.test(after(folded, opener))
+      )
         return [];
       const hasMoment = moments.some((moment) => isWithin(sentence, moment));
       if (!hasMoment && !isHeading(folded, sentence)) return [];

@@ -1,8 +1,9 @@
 import { rowsOf } from '../message/layout';
 import type { Line } from '../message/lines';
 import { fieldAt, type Found, type Passage, passageOf } from '../message/passage';
-import { hide, matchesOf, pattern, type Span } from '../patterns';
+import { anyOf, hide, matchesOf, pattern, type Span, wordIn } from '../patterns';
 import { DEADLINE, MONTH } from '../vocabulary/calendar';
+import { CUES, TICKET } from '../vocabulary/cues';
 import { NUMBER_WORD } from '../vocabulary/numbers';
 import { STREET } from '../vocabulary/places';
 import { type DateMention, datesIn } from './dates';
@@ -21,10 +22,14 @@ export interface Scan extends Passage {
   flights: Found<string>[];
   phones: PhoneMention[];
   returnStretches: Span[];
+  /** It describes a flight or a train, and asks for no car. */
+  isTicket: boolean;
 }
 
+const A_TICKET = wordIn(TICKET);
+const ABOUT_A_CAR = wordIn(anyOf`${CUES.vehicle}, ${CUES.collect}, ${CUES.carry}`);
 const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
-const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) ${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
+const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
 const AFTER_DEADLINE = pattern`\b${DEADLINE}:? (?:(?:the|il|le|al|alle|a|ore|le ore|alle ore) |l')?$`;
 
 export function scan(lines: Line[], writtenOn: string, country: string): Scan {
@@ -52,6 +57,7 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
     flights,
     phones,
     returnStretches: returnStretches(passage, { dates, times }),
+    isTicket: A_TICKET.test(folded) && !ABOUT_A_CAR.test(folded),
   };
 }
 

@@ -7,7 +7,7 @@ const LABEL_WORDS = new RegExp(wordIn(`(?:${[...Object.values(LABELS), LABEL_FIL
 
 function labelOf(text: string, strangeWordsAllowed: number): Label | undefined {
   if (text.length > MAX_LENGTH) return undefined;
-  const words = wordsOf(text.replace(/\(.{0,30}\)/, '')).join(' ');
+  const words = wordsOf(text.replace(/\(.{0,30}\)|^\d\d?[.)]/g, '')).join(' ');
   if (/\d/.test(words) || wordsOf(words.replace(LABEL_WORDS, '')).length > strangeWordsAllowed) return undefined;
   return MEANINGS.find((meaning) => meaning.words.test(words))?.label;
 }

@@ -8,6 +8,7 @@ export type Row = Piece[];
 
 /** Mail programs wrap prose at about 72 characters. */
 const WRAPPED = { from: 66, to: 82 };
+const TIMETABLE_ENTRY = /^(?:[a-z.]{1,10} )?\d\d?[:./]\d/;
 const MAX_COLUMNS = 20;
 const MAX_HEADING = 45;
 const MAX_ROWS = 400;
@@ -64,6 +65,7 @@ function continues(previous: Line | undefined, line: Line): boolean {
   if (!previous?.folded || /^(?:[-•■]|\d[.)] |[^:\d]{1,25}:)/.test(line.folded) || previous.text.includes('\t'))
     return false;
   if (labelBeforeColon(previous.folded) && !/^\p{Ll}/u.test(line.text)) return false;
+  if (TIMETABLE_ENTRY.test(previous.folded) && TIMETABLE_ENTRY.test(line.folded)) return false;
   const nextWord = line.folded.split(' ', 1).join('');
   return previous.text.length <= WRAPPED.to && previous.text.length + nextWord.length >= WRAPPED.from;
 }

@@ -7,7 +7,7 @@ export const STREET = anyOf`
 
 export const STREET_SUFFIX = anyOf`street, st, road, rd, avenue, ave, square, lane, place, gardens, crescent`;
 
-const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, staz\., port, porto, molo, pier`;
+const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, staz\., port, porto, molo, pier, aviation`;
 
 /** Stands before or after a name, and names no place alone. */
 export const VENUE = anyOf`
@@ -17,10 +17,10 @@ export const VENUE = anyOf`
 export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus`;
 
 export const AIRPORT = anyOf`
-  malpensa, linate, orio al serio, orio, fiumicino, ciampino, capodichino, caselle, peretola, tessera, marco polo, fontanarossa, punta raisi, elmas, palese, catullo,
+  malpensa, linate, orio al serio, orio, fiumicino, ciampino, capodichino, caselle, peretola, tessera, marco polo, fontanarossa, punta raisi, birgi, fertilia, elmas, palese, catullo,
   heathrow, gatwick, stansted, luton, mxp, lin, bgy, fco, cia, nap, trn, flr, psa, vce, tsf, vrn, blq, goa, cta, pmo, cag, olb, aho, bri, bds, suf, trs, lhr, lgw`;
 
-const STATION = anyOf`centrale, termini, tiburtina, porta (?:nuova|susa|garibaldi), santa maria novella, smn, santa lucia, brignole, mediopadana`;
+const STATION = anyOf`centrale, termini, tiburtina, porta (?:nuova|susa|garibaldi), santa maria novella, smn, santa lucia, brignole, mediopadana, afragola, rogoredo, cadorna, ostiense, beverello`;
 
 export const KNOWN_HUB = anyOf`${AIRPORT}, ${STATION}`;
 export const HUB = anyOf`${HUB_WORD}, ${KNOWN_HUB}`;
@@ -48,6 +48,6 @@ export const PLAIN_WORD = anyOf`
   car, van, transfer, driver, booking, request, quote, arrival, departure, arriving, leaving, going, tel, phone, mobile, cell, whatsapp, email, room, eur, euro, mercedes, iphone, ipad, easter, christmas,
   io, noi, mi, ci, vi, si, e, ed, o, ma, con, che, non, un, una, un', ore, h, ora, data, siamo, sono, ho, ha, abbiamo, solo, poi, circa, quanto, come, dove, perche, se, serve, grazie, saluti, buongiorno, buonasera, salve, ciao,
   volo, treno, person[ae], passegger[oia], adulti, auto, servizio, richiesta, prenotazione, preventivo, arrivo, partenza, destinazione, ritiro, andata, ritorno, rientro, giorno, camera, urgente, entro, pasqua, natale,
-  when, where, which, who, because, after, before, until, have, has, was, do, does, also, both, all, its, im, going, now, asap, ok, cheers, urgent, enquiry, inquiry, price, reservation, private, trip, tour, lift, way,
+  when, where, which, who, because, after, before, until, have, has, was, do, does, also, both, all, its, im, going, now, lt, hrs, eta, asap, ok, cheers, urgent, enquiry, inquiry, price, reservation, private, trip, tour, lift, way,
   quindi, quando, dopo, prima, anche, pero, devo, deve, devono, vorrei, volevo, direi, va, ecco, oppure, senza, mio, mia, nostro, mattina, pomeriggio, sera, prezzo, costo, info, [a-z]{2,12}(?:iamo|ebbe|remo|emmo),
   ${VEHICLE}, ${FROM}, ${TO}, ${AT}`;

@@ -1,6 +1,6 @@
-import { placesIn } from '../mentions/places';
-import { onFirstLeg, type Scan } from '../mentions/scan';
-import type { Answer } from '../message/passage';
+import { placesIn } from '../../mentions/places';
+import { onFirstLeg, type Scan } from '../../mentions/scan';
+import type { Answer } from '../../message/passage';
 import { labelledPlace } from './labelled-places';
 import { type Route, toldRoute } from './told-route';
 
@@ -11,6 +11,8 @@ function firstBesides(other: Answer<string>, answers: Answer<string>[]): Answer<
 export function readRoute(source: Scan): Route {
   const places = onFirstLeg(source, placesIn(source));
   const told = toldRoute(source, places);
+  if (source.isTicket) return { pickup: told.pickup, dropoff: undefined };
+
   const [from, to, arrival, hub] = (['pickup', 'dropoff', 'arrival', 'hub'] as const).map((label) =>
     labelledPlace(source, label, places),
   );

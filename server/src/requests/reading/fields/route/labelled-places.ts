@@ -1,11 +1,11 @@
-import { type Answer, type Field, fieldsLabelled } from '../message/passage';
-import type { PlaceMention } from '../mentions/places';
-import { onFirstLeg, type Scan } from '../mentions/scan';
-import { isWithin } from '../mentions/surroundings';
-import { anyOf, exactly, wordIn } from '../patterns';
-import { UNSETTLED } from '../vocabulary/calendar';
-import { type Label, NO_VALUE } from '../vocabulary/labels';
-import { ARTICLE, AT, PREMISES, VENUE } from '../vocabulary/places';
+import { type Answer, type Field, fieldsLabelled } from '../../message/passage';
+import type { PlaceMention } from '../../mentions/places';
+import { onFirstLeg, type Scan } from '../../mentions/scan';
+import { isWithin } from '../../mentions/surroundings';
+import { anyOf, exactly, wordIn } from '../../patterns';
+import { UNSETTLED } from '../../vocabulary/calendar';
+import { type Label, NO_VALUE } from '../../vocabulary/labels';
+import { ARTICLE, AT, PREMISES, VENUE } from '../../vocabulary/places';
 
 const NAMES_NO_PLACE = exactly(
   anyOf`${NO_VALUE}, (?:${AT} )?(?:${ARTICLE} )?(?:(?:${PREMISES}|${VENUE}) ?){1,2}, [^a-z]{0,20}`,

@@ -8,12 +8,12 @@ import { GREETING } from '../vocabulary/mail';
 import { SELF, TITLE, TRAVELLER, TRAVELS } from '../vocabulary/people';
 import { STREET } from '../vocabulary/places';
 
-const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: is| e)?[,:]? \(?(?:il |la |l')?|(?=${TITLE}[. ])|(?:${VEHICLE}|booking|book|following|below) for |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
+const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: is| e)?[,:]? \(?(?:il |la |l')?|(?=${TITLE}[. ])|(?:our|my) [a-z]{3,12}(?:er|or|ist|ant),? |(?:${VEHICLE}|booking|book|following|below) (?:for|per) |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
 const BEFORE_TRAVELLING = pattern`(?:^|[\n.,:] ?)(?=(?:[a-z'-]{2,20} ){1,2}[a-z'-]{2,20},? (?:\([^)]{1,40}\) )?${TRAVELS}\b)`;
 const SELF_INTRODUCTION = pattern`\b${SELF} (?:il |la |l')?`;
 const NOT_THE_TRAVELLER = pattern`\b(?:${GREETING}|${STREET}|driver|autista|studio)[ .,]{1,2}$`;
 const AIRLINE_STYLE = /(?<![A-Z])(?<last>[A-Z'-]{2,30})\/(?<first>[A-Z]{2,30}) (?:MRS?|MS|DR)\b/;
-const BEFORE_SURNAME = pattern`\b(?:${TITLE}|cartello|cognome|surname|a nome)[.: ]`;
+const BEFORE_SURNAME = pattern`\b(?:${TITLE}|cartello|cognome|surname|nome|name)[.: ]`;
 const AFTER_COLLECT = pattern`^${CUES.collect} $`;
 
 function labelledName(source: Passage, label: Label): Found<string> | undefined {

@@ -29,10 +29,12 @@ const TOTAL_AFTER = pattern`${COUNT} (?:${PEOPLE} |of us )?(?:in )?${TOTAL}\b`;
 const PEOPLE_COUNT = pattern`${COUNT} ?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostri|ns) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
 const COUNT_AFTER_WORD = pattern`\b(?:pax|passengers|passeggeri|persone)[ :.nx]{1,4}${COUNT}${NOTHING_ELSE}`;
 const VEHICLE_FOR = pattern`\b${VEHICLE} (?:for|per|x) (?!una? )${COUNT}${NOTHING_ELSE}`;
+const TIMES_NAME = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){1,3} x ?${COUNT}${NOTHING_ELSE}`;
 const ADULT_COUNT = pattern`${COUNT} ?${ADULTS}\b`;
 const CHILD_COUNT = pattern`(?:${COUNT}|\ban?) ?(?:small |young |little )?${CHILDREN}\b(?! ${EQUIPMENT})`;
 const GROUP = pattern`\b${WE_ARE} (?!una? )${COUNT}${NOTHING_ELSE}`;
 const SELF_AND_OTHERS = pattern`\b(?:me|myself|io|lui|lei|him|her) (?:plus|piu|\+|and|e) ?(?:i |le |altr[ie] |my )?(?!una? )${COUNT}${NOTHING_ELSE}`;
+const OTHERS_AND_SELF = pattern`${COUNT} ${COMPANIONS} (?:and (?:i|me|myself)|ed io|piu me)\b(?! (?:need|would|will|have|am))`;
 const PLUS_OTHERS = pattern`(?<=[a-z] )\+ ?${COUNT}${NOTHING_ELSE}`;
 const WITH_OTHERS = pattern`(?:\b(?:with|con|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi )?${COUNT} (?:[a-z]{3,10} )?(?!pax|person|people|passe)${COMPANIONS}\b`;
 const COUPLE = pattern`\b(?:(?:and|e|ed|with|con|accompanied by|accompagnat[oa] da(?:l|lla)?|insieme a(?:l|lla)?|me,|myself,|io,) ${OWN}${PARTNER}|${PARTNER} (?:and (?:i|me|myself)|ed? io)|mr\.? (?:and|&) mrs|siamo una coppia|we are a couple|both of us|coniugi)\b`;
@@ -86,10 +88,17 @@ export function readPassengers(source: Scan): Answer<number> {
       couple.length === 1 && people.length === 0 && counts(CHILD_COUNT).length > 0
         ? sum([...couple, ...counts(CHILD_COUNT)])
         : [],
-      couple.length === 0 ? preferred(counts(SELF_AND_OTHERS, 1), people.length > 1 ? [] : counts(WITH_OTHERS, 1)) : [],
+      couple.length === 0
+        ? preferred(
+            counts(SELF_AND_OTHERS, 1),
+            counts(OTHERS_AND_SELF, 1),
+            people.length > 1 ? [] : counts(WITH_OTHERS, 1),
+          )
+        : [],
       people,
       counts(COUNT_AFTER_WORD),
       counts(VEHICLE_FOR),
+      counts(TIMES_NAME),
       counts(LISTED_PERSON).slice(-1),
       counts(ONE),
       couple.length === 1

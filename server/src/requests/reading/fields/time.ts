@@ -43,6 +43,13 @@ function purposeOf(source: Scan, time: TimeMention): Purpose {
     case 'carrier':
       return earlier[0] === 'arrive' ? 'arrival' : 'carrier';
     case 'leave': {
+      // The flight or the train has had its time: "il volo è alle 11, partiamo alle 8".
+      if (
+        earlier.includes('carrier') &&
+        !earlier.includes('arrive') &&
+        source.times.some((other) => other.start >= sentence.start && other.end < time.start)
+      )
+        return 'unstated';
       const subject = earlier.find((cue) => cue !== 'leave');
       const isUnderCarrier =
         !subject &&

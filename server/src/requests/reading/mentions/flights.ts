@@ -29,7 +29,11 @@ export function flightsIn(passage: Passage, visible: string): Found<string>[] {
     const isAnnounced = ANNOUNCED.test(lead);
     const isKnown = KNOWN_AIRLINE.test(airline);
     const looksLikeCode = passage.text.startsWith(airline.toUpperCase(), start) || !match.text.includes(' ');
-    if (ORDINARY_WORD.test(airline) && !(isKnown && looksLikeCode && number.length > 2)) return [];
+    if (
+      ORDINARY_WORD.test(airline) &&
+      !((isKnown || (isAnnounced && !match.text.includes(' '))) && looksLikeCode && number.length > 2)
+    )
+      return [];
     if (!isAnnounced && (SOMETHING_ELSE.test(lead) || fieldAt(passage, match)?.label === 'unrelated')) return [];
     const isFlight = isAnnounced
       ? isKnown || looksLikeCode

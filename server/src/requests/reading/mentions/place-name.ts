@@ -145,7 +145,9 @@ export function placeNameAt(
   const isNumbered = NUMBERED_STREET.test(words[0]?.rest ?? '');
   const hasArticle =
     ARTICLE.test(words[0]?.folded ?? '') && /^(?!I )\p{Lu}\p{Ll}{0,2}[ '’]\p{Lu}/u.test(text.slice(from, from + 5));
-  if (!isNumbered && !hasArticle && !isAmong(words[0], 'street', 'venue', 'hub', 'name')) return undefined;
+  const isBeforeStreet = isAmong(words[0], 'unknown') && isAmong(words[1], 'street');
+  if (!isNumbered && !hasArticle && !isBeforeStreet && !isAmong(words[0], 'street', 'venue', 'hub', 'name'))
+    return undefined;
 
   let length = 0;
   for (let more = 1; more > 0; more = wordsToAdd(words.slice(0, length), words.slice(length), isDestinationAhead))

@@ -33,6 +33,7 @@ const LEAD = pattern`(?:\b(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>$
 const LISTED_START = pattern`^(?:\d|(?:${STREET}|${VENUE}|${KNOWN_HUB}|${TOWN})(?![a-z]))`;
 /** A sentence's first word has a capital letter without being a name. */
 const WORD_BEFORE_ADDRESS = pattern`^(?!(?:${TOWN}|${STREET}|${VENUE}) )[a-z]{2,20},? ${STREET} `;
+const UNLISTED_TOWN = pattern`(?<=\bda )(?!${PREMISES} )[a-z]{4,20} ${STREET} `;
 const A_HUB = wordIn(HUB);
 const AN_ADDRESS = pattern`^(?:${STREET}|porto (?:cervo|rotondo|ercole|venere)) |\bhotel\b`;
 const A_STREET_OR_VENUE = wordIn(`(?:${STREET}|${VENUE}|(?<=\\d.{3,50})${STREET_SUFFIX})`);
@@ -51,8 +52,12 @@ export function isAddress(place: string): boolean {
 export function placesIn(source: Scan): PlaceMention[] {
   const { text, visible, folded } = source;
   const places: PlaceMention[] = [];
+  const unlistedTowns = matchesOf(UNLISTED_TOWN, visible).map(({ start }) => start);
   const starts = matchesOf(/[a-z\d]+/, visible).filter(
-    ({ start }) => /\p{Lu}/u.test(text.charAt(start)) || LISTED_START.test(visible.slice(start, start + 30)),
+    ({ start }) =>
+      unlistedTowns.includes(start) ||
+      /\p{Lu}/u.test(text.charAt(start)) ||
+      LISTED_START.test(visible.slice(start, start + 30)),
   );
   for (const word of starts.slice(0, MAX_STARTS)) {
     const { start } = word;
@@ -64,6 +69,8 @@ export function placesIn(source: Scan): PlaceMention[] {
     if (!lead && WORD_BEFORE_ADDRESS.test(visible.slice(start, start + 50)) && !before(visible, word).trim()) continue;
     const name = placeNameAt(text, visible, start, lead !== 'to' && lead !== 'at' && lead !== 'arrow');
     if (!name || fieldAt(source, word)?.label === 'unrelated') continue;
+    // "On Ryanair", "on Thanksgiving".
+    if (!name.isCertain && visible.endsWith(' on ', start)) continue;
     const isVague = Boolean(leads?.premises) && !name.isCertain && /\b(?:in|a|di) $/.test(before(visible, word));
     places.push({ ...name, isVague, start, value: text.slice(start, name.end), lead, cues: cuesBefore(folded, word) });
   }

@@ -46,7 +46,7 @@ function announced({ folded, fields }: Passage, { dates, times }: Moments): Span
       // "To Pompeii and back" and "andata e ritorno" announce a return without describing it.
       if (
         /\b(?:and|andata e) $/.test(before(folded, opener)) &&
-        !/^ (?:again|around|at|on|alle|ore|verso|il) /.test(after(folded, opener))
+        !/^ (?:again|from|to|around|at|on|alle|ore|verso|il) /.test(after(folded, opener))
       )
         return [];
       const hasMoment = moments.some((moment) => isWithin(sentence, moment));

@@ -3,7 +3,7 @@ import { type Match, MAX_MENTIONS, matchesOfAny, pattern, wordIn } from '../patt
 import { BEFORE_HOUR, LATE_DAY, MIDNIGHT, MINUTE_WORDS, MORNING, NIGHT, NOON } from '../vocabulary/calendar';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
-import { HUB, STREET_SUFFIX } from '../vocabulary/places';
+import { AIRPORT, STREET_SUFFIX } from '../vocabulary/places';
 import { after, before } from './surroundings';
 
 export interface TimeMention extends Found<string> {
@@ -26,7 +26,7 @@ const FORMS = [
   pattern`${ALONE}${HOUR}[:.h]${MINUTE}(?::\d\d)?(?!\d|[./]\d)${NOT_A_COUNT}`,
   pattern`\b(?:(?<past>half|quarter) past )?(?:(?<noon>${NOON})|${MIDNIGHT})\b${SPOKEN_MINUTES}`,
   pattern`${INTRODUCED}${HOUR}[, ]${MINUTE}\b${NOT_A_COUNT}`,
-  pattern`(?:${INTRODUCED}|(?<=(?:§|\b(?:eta|arr|dep|pu|p/u|pick ?up|lands|landing|arriving|arrives|time|${HUB})):? )|\b(?=\d{4} ?(?:hrs?|h|lt)\b))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
+  pattern`(?:${INTRODUCED}|(?<=(?:§|\b(?:eta|arr|dep|pu|p/u|pick ?up|lands|landing|arriving|arrives|time|airport|apt|${AIRPORT})):? )|\b(?=\d{4} ?(?:hrs?|h|lt)\b))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
   pattern`(?:${INTRODUCED}|(?<=\ball')(?=una)|(?<=§ )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
   pattern`\b(?<hour>[0-2]?\d|${NUMBER_WORD})(?=h\b(?<=\b${BEFORE_HOUR} \d\d?h)| o'?clock| (?:in the|di|del) (?:${MORNING}|${LATE_DAY}))`,
 ];

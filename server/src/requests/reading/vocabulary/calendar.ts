@@ -63,7 +63,7 @@ export const MINUTE_WORDS: Record<string, number> = {
 
 /** Directly before a date or time that is not the trip's. */
 export const DEADLINE = anyOf`
-  (?<!ready |ship |outside )by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
+  (?<!ready |ship |outside |reaches )by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
   (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess)[oa],
   (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:call|spoke|earlier|confirm|reply|know)`;
 export const UNSETTLED = anyOf`

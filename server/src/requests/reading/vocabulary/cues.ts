@@ -12,19 +12,19 @@ export const CUES = {
   collect: anyOf`
     pick(?:ed|ing)?[- ]?(?:[a-z]{2,8} )?up, pick, p/?u, collect(?:ed|ion|ing)?, fetch(?:ed)?, meet, met, meeting (?:point|place), wait(?:ing)?, come (?:for|by|to), call for, (?:so|quindi|percio)(?= (?:about |around |alle |verso le |per le )?$), (?:should|to) leave, leav(?:e|ing) (?:the |our )?(?:hotel|home|house|villa|office), (?:vorre(?:i|mmo)|conviene) partire, let's say, so say, direi, facciamo, (?:get|grab) (?:us|me|him|her|them),
     ritir[a-z]{1,6}, prelievo, prelev[a-z]{1,7}, (?:ri)?prend[a-z]{1,7}, pres[oaie], pass(?:are|ate|a|i|iate), recuper[a-z]{1,7}, accogli[a-z]{1,6}, ritrovo,
-    aspett[a-z]{1,6}, attender[a-z]{1,3}, venire, venite, inizio servizio, mand(?:a|i|ate|ar[a-z]{1,2}), caric[a-z]{1,5}`,
+    aspett[a-z]{1,6}, attender[a-z]{1,3}, venire, venite, inizio servizio, mand(?:a|i|ate|are|armi|arci), caric[a-z]{1,5}`,
   carry: anyOf`
-    tak(?:e|en|ing)(?! off), bring, brought, (?:run|transfer|transport) (?:us|me|him|her|them), transferred, proceed(?:ing)?, driven?, drop(?:ped|ping)?(?:[- ]?off)?, d/o, go, goes, going, head(?:ing|ed), get(?: out)?(?= to), destination,
+    tak(?:e|en|ing)(?! off), bring, brought, (?:run|transfer|transport) (?:us|me|him|her|them), transferred, proceed(?:ing)?, driven?, drop(?:ped|ping)?(?:[- ]?off)?, d/o, go, goes, going, head(?:ing|ed|(?= to)), get(?: out)?(?= to), destination,
     (?:ri)?port(?:i|al[oaie]|er[a-z]{1,5}|ar[a-z]{1,3}|at[a-z]{1,3}|iate), (?:ri)?accompagn[a-z]{1,7}, andare, andr[a-z]{1,5}, condu[a-z]{2,5}, trasferir[a-z]{1,2}, andiamo, vado, vanno, va, dirett[oaie], destinazione, dest, raggiungere, (?:dev[oe]|dobbiamo|devono|per) (?:arrivare|essere), (?:needs? to|ha(?:ve|s) to|must) (?:be|arrive)(?= (?:at|in|there)\b), lasci(?:ar[a-z]{1,3}|at[a-z]{1,3}|al[oaie])?, recar[a-z]{2}`,
-  arrive: anyOf`land(?:s|ing)?, arriv[a-z]{1,6}, arr, eta, (?:gets?|getting|fly|flying|flies|comes?|coming|due) in(?:to)?, gets to, get(?:ting)? off, touch(?:es|ing)? down, giung[a-z]{1,4}, scend[a-z]{1,4}, dock(?:s|ing)?, disembark[a-z]{0,5}, atterr[a-z]{1,6}, sbarc[a-z]{1,6}, attracc[a-z]{1,6}, provenient[ei]`,
-  leave: anyOf`leav(?:e|es|ing), depart(?:s|ure|ing)?, dep, etd, set(?:ting)? off, start(?:ing)?, inizio, part(?:o|e|enza|ire|iamo|ono|ira|iremo|endo)`,
+  arrive: anyOf`land(?:s|ing)?, arriv[a-z]{1,6}, arr, eta, (?:gets?|getting|fly|flying|flies|comes?|coming|due) in(?:to)?, gets to, reaches, cruise ends, (?:i|we)(?: will| are| am)? com(?:e|ing), get(?:ting)? off, touch(?:es|ing)? down, giung[a-z]{1,4}, scend[a-z]{1,4}, dock(?:s|ing)?, disembark[a-z]{0,5}, atterr[a-z]{1,6}, sbarc[a-z]{1,6}, attracc[a-z]{1,6}, provenient[ei]`,
+  leave: anyOf`leav(?:e|es|ing), depart(?:s|ure|ing)?, dep, etd, set(?:ting)? off, start(?:ing)?, inizio, part(?:o|e|enza|ire|iamo|ono|ira|iremo|iremmo|irei|endo), lasciano`,
   carrier: anyOf`flights?, flt, fly, flying, flies, plane, board, takes? off, train, ship, ferry, vol[oi], aereo, decoll[a-z]{1,4}, treno, freccia[a-z]{0,7}, italo, nave, traghetto, aliscafo, imbarco, boarding`,
-  stay: anyOf`stay(?:s|ing)?, live, lives, based, booked(?= (?:into|at)\b), pernott[a-z]{1,5}, address, checking out, (?:hotel|villa|apartment|house|airbnb|accommodation) is, ospit[ei](?= (?:presso|al|all)\b), alloggi[a-z]{1,5}, soggiorn[a-z]{1,5}, abit[a-z]{1,7}, indirizzo, (?:siamo|sono|stiamo|sto|sta|trov[oa]|troviamo|we are|we're|i am|i'm|they are|they're|s?he is|s?he's|will be)(?= (?:in|at|a|al|all|alla|presso)\b)`,
+  stay: anyOf`stay(?:s|ing)?, live, lives, based, booked(?= (?:into|at)\b), pernott[a-z]{1,5}, address, checking out, (?:hotel|villa|apartment|house|airbnb|accommodation) is, ospit[ei](?= (?:presso|al|all)\b), alloggi[a-z]{1,5}, soggiorn[a-z]{1,5}, abit[a-z]{1,7}, indirizzo, (?:siamo|sono|stiamo|sto|sta|trov[oa]|troviamo|we are|we're|i am|i'm|they are|they're|s?he is|s?he's|will be)(?: sempre| ancora| still| now)?(?= (?:in|at|a|al|all|alla|presso)\b)`,
   event:
     NOT_YET_OVER +
     anyOf`
     meeting, appointment, dinner, lunch, table, ceremony, show, concert, match, kick[- ]?off, starts, begins, ends?, finish(?:es|ing)?, check[- ]?(?:in|out), opens?, closes?,
-    riunione, appuntamento, visita, cena, pranzo, tavolo, cerimonia, spettacolo, concerto, partita, udienza, inizia, comincia, finisce, termina, termine, fine, apert[oia], reperibile`,
+    dentist, wedding, conference, dentista, matrimonio, convegno, esame, riunione, appuntamento, visita, cena, pranzo, tavolo, cerimonia, spettacolo, concerto, partita, udienza, inizia, comincia, finisce, termina, termine, fine, apert[oia], reperibile`,
   vehicle: VEHICLE,
 };
 export type Cue = keyof typeof CUES;

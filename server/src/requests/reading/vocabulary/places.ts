@@ -12,9 +12,9 @@ const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, s
 /** Stands before or after a name, and names no place alone. */
 export const VENUE = anyOf`
   ${HUB_WORD}, hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, camping, campeggio, villaggio, locanda, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, masseria, podere, fattoria, casale, tenuta, cantina, villa, palazzo, castello, ristorante, restaurant, trattoria,
-  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery`;
+  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery, factory, stadium, museum, university, clinic, castle, mall`;
 
-export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus`;
+export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus, factory, stadium, museum, clinic, castle, mall`;
 
 export const AIRPORT = anyOf`
   malpensa, linate, orio al serio, orio, fiumicino, ciampino, capodichino, caselle, peretola, tessera, marco polo, fontanarossa, punta raisi, birgi, fertilia, elmas, palese, catullo,
@@ -30,16 +30,16 @@ export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', 
 /** Inside a name only straight after these: Teatro alla Scala, Ponte a Ema, Greve in Chianti. */
 export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), [a-z]{3,12} in chianti`;
 
-export const FROM = anyOf`from, out of, da, dal, dallo, dalla, dall', dalle, ex`;
-export const TO = anyOf`to, for, per, x, verso, fino a(?:l|lla|ll')?, direzione`;
-export const AT = anyOf`at, in, into, on, outside, in front of, presso, c/o, a, ad, al, allo, alla, all', agli, ai, alle, nel, nella`;
+export const FROM = anyOf`from, out of, da, dal, dallo, dalla, dall'?, dalle, ex, between`;
+export const TO = anyOf`to, for, per, x, verso, until, towards, fino a(?:l|lla|ll')?, direzione`;
+export const AT = anyOf`at, in, into, on, outside, in front of, presso, c/o, a, ad, al, allo, alla, all'?, agli, ai, alle, nel, nella`;
 export const ARROW = anyOf`[-=]{0,2}>, →, ➔, ➡`;
 
 /** May stand between a preposition and the place: "from our office in", "presso la sua abitazione in". */
 export const ARTICLE = anyOf`the, our, my, his, her, their, il, lo, la, l', le, mia, mio, sua, suo, loro, nostr[oa], ns\.?`;
 export const PREMISES = anyOf`
   home, house, flat, apartment, airbnb, offices?, hq, headquarters, plant, factory, showroom, hotel, villa, accommodation, lobby, entrance,
-  casa, abitazione, domicilio, appartamento, uffici?o?, sede, studio, stabilimento, albergo, struttura, hall, ingresso`;
+  casa, abitazione, domicilio, appartamento, uffici?o?, sede, studio?, stabilimento, albergo, struttura, hall, ingresso`;
 
 /** Never part of a name of a place or a person, even with a capital letter. */
 export const PLAIN_WORD = anyOf`

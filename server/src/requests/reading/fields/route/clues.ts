@@ -22,6 +22,7 @@ const ONLY_A_LINK = /^(?:[ ,()§]|\b(?:ore|h|at|alle)\b){0,40}[^ ]{0,10} ?(?:the
 
 function isPair(from: Clue, to: Clue, visible: string): boolean {
   const between = visible.slice(from.end, to.start);
+  if (from.wordsBefore.endsWith('between ')) return /^ and (?:the )?$/.test(between);
   const isStacked = between === '\n' && !from.wordsBefore && !to.wordsAfter;
   if (isStacked) return from.isCertain && to.isCertain && (from.isHub || to.isHub);
   if (!to.lead || to.lead === 'from' || from.wordsAfter.length < between.length) return false;

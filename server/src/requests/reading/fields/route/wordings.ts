@@ -98,6 +98,10 @@ export function dropoffWordings(pickups: Clue[], fliesIn: boolean): Wordings {
       (isLedBy(place, 'to')
         ? place.isTown && (hasStart || follows(place, 'vehicle'))
         : hasStart && isLedBy(place, 'dash') && (place.isTown || follows(place, 'vehicle'))),
+    'volo AZ123 per Asti, once landed': (place) =>
+      pickups.some((start) => start.isHub) && isLedBy(place, 'to') && place.isTown && !place.isArrival,
+    'Linate, as usual': (place) =>
+      !hasArrived && pickups.some((start) => start.isAddress) && place.isHub && !place.lead && !place.cue,
     'a conference in Asti': (place) => hasArrived && !place.cue && /\b(?:in|a) $/.test(place.wordsBefore),
   };
 }

@@ -80,5 +80,5 @@ test('reading time grows no faster than the text', () => {
   const property = fc.property(textOf(4), (unit) => {
     expect(millisecondsToRead(unit, 8000)).toBeLessThan(64 * Math.max(millisecondsToRead(unit, 500), 2));
   });
-  fc.assert(property, { seed: SEED, numRuns: 25 });
+  fc.assert(property, { seed: SEED, numRuns: 25, examples: [['Date\tTime\tTo\t'], ['4 May 10:00\n'], ['1 ']] });
 }, 60_000);

@@ -23,6 +23,7 @@ describe('dates, in a message of Wednesday 13 January 2027', () => {
     ['Servizio del 5 ago', { date: '2027-08-05' }],
     ['ARR FCO 09APR 0715', { date: '2027-04-09', time: '07:15', pickup: 'FCO' }],
     ['Da Piazza 20 Settembre 3 a Ciampino', { date: null, pickup: 'Piazza 20 Settembre 3' }],
+    ['A car from Via Maggio 15', { date: null, pickup: 'Via Maggio 15' }],
     ['Please answer by 20 January. We need a car on 2 February.', { date: '2027-02-02' }],
   ]);
 });

@@ -8,7 +8,7 @@ import { GREETING } from '../vocabulary/mail';
 import { SELF, TITLE, TRAVELLER, TRAVELS } from '../vocabulary/people';
 import { STREET } from '../vocabulary/places';
 
-const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: is| e)?[,:]? \(?(?:il |la |l')?|(?=${TITLE}[. ])|(?:our|my) [a-z]{3,12}(?:er|or|ist|ant),? |(?:${VEHICLE}|booking|book|following|below) (?:for|per) |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
+const INTRODUCTION = pattern`\b(?:${TRAVELLER}(?: on the day)?(?: is| e)?[,:]? \(?(?:il |la |l')?|(?=${TITLE}[. ])|(?:our|my) [a-z]{3,12}(?:er|or|ist|ant),? |(?:${VEHICLE}|booking|book|following|below) (?:for|per) |(?:pick up|collect|meet|prendere|prelevare|accogliere|behalf of|per conto di) )`;
 const BEFORE_TRAVELLING = pattern`(?:^|[\n.,:] ?)(?=(?:[a-z'-]{2,20} ){1,2}[a-z'-]{2,20},? (?:\([^)]{1,40}\) )?${TRAVELS}\b)`;
 const SELF_INTRODUCTION = pattern`\b${SELF} (?:il |la |l')?`;
 const NOT_THE_TRAVELLER = pattern`\b(?:${GREETING}|${STREET}|driver|autista|studio)[ .,]{1,2}$`;

@@ -21,7 +21,7 @@ import {
 
 const COUNT = String.raw`(?<![a-wyz\d]|\d[-/.,:+]|\d (?:or|o|to) |${CAPACITY}\.? )(?<count>\d\d?|${NUMBER_WORD}(?![a-z]))`;
 const NOTHING_ELSE = String.raw`(?![a-z\d']|[-/.,:]\d| (?:or|o) | ${EQUIPMENT}\b)`;
-const OWN = '(?:(?:my|his|her|an?|one|il|la|un|una) )?(?:(?:mi[oa]|su[oa]) )?';
+const OWN = "(?:(?:my|his|her|an?|one|il|la|un|una) |un'|l')?(?:(?:mi[oa]|su[oa]) )?";
 
 const LEADING_COUNT = pattern`^(?:n\.? ?|x ?)?${COUNT}(?![\d.)]|[-/]\d| ?\+)`;
 const STATED_TOTAL = pattern`\b${TOTAL}[ .:]{1,2}${COUNT} ?${PEOPLE}\b`;
@@ -83,7 +83,9 @@ export function readPassengers(source: Scan): Answer<number> {
         ? sum(people)
         : [],
       counts(PLUS_OTHERS, 1).filter(
-        (count) => !after(source.visible, count) || ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? ''),
+        (count) =>
+          /^(?:,|$)/.test(after(source.visible, count)) ||
+          ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? ''),
       ),
       couple.length === 1 && people.length === 0 && counts(CHILD_COUNT).length > 0
         ? sum([...couple, ...counts(CHILD_COUNT)])

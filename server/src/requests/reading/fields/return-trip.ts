@@ -13,7 +13,7 @@ import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
 import { readDate } from './date';
 import { type Ends, readTime } from './time';
 
-export interface FirstLeg extends Ends {
+interface FirstLeg extends Ends {
   date: string | undefined;
   time: string | undefined;
 }

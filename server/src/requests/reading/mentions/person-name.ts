@@ -46,7 +46,10 @@ export function personNameAt(text: string, from: number, isKnownName = false): F
       (!/^(?:da|dal|dalla|al|di|del|della|la|le|lo)$/.test(word.text) || !text.slice(start, end).includes(' '))
     )
       continue;
-    if (!/^\p{Lu}\D+$/u.test(word.text) || (isKnownName && folded.length > 2 ? NEVER_A_NAME : NO_NAME).test(folded))
+    if (
+      !/^\p{Lu}\D+$/u.test(word.text) ||
+      (isKnownName && (folded.length > 2 || end === start) ? NEVER_A_NAME : NO_NAME).test(folded)
+    )
       break;
     end = start + word.end;
   }

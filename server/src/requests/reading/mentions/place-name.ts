@@ -100,6 +100,7 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
   if (isAmong(word, 'name', 'hub', 'venue')) return last.kind === 'number' && hasStreet && word.kind !== 'name' ? 0 : 1;
   if (word.kind === 'street') return isAmong(next, 'name', 'hub', 'link', 'unknown', 'number') ? 1 : 0;
   if (word.kind === 'unknown') return awaitsName && taken.slice(-3).some((each) => each === head) ? 1 : 0;
+  if (word.kind === 'link' && next?.kind === 'link' && isAmong(coming[2], 'name')) return 3;
   if (word.kind === 'link')
     return startsName || isAmong(next, 'venue', 'street') || (awaitsName && isAmong(next, 'unknown')) ? 2 : 0;
   if (word.kind === 'number')

@@ -6,7 +6,7 @@ export const TITLE = anyOf`
 
 /** Introduces the person who travels. */
 export const TRAVELLER = anyOf`
-  guests?, clients?, customers?, passengers?, travell?ers?, pax, colleague, boss, ceo, cfo, director, president, manager, speaker, artist, buyer, mother, father, mum, mom, dad, son, daughter, name of, under, sign(?: saying| for| reading)?, cartello(?: con scritto)?, contact, referente, cognome, surname, nome, name, si chiama, bride, groom, leader, capogruppo, author, autore, autrice, scrittore, scrittrice, giornalista, giocatore, cantante, tecnico, titolare, engineer, chairman, friend, amic[oa], sposa, nominativo, notaio, attrice, attore, onorevole, wife, husband, sister, brother, moglie, marito, sorella, fratello,
+  guests?, clients?, customers?, passengers?, travell?ers?, pax, colleague, boss, ceo, cfo, director, president, manager, speaker, artist, buyer, mother, father, mum, mom, dad, son, daughter, name of, under, sign(?: saying| for| reading)?, cartello(?: con scritto)?, contact, referente, cognome, surname, nome, name, si chiama, regista, bride, groom, leader, capogruppo, author, autore, autrice, scrittore, scrittrice, giornalista, giocatore, cantante, tecnico, titolare, engineer, chairman, friend, amic[oa], sposa, nominativo, notaio, attrice, attore, onorevole, wife, husband, sister, brother, moglie, marito, sorella, fratello,
   ospit[ei], client[ei], passegger[oaie], collega, direttore, direttrice, presidente, delegato, relatore, relatrice, artista, consulente, madre, padre, mamma, papa, figli[oa], zi[oa], nonn[oa], a nome(?: di)?, a bordo`;
 
 /** Follows the name of the person who travels. */

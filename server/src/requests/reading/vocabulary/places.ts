@@ -12,9 +12,9 @@ const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, s
 /** Stands before or after a name, and names no place alone. */
 export const VENUE = anyOf`
   ${HUB_WORD}, hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, camping, campeggio, villaggio, locanda, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, masseria, podere, fattoria, casale, tenuta, cantina, villa, palazzo, castello, ristorante, restaurant, trattoria,
-  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery, factory, stadium, museum, university, clinic, castle, mall`;
+  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery, factory, plant, stadium, museum, university, clinic, castle, mall`;
 
-export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus, factory, stadium, museum, clinic, castle, mall`;
+export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus, factory, plant, stadium, museum, clinic, castle, mall`;
 
 export const AIRPORT = anyOf`
   malpensa, linate, orio al serio, orio, fiumicino, ciampino, capodichino, caselle, peretola, tessera, marco polo, fontanarossa, punta raisi, birgi, fertilia, elmas, palese, catullo,

@@ -15,13 +15,7 @@ create index on absences (company_id, last_day);
 
 alter table companies add column first_steps_hidden boolean not null default false;
 
--- A generated column needs an immutable function, which joining texts is, though PostgreSQL can't tell.
-create function job_words(reference text, flight text, pickup text, stops text[], dropoff text) returns text
-language sql immutable parallel safe
-return fold(concat_ws(' ', reference, flight, pickup, array_to_string(stops, ' '), dropoff));
-
-alter table jobs add column search_text text not null
-  generated always as (job_words(reference, flight_number, pickup_address, stops, dropoff_address)) stored;
-create index on jobs using gin (company_id, search_text gin_trgm_ops);
-create index on clients using gin (company_id, fold(name) gin_trgm_ops);
-create index on passengers using gin (company_id, fold(name) gin_trgm_ops);
+alter table jobs add column search_text text generated always as (
+  search_text(variadic array[reference, flight_number, pickup_address, dropoff_address] || stops)
+) stored;
+create index jobs_by_text on jobs using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);

@@ -18,8 +18,10 @@ const FEW = 1000;
  * indexes, from a common one, for which it reads jobs in order until the page is full.
  */
 async function mentioning(db: Db, companyId: string, word: string): Promise<Sql> {
-  const pattern = sql`'%' || regexp_replace(fold(${word}), '[\\\\%_]', '\\\\\\&', 'g') || '%'`;
-  const named = sql`named.company_id = ${companyId} and fold(named.name) like ${pattern}`;
+  const pattern = sql`'%' || squash(${word}) || '%'`;
+  // An entry's search text is indexed, and begins with its name.
+  const named = sql`named.company_id = ${companyId} and named.search_text like ${pattern}
+    and split_part(named.search_text, ' ', 1) like ${pattern}`;
   const aboard = sql`job_passengers jp join passengers named on named.id = jp.passenger_id
     where jp.company_id = ${companyId} and ${named}`;
 
@@ -43,7 +45,9 @@ export async function findJobsMatching(
 ): Promise<Page<OfficeJob>> {
   const { companyId, company } = caller;
   const last = lastJobShown(companyId, cursor);
-  const words = [...new Set(q.match(/[^\s,]+/g))].slice(0, MOST_WORDS);
+  const words = [...new Set(q.split(/[\s,]+/))].filter((word) => /[\p{L}\d]/u.test(word)).slice(0, MOST_WORDS);
+  if (words.length === 0) return pageOfJobs([], limit);
+
   const conditions = await Promise.all(words.map((word) => mentioning(db, companyId, word)));
   const midnight = sql`day_start(${dayIn(company.timeZone)}, ${company.timeZone})`;
 

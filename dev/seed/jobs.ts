@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { MINUTE_MS, shiftDay } from '@berlina/domain/core/time';
+import { clockOf, MINUTE_MS, shiftDay, toWallTime } from '@berlina/domain/core/time';
 import { addExpense, closeJob, reportArrival, reportBoarding, startJob } from '@berlina/domain/driving/endpoints';
 import { createJob } from '@berlina/domain/jobs/endpoints';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import { sql } from '@berlina/server/core/database';
 
 import type { DemoRegistries } from './registries';
-import type { DemoMember, DemoTeam } from './team';
+import { DEMO_ZONE, type DemoMember, type DemoTeam } from './team';
 
 const DAYS_BACK = 36;
 const DAYS_AHEAD = 12;
@@ -100,6 +100,7 @@ async function drive(
 
 export async function seedJobs({ db, owner, drivers, today }: DemoTeam, registries: DemoRegistries): Promise<void> {
   const odometers = new Map(registries.vehicles.map(({ id, odometerKm }) => [id, odometerKm]));
+  const unassignedToday = clockOf(toWallTime(Date.now(), DEMO_ZONE)) < '12:00' ? ['12:00', '22:20'] : ['22:20'];
   let serial = 0;
 
   for (let offset = -DAYS_BACK; offset <= DAYS_AHEAD; offset++) {
@@ -109,7 +110,7 @@ export async function seedJobs({ db, owner, drivers, today }: DemoTeam, registri
       // Today's last job is the first driver's, so that the demo has one to start at almost any hour.
       const turn = offset === 0 ? TIMES.indexOf(time) + 1 : serial;
       const [driver, vehicle] = [cycle(drivers, turn), cycle(registries.vehicles, turn % drivers.length)];
-      const isUnassigned = offset === 0 ? time === '12:00' || time === '22:20' : offset > 0 && serial % 6 === 1;
+      const isUnassigned = offset === 0 ? unassignedToday.includes(time) : offset > 0 && serial % 6 === 1;
 
       const job = await owner.call(createJob, {
         body: {

@@ -1,3 +1,7 @@
+import { reportArrival, sendLocations, startJob } from '@berlina/domain/driving/endpoints';
+import { createTestCompany, tap } from '@berlina/server/test/test-company';
+
+import { submitSignIn } from '../support/journey';
 import { scene } from '../support/scene';
 
 scene('day', 'owner', async ({ page, shoot, say }) => {
@@ -46,6 +50,23 @@ scene('calendar', 'owner', async ({ page, shoot, say }) => {
   await shoot('absence');
   await page.getByRole('button', { name: say('Edit', 'Modifica') }).click();
   await shoot('absence-form');
+});
+
+// The demo has a started job only at some hours.
+scene('a started job', null, async ({ page, berlina, shoot, say }) => {
+  const { owner, driver, addAssignedJob } = await createTestCompany(berlina.db, berlina.url);
+  const params = await addAssignedJob({ pickupAt: tap().at });
+  await driver.call(startJob, { params, body: { ...tap(), startKm: 48_210 } });
+  await driver.call(reportArrival, { params, body: tap() });
+  await driver.call(sendLocations, { body: { jobId: params.id, lat: 45.6274, lng: 8.7124, at: tap().at } });
+  await addAssignedJob({ pickupAt: params.pickupAt, pickupAddress: 'Via Tortona 27', dropoffAddress: null });
+
+  await submitSignIn(page, owner.email);
+  await page.getByRole('tab').first().waitFor();
+  await shoot('day-started');
+  await page.getByRole('button', { name: 'Malpensa' }).click();
+  await page.getByText(say('Last position', 'Ultima posizione')).waitFor();
+  await shoot('job-progress');
 });
 
 scene('first steps', 'emptyCompany', async ({ page, shoot, say }) => {

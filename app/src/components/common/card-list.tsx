@@ -16,6 +16,8 @@ interface Props<Item> {
   footer?: ReactElement;
   /** Such as the search. When it changes, the list goes back to its top. */
   topOn?: string;
+  /** The row that the list opens at. Part of the one before stays in sight, to show that there is more above. */
+  opensAt?: number;
 }
 
 /** A list of any length. It scrolls by itself, so put it in a `fixed` screen or sheet. Rows are recycled: keep no state in them. */
@@ -26,6 +28,7 @@ export function CardList<Item extends { id: string }>({
   header,
   footer,
   topOn,
+  opensAt,
 }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topOn]);
@@ -41,6 +44,7 @@ export function CardList<Item extends { id: string }>({
           ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
           ListEmptyComponent={empty}
           ListFooterComponent={<View style={styles.clearOfButton}>{footer}</View>}
+          onLoad={() => opensAt && void list.current?.scrollToIndex({ index: opensAt, viewOffset: -height.mainButton })}
           onEndReached={query.loadMore}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -12,8 +12,8 @@ import { Row, Stack } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
 import { SectionTitle } from '@/components/common/section-title';
 import { Text } from '@/components/common/text';
+import { pinsOf } from '@/components/jobs/map-pins';
 import { radius, space } from '@/constants/layout';
-import type { MapPin } from '@/device/views';
 import { useNow, useTimeWords } from '@/hooks/use-clock';
 import { usePalette } from '@/hooks/use-palette';
 import { useDevice } from '@/hooks/use-services';
@@ -33,13 +33,6 @@ export function StageDetail({ job }: { job: OfficeJob }): ReactElement | null {
 
   const text = t('onTheRoad.since', { stage: t(`onTheRoad.stage.${stage}`), time: formats.time(since) });
   return <Detail icon="map-marker-path" colour="success" text={text} />;
-}
-
-function pinsOf(job: OfficeJob): MapPin[] {
-  return (['pickup', 'dropoff'] as const).flatMap((kind) => {
-    const [label, lat, lng] = [job[`${kind}Address`], job[`${kind}Lat`], job[`${kind}Lng`]];
-    return label !== null && lat !== null && lng !== null ? { kind, label, lat, lng } : [];
-  });
 }
 
 function LastPosition({ job }: { job: OfficeJob }): ReactElement | null {

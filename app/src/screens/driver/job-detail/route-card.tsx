@@ -7,8 +7,8 @@ import { Card } from '@/components/common/card';
 import { Chip } from '@/components/common/chip';
 import { Row, Rule, Stack } from '@/components/common/layout';
 import { Text } from '@/components/common/text';
+import { pinsOf } from '@/components/jobs/map-pins';
 import { RouteRail } from '@/components/jobs/route-rail';
-import type { MapPin } from '@/device/views';
 import { useDevice } from '@/hooks/use-services';
 import { useFormats } from '@/hooks/use-signed-in';
 import type { MyJob } from '@/offline/driver-view';
@@ -16,13 +16,6 @@ import type { MyJob } from '@/offline/driver-view';
 import { PickupTime } from '../job-parts/job-summary';
 import { MilestoneButtons } from '../job-parts/next-step';
 import { useNavigate } from '../navigate/use-navigate';
-
-function pinsOf(job: MyJob): MapPin[] {
-  return (['pickup', 'dropoff'] as const).flatMap((kind) => {
-    const [label, lat, lng] = [job[`${kind}Address`], job[`${kind}Lat`], job[`${kind}Lng`]];
-    return label && lat !== null && lng !== null ? { kind, label, lat, lng } : [];
-  });
-}
 
 export function RouteCard({ job }: { job: MyJob }): ReactElement {
   const formats = useFormats();

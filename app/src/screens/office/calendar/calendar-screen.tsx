@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
@@ -11,7 +12,7 @@ import { Loaded } from '@/components/common/loaded';
 import { Screen } from '@/components/common/screen';
 import { SettingsShortcut } from '@/components/common/screen-header';
 import { Segmented } from '@/components/common/segmented';
-import { AwayCard } from '@/components/planning/away-card';
+import { AwayCard, MarkAwayButton } from '@/components/planning/away-card';
 import { MonthOfCounts } from '@/components/planning/month-of-counts';
 import { useToday } from '@/hooks/use-clock';
 import { useFormats } from '@/hooks/use-signed-in';
@@ -26,7 +27,7 @@ function Month({ month, onPick }: { month: string; onPick: (day: string) => void
   const counts = useMonthCounts(month);
   const grid = <MonthOfCounts month={month} large={useWide()} onPick={onPick} />;
   // The days show while their counts load, but counts that failed must not pass for an empty month.
-  return <Card>{counts.error ? <Loaded query={counts}>{() => grid}</Loaded> : grid}</Card>;
+  return <Card style={styles.month}>{counts.error ? <Loaded query={counts}>{() => grid}</Loaded> : grid}</Card>;
 }
 
 export function CalendarScreen(): ReactElement {
@@ -72,6 +73,7 @@ export function CalendarScreen(): ReactElement {
         />
       )}
       {isWide && controls}
+      {isWide && <MarkAwayButton round />}
       <SettingsShortcut />
     </>
   );
@@ -89,3 +91,6 @@ export function CalendarScreen(): ReactElement {
     </Screen>
   );
 }
+
+// The grid has a margin of its own, and on a small phone each day needs all the width there is.
+const styles = StyleSheet.create({ month: { paddingHorizontal: 2 } });

@@ -25,7 +25,9 @@ function WeekJob({ job, isColumn }: { job: OfficeJob; isColumn: boolean }): Reac
   const t = useTranslate();
   const { tone } = statusLooks[job.status];
   const lacking = job.status === 'unassigned' && t('job.status.unassigned');
-  const crew = [lacking, job.driverName, job.vehiclePlate, job.supplierName].filter(Boolean).join(', ');
+  const crew = [lacking, job.driverName, job.vehiclePlate, job.supplierName]
+    .filter(Boolean)
+    .join(isColumn ? '\n' : ', ');
 
   return (
     <View style={[styles.job, !isColumn && styles.jobLine, { backgroundColor: usePalette()[`${tone}Tint`] }]}>

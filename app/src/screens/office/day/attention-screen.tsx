@@ -47,6 +47,7 @@ export function AttentionScreen(): ReactElement {
       )}
       <PlannedJobs
         dated
+        topOn={shown}
         query={useJobsOfConcern(shown)}
         header={requests}
         empty={<EmptyState icon="check" message={t('attention.empty')} />}

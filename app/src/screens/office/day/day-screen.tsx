@@ -22,7 +22,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { AttentionLine } from './attention-line';
 import { DayAside } from './day-aside';
-import { type DayFilter, jobsUnder } from './day-filter';
+import { type DayFilter, jobsUnder, rowToOpenAt } from './day-filter';
 import { DateButtons, SearchButton, ViewSwitch } from './day-tools';
 import { FirstStepsCard } from './first-steps-card';
 import { StatusTabs, StatusTiles } from './status-filters';
@@ -101,8 +101,9 @@ export function DayScreen({ route }: ScreenProps<'Day'>): ReactElement {
             <PlannedJobs
               key={date + filter}
               query={shown}
+              opensAt={date === today ? rowToOpenAt(shown.data) : undefined}
               empty={isFirstVisit ? <View /> : empty}
-              footer={steps && <FirstStepsCard steps={steps} />}
+              footer={steps && (isFirstVisit || date === today) ? <FirstStepsCard steps={steps} /> : undefined}
             />
           </Stack>
           {isRoomy && <DayAside key={date.slice(0, 7)} date={date} onPick={goTo} />}

@@ -12,7 +12,7 @@ const FEWEST_LETTERS = 2;
 function Results({ q }: { q: string }): ReactElement {
   const t = useTranslate();
   const empty = <EmptyState icon="magnify" message={t('common.noMatches')} />;
-  return <PlannedJobs dated query={useJobSearch(q)} empty={empty} />;
+  return <PlannedJobs dated topOn={q} query={useJobSearch(q)} empty={empty} />;
 }
 
 export function JobSearchScreen(): ReactElement {

@@ -9,6 +9,7 @@ import { Screen } from '@/components/common/screen';
 import { Sheet } from '@/components/common/sheet';
 import { Text } from '@/components/common/text';
 import { StatusChip } from '@/components/jobs/status-chip';
+import { JobProgress } from '@/components/planning/job-progress';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useOnline } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
@@ -65,6 +66,7 @@ function StoredJob({ job, history }: { job: OfficeJob; history: ReactElement }):
   const outcome = (
     <>
       <CancellationBanner job={job} />
+      <JobProgress job={job} />
       <JobRecord job={job} />
     </>
   );

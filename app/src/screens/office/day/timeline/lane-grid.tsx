@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { dayOf, toWallTime } from '@berlina/domain/core/time';
 import { isLate } from '@berlina/domain/planning/overview';
@@ -37,7 +37,7 @@ export function LaneGrid({ date, lanes, onAssign }: Props): ReactElement {
   const width = xOf(Math.max(25 * 60, ...blocks.map(({ start, minutes }) => start + minutes)));
   const firstPickup = blocks.length > 0 ? Math.min(...blocks.map(({ start }) => start)) : MORNING;
   const opensAt = Math.max(0, nowMinute === null ? firstPickup : nowMinute - SHOWN_BEFORE_NOW);
-  const ruled = ({ height }: Lane): object => ({ height, borderTopWidth: 1, borderColor: palette.divider });
+  const ruled = ({ height }: Lane): ViewStyle => ({ height, borderTopWidth: 1, borderColor: palette.divider });
 
   return (
     <>
@@ -46,7 +46,7 @@ export function LaneGrid({ date, lanes, onAssign }: Props): ReactElement {
         onStep={(step) => hours.current?.scrollTo({ x: (offset.current ?? 0) + step * HOUR_WIDTH })}
       />
       <ScrollView contentContainerStyle={styles.columns}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, { borderColor: palette.divider }]}>
           {lanes.map((lane) => (
             <View key={lane.id} style={ruled(lane)}>
               <LaneLabel lane={lane} />
@@ -86,6 +86,6 @@ export function LaneGrid({ date, lanes, onAssign }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  labels: { width: LABEL_WIDTH },
+  labels: { width: LABEL_WIDTH, borderRightWidth: 1 },
   now: { position: 'absolute', top: 0, bottom: 0, width: 2 },
 });

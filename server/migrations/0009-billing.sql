@@ -1,4 +1,4 @@
--- Made on first use. Every write to a company's invoices locks this row first, which keeps its numbers unbroken.
+-- Made on first use. Issuing takes its number from this row in its own transaction, so a failure leaves no gap.
 create table billing_settings (
   company_id uuid primary key references companies on delete cascade,
   invoice_prefix text,

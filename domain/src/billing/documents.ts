@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { cents, email, optional, requiredText } from '../core/fields';
 import { language } from '../core/language';
+import { Problem } from '../core/problem';
+import type { Totals } from './money';
 
 export const MAX_TYPED_LINES = 200;
 
@@ -36,6 +38,11 @@ export const pricedDocument = z.object({
   vatCents: z.number(),
   totalCents: z.number(),
 });
+
+export function checkTotals(totals: Totals): Totals {
+  if (!cents.safeParse(totals.totalCents).success) throw new Problem('total_out_of_range');
+  return totals;
+}
 
 /** The last mail that carried a document. */
 export const mailing = z.object({

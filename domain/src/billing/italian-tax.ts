@@ -42,6 +42,13 @@ export function needsExemptionCode(company: { country: string }, vatBasisPoints:
   return usesFatturaPa(company) && vatBasisPoints === 0;
 }
 
+const STAMP_DUTY_ABOVE_CENTS = 7747;
+const STAMPED_EXEMPTIONS: (ExemptionCode | null)[] = ['N1', 'N2.1', 'N2.2', 'N3.5', 'N4'];
+
+export function owesStampDuty(invoice: { exemptionCode: ExemptionCode | null; totalCents: number }): boolean {
+  return STAMPED_EXEMPTIONS.includes(invoice.exemptionCode) && invoice.totalCents > STAMP_DUTY_ABOVE_CENTS;
+}
+
 export const missingDetail = z.enum([
   'sellerVatNumber',
   'sellerAddress',

@@ -6,7 +6,7 @@ export interface Totals {
   totalCents: number;
 }
 
-interface Priced {
+export interface Priced {
   qty: number;
   unitPriceCents: number;
 }

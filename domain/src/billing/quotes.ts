@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { byId, done, type Endpoint, pageOf } from '../core/endpoint';
 import { day, failsWith, id, optional, search, text, version } from '../core/fields';
+import type { Formats } from '../core/format';
 import { address, jobPlan, passengerCount } from '../jobs/plan';
 import { officeJob } from '../jobs/schemas';
 import {
@@ -16,6 +17,7 @@ import {
   pricedDocument,
   vatBasisPoints,
 } from './documents';
+import { amountOf, type Priced, sum, type Totals, withVatAdded } from './money';
 
 export const QUOTE_VALID_DAYS = 30;
 
@@ -59,6 +61,14 @@ const quote = quoteSummary.extend({
   mail: mailing.nullable(),
 });
 export type Quote = z.infer<typeof quote>;
+
+export function quoteTotals({ lines, vatBasisPoints }: { lines: Priced[]; vatBasisPoints: number }): Totals {
+  return withVatAdded(sum(lines.map(amountOf)), vatBasisPoints);
+}
+
+export function tripTimeOf({ tripDate, tripTime }: QuoteSummary, formats: Formats): string {
+  return [tripDate && formats.day(tripDate), tripTime].filter(Boolean).join(', ');
+}
 
 const response = { 200: quote };
 const quoteSearch = search.extend({ clientId: id.optional() });

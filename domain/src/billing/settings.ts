@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../core/endpoint';
 import { failsWith, optional, text } from '../core/fields';
+import { isItalianTaxCode } from '../registries/tax-ids';
 import { vatBasisPoints } from './documents';
 import { exemptionCode, taxRegime } from './italian-tax';
 
@@ -10,6 +11,10 @@ function isIban(value: string): boolean {
   if (!/^[A-Z]{2}\d\d[A-Z\d]{11,30}$/.test(value)) return false;
   const digits = [...value.slice(4), ...value.slice(0, 4)].map((character) => parseInt(character, 36));
   return BigInt(digits.join('')) % 97n === 1n;
+}
+
+export function formatIban(iban: string): string {
+  return iban.replace(/(.{4})(?!$)/g, '$1 ');
 }
 
 const code = (maxLength: number): z.ZodString =>
@@ -23,7 +28,7 @@ export const billingSettingsForm = z.object({
   nextInvoiceNumber: z.int().min(1).max(99_999).optional(),
   iban: optional(code(50).refine(isIban, failsWith('iban_invalid'))),
   taxRegime: taxRegime.default('RF01'),
-  taxCode: optional(code(30).regex(/^[A-Z\d]{11,16}$/, failsWith('tax_code_invalid'))),
+  taxCode: optional(code(30).refine(isItalianTaxCode, failsWith('tax_code_invalid'))),
   street: optional(text(300)),
   postcode: optional(text(12)),
   town: optional(text(100)),

@@ -5,6 +5,7 @@ import { day, failsWith, id, search } from '../core/fields';
 import { officeJob } from '../jobs/schemas';
 import { officeBillingAndJobs } from './documents';
 import { invoiceSummary } from './invoices';
+import { amountOf, type Priced, sum, type Totals, withVatAdded, withVatIncluded } from './money';
 
 /** Both days are included. */
 export const period = z
@@ -40,6 +41,20 @@ export type BillableJob = z.infer<typeof billableJob>;
 export function usualRateFor(jobs: BillableJob[], companyRate: number): number {
   const [rate = companyRate, ...others] = new Set(jobs.map(({ vatBasisPoints }) => vatBasisPoints));
   return others.length === 0 ? rate : companyRate;
+}
+
+interface Charges {
+  rebilledJobIds: string[];
+  extraLines: Priced[];
+  vatBasisPoints: number;
+}
+
+/** Jobs that are already paid come to exactly what was paid. On any others VAT is added. */
+export function invoiceTotals(jobs: BillableJob[], { rebilledJobIds, extraLines, vatBasisPoints }: Charges): Totals {
+  const fares = sum(jobs.map(({ amountCents }) => amountCents));
+  if (jobs.some(({ paidWith }) => paidWith)) return withVatIncluded(fares, vatBasisPoints);
+  const rebilled = sum(jobs.map((job) => (rebilledJobIds.includes(job.id) ? job.tollsAndParkingCents : 0)));
+  return withVatAdded(fares + rebilled + sum(extraLines.map(amountOf)), vatBasisPoints);
 }
 
 const clientToInvoice = z.object({

@@ -1,0 +1,27 @@
+import type { Buyer, Line, Seller } from '@berlina/domain/billing/documents';
+import type { Totals } from '@berlina/domain/billing/money';
+import type { Formats } from '@berlina/domain/core/format';
+
+import type { DocumentWords } from './words';
+
+/** One without a value is left out. */
+export type Fact = [label: string, value: string | null];
+
+/** What a quote, invoice or credit note says, in its client's language. Its PDF and its mail are both made from this. */
+export interface Paper extends Totals {
+  kind: 'quote' | 'invoice' | 'creditNote';
+  title: string;
+  /** The two lines of the letterhead. */
+  heading: [name: string, number: string];
+  seller: Seller;
+  buyer: Buyer;
+  dates: Fact[];
+  lines: (Line & { detail?: string | null })[];
+  vatBasisPoints: number;
+  /** An invoice's way of paying, or a quote's trip. */
+  terms: Fact[];
+  notes: string | null;
+  smallPrint: string[];
+  words: DocumentWords;
+  formats: Formats;
+}

@@ -1,0 +1,63 @@
+import {
+  answerQuote,
+  convertQuote,
+  createQuote,
+  deleteQuote,
+  getQuote,
+  getQuotePdf,
+  listQuotes,
+  mailQuote,
+  updateQuote,
+} from '@berlina/domain/billing/quotes';
+
+import type { Parts, Server } from '../../core/parts';
+import { doWork } from '../../core/work';
+import { sendPdf } from '../documents/print';
+import { quotePaper } from '../documents/quote-paper';
+import { addQuote, editQuote, recordAnswer, removeQuote, sendQuote, turnIntoJob } from './changes';
+import { findQuote, searchQuotes } from './sql';
+
+export function quoteRoutes(server: Server, parts: Parts): void {
+  const { db } = parts;
+
+  server.route({ ...listQuotes, handler: ({ caller, query }) => searchQuotes(db, caller, query) });
+  server.route({ ...getQuote, handler: ({ caller, params }) => findQuote(db, caller, params.id) });
+  server.route({
+    ...createQuote,
+    handler: ({ caller, body }) => doWork(parts, caller, (work) => addQuote(work, body)),
+  });
+
+  server.route({
+    ...updateQuote,
+    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => editQuote(work, params.id, body)),
+  });
+
+  server.route({
+    ...deleteQuote,
+    handler: async ({ caller, params }) => {
+      await doWork(parts, caller, (work) => removeQuote(work, params.id));
+      return {};
+    },
+  });
+
+  server.route({
+    ...mailQuote,
+    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => sendQuote(work, params.id, body.to)),
+  });
+
+  server.route({
+    ...answerQuote,
+    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => recordAnswer(work, params.id, body.answer)),
+  });
+
+  server.route({
+    ...convertQuote,
+    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => turnIntoJob(work, params.id, body)),
+  });
+
+  server.route({
+    ...getQuotePdf,
+    handler: async ({ caller, params }, reply) =>
+      sendPdf(reply, db, caller, await quotePaper(db, caller, await findQuote(db, caller, params.id))),
+  });
+}

@@ -6,6 +6,7 @@ import { Problem } from '../core/problem';
 import type { Totals } from './money';
 
 export const MAX_TYPED_LINES = 200;
+export const MAX_QTY = 9999;
 
 export const officeBilling = { access: 'office', topics: ['billing'] } as const;
 
@@ -20,7 +21,7 @@ export const vatBasisPoints = z.int().min(0).max(10_000);
 /** A line that the office types. A negative price is a discount. */
 export const lineForm = z.object({
   description: requiredText(500),
-  qty: z.number().min(0.01).max(9999).multipleOf(0.01).default(1),
+  qty: z.number().min(0.01).max(MAX_QTY).multipleOf(0.01).default(1),
   unitPriceCents: z.int().refine((price) => cents.safeParse(Math.abs(price)).success, { error: 'too_big' }),
 });
 

@@ -43,7 +43,11 @@ export function netsOfPayments(payments: number[], vatBasisPoints: number): numb
   return payments.map((_, index) => netOfFirst(index + 1) - netOfFirst(index));
 }
 
-/** The job's price at which the client pays what was quoted: an invoice adds VAT, and cash or card includes it. */
-export function quotedPrice(quote: Totals, paymentMethod: string): number {
-  return paymentMethod === 'invoice' ? quote.netCents : quote.totalCents;
+/**
+ * The job's price at which the client pays what was quoted: an invoice adds VAT, and cash or card includes it.
+ * Some other figure that the office has typed is kept.
+ */
+export function quotedPrice({ netCents, totalCents }: Totals, paymentMethod: string, typed?: number | null): number {
+  if (typeof typed === 'number' && typed !== netCents && typed !== totalCents) return typed;
+  return paymentMethod === 'invoice' ? netCents : totalCents;
 }

@@ -50,6 +50,7 @@ const quoteSummary = pricedDocument.extend({
   dropoffAddress: z.string().nullable(),
   passengerCount: z.number().nullable(),
   jobId: z.string().nullable(),
+  mail: mailing.nullable(),
 });
 export type QuoteSummary = z.infer<typeof quoteSummary>;
 
@@ -58,7 +59,6 @@ const quote = quoteSummary.extend({
   notes: z.string().nullable(),
   clientEmail: z.string().nullable(),
   clientPaymentMethod: officeJob.shape.paymentMethod,
-  mail: mailing.nullable(),
 });
 export type Quote = z.infer<typeof quote>;
 

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
 import { MAX_INVOICE_JOBS } from '@berlina/domain/billing/invoices';
-import type { BillableJob, BillableSearch, ClientToInvoice } from '@berlina/domain/billing/to-invoice';
+import { type BillableJob, type BillableSearch, type ClientToInvoice, periodOfMonth } from '@berlina/domain/billing/to-invoice';
 import type { Page } from '@berlina/domain/core/endpoint';
 import { id, type search, text } from '@berlina/domain/core/fields';
-import { Problem } from '@berlina/domain/core/problem';
-import { shiftDay, shiftMonth } from '@berlina/domain/core/time';
 
 import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
@@ -32,20 +30,15 @@ export function findBillableJobs(db: Db, { company }: Caller, condition: Sql): P
 }
 
 export async function searchBillableJobs(db: Db, caller: Caller, wanted: BillableSearch): Promise<BillableJob[]> {
-  const find = (condition: Sql): Promise<BillableJob[]> => findBillableJobs(db, caller, condition);
+  const find = (condition: Sql): Promise<BillableJob[]> =>
+    findBillableJobs(db, caller, sql`j.client_id = ${wanted.clientId} and ${condition}`);
 
   if (wanted.paidJobId) {
-    const { clientId, pickupAt } = await findOfficeJob(db, caller, wanted.paidJobId);
-    const month = pickupAt.slice(0, 7);
-    const inMonth = pickedUpBetween(caller, `${month}-01`, shiftDay(`${shiftMonth(month, 1)}-01`, -1));
-    return find(sql`j.client_id = ${clientId} and ${isInTakings} and ${inMonth}`);
+    const { from, to } = periodOfMonth((await findOfficeJob(db, caller, wanted.paidJobId)).pickupAt.slice(0, 7));
+    return find(sql`${isInTakings} and ${pickedUpBetween(caller, from, to)}`);
   }
-  if (!wanted.clientId && !wanted.draftId) throw new Problem('malformed', { field: 'clientId' });
   const drafted = wanted.draftId ? await find(sql`j.invoice_id = ${wanted.draftId}`) : [];
-  return [
-    ...drafted,
-    ...(await find(sql`j.client_id = ${drafted[0]?.clientId ?? wanted.clientId} and ${isToInvoice}`)),
-  ];
+  return [...drafted, ...(await find(isToInvoice))];
 }
 
 /** By name, the clients whose jobs to invoice meet a condition on `j` and `c`. */

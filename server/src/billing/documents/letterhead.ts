@@ -37,23 +37,22 @@ function titleCard({ heading, dates, words, formats, totalCents }: Paper): Conte
     noWrap: true,
     stack: [caption(label, darkPalette.gold), { text: value ?? '', fontSize, bold: true, marginTop: 18 - fontSize }],
   });
-  const shownDates = dates.filter(([, value]) => value);
+  const figures: Content = {
+    margin: [20, 0],
+    color: darkPalette.ink,
+    columnGap: 20,
+    columns: [
+      { ...figure(heading, heading[1].length > 14 ? 13 : 18), width: '*' },
+      ...dates.filter(([, value]) => value).map((date) => figure(date, 11)),
+      { ...figure([words.total, formats.money(totalCents)], 18), alignment: 'right' },
+    ],
+  };
   return [
     {
       canvas: [{ type: 'rect', x: 0, y: 0, w: TEXT_WIDTH, h: CARD_HEIGHT, r: 16, color: colours.hero }],
       marginTop: 22,
     },
-    {
-      relativePosition: { x: 0, y: 20 - CARD_HEIGHT },
-      margin: [20, 0],
-      color: darkPalette.ink,
-      columnGap: 22,
-      columns: [
-        { ...figure(heading, heading[1].length > 14 ? 13 : 18), width: '*' },
-        ...shownDates.map((date) => figure(date, 11)),
-        { ...figure([words.total, formats.money(totalCents)], 18), alignment: 'right' },
-      ],
-    },
+    { stack: [figures], relativePosition: { x: 0, y: 20 - CARD_HEIGHT } },
   ];
 }
 

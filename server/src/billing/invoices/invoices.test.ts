@@ -67,13 +67,16 @@ describe('numbers', () => {
     await db.run(sql`alter table invoices add constraint too_small check (number is null or net_cents <> 13)`);
 
     const [here, there] = [company.owner, apiCaller(twin.url, company.owner.token)];
-    const tries = jobs.flatMap(({ id }, index) =>
-      (index % 4 === 0 ? [here, there] : [index % 2 ? here : there]).map(async (server) => {
+    const serversFor = (index: number) => (index % 4 === 0 ? [here, there] : [index % 2 ? here : there]);
+    const tries = jobs.flatMap(({ id }, index) => serversFor(index).map((server) => ({ server, id }))).values();
+    const statuses: number[] = [];
+    const race = async () => {
+      for (const { server, id } of tries) {
         const response = await server.send(issueInvoice, { body: { clientId, jobIds: [id] } });
-        return response.text().then(() => response.status);
-      }),
-    );
-    const statuses = await Promise.all(tries);
+        statuses.push(await response.text().then(() => response.status));
+      }
+    };
+    await Promise.all(Array.from({ length: 50 }, race));
     expect(statuses.filter((status) => status === 200)).toHaveLength(460);
     expect(statuses.filter((status) => status === 422)).toHaveLength(40);
 

@@ -88,12 +88,10 @@ export async function recordAnswer(work: Work, id: string, answer: QuoteAnswer):
   return writeQuote(work, id, sql`status = ${answer ?? (mail ? 'sent' : 'draft')}`);
 }
 
-/** The job takes the quoted price for its way of paying, unless the office has typed some other figure. */
 export async function turnIntoJob(work: Work, id: string, plan: JobPlan): Promise<OfficeJob> {
   const quote = await lockUnconverted(work, id);
   const { paymentMethod = quote.clientPaymentMethod } = plan;
-  const isAsQuoted = [null, quote.netCents, quote.totalCents].includes(plan.priceCents);
-  const priceCents = isAsQuoted ? quotedPrice(quote, paymentMethod) : plan.priceCents;
+  const priceCents = quotedPrice(quote, paymentMethod, plan.priceCents);
 
   const job = await addJob(work, { ...plan, paymentMethod, priceCents });
   await writeQuote(work, id, sql`status = 'accepted', job_id = ${job.id}`);

@@ -19,7 +19,8 @@ export async function searchQuotes(db: Db, caller: Caller, search: QuoteSearch):
   const { clientId, q, cursor, limit } = search;
   const after = readCursor(cursor, z.int32());
   const rows = await db.all<QuoteSummary>(sql`
-    select q.*, null as lines, c.name as client_name from quotes q join clients c on c.id = q.client_id
+    select q.*, c.name as client_name, ${lastMailing(sql`q.mail_id`)}
+    from quotes q join clients c on c.id = q.client_id
     where q.company_id = ${caller.companyId}
       ${clientId ? sql`and q.client_id = ${clientId}` : empty}
       ${q ? sql`and (q.number::text = ${q} or strpos(fold(c.name), fold(${q})) > 0)` : empty}

@@ -31,7 +31,7 @@ export const area: Area = {
       sample(settleJob, { params: unpaidJob, body: { paid: true } }),
       sample(toInvoice.listClientsToInvoice),
       sample(toInvoice.listBillableJobs, { query: { clientId, draftId: draft.id } }),
-      sample(toInvoice.listBillableJobs, { query: { paidJobId } }),
+      sample(toInvoice.listBillableJobs, { query: { clientId, paidJobId } }),
       sample(toInvoice.getMonthEnd, { query: period }),
       sample(toInvoice.draftPeriod, { body: { ...period, clientId } }),
       sample(toInvoice.getBalances),

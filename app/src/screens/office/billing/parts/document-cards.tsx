@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { Card, HeroCard } from '@/components/common/card';
+import { Facts } from '@/components/common/facts';
+import type { IconName } from '@/components/common/icon';
+import { Row, Rule, Stack } from '@/components/common/layout';
+import { ListRow } from '@/components/common/list-row';
+import { Text } from '@/components/common/text';
+import { useFormats } from '@/hooks/use-signed-in';
+
+export interface ListedProps<Item> {
+  item: Item;
+  chosen?: boolean;
+  onPress: () => void;
+}
+
+interface CardProps extends PropsWithChildren<ListedProps<{ clientName: string }>> {
+  icon: IconName;
+  detail: string;
+  cents: number;
+}
+
+/** A quote or invoice in a list. Its children, a status and a remark, make the second line. */
+export function DocumentCard({ item, chosen, onPress, icon, detail, cents, children }: CardProps): ReactElement {
+  return (
+    <Card onPress={onPress} outline={chosen ? 'goldFill' : undefined}>
+      <ListRow icon={icon} title={item.clientName} detail={detail} value={useFormats().money(cents)} />
+      <Row wrap gap="sm">
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+export function Amount({ cents }: { cents: number }): ReactElement {
+  return (
+    <Text variant="display" figures numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+      {useFormats().money(cents)}
+    </Text>
+  );
+}
+
+interface HeroProps extends PropsWithChildren {
+  title: string;
+  chip: ReactElement;
+  document: { clientName: string; totalCents: number };
+}
+
+/** The top of a quote or invoice. Its children are `Fact`s. */
+export function DocumentHero({ title, chip, document, children }: HeroProps): ReactElement {
+  return (
+    <HeroCard>
+      <Stack gap="xs">
+        <Row spread wrap gap="xs">
+          <Text variant="small" colour="gold">
+            {title}
+          </Text>
+          {chip}
+        </Row>
+        <Amount cents={document.totalCents} />
+        <Text variant="heading">{document.clientName}</Text>
+      </Stack>
+      <Rule />
+      <Facts>{children}</Facts>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+
+import { scene } from '../support/scene';
+
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+const closeSheet = (page: Page) => page.keyboard.press('Escape');
+
+scene('takings', 'owner', async ({ page, say, shoot }) => {
+  await page.goto('/billing?show=takings');
+  await page.getByRole('button', { name: /\d \S+: €?[1-9]/ }).last().click();
+  await shoot('takings');
+  await press(page, /\d\d-\d{4}/);
+  await shoot('takings-job');
+  await press(page, say('Make an invoice', 'Fai la fattura'));
+  await shoot('invoice-already-paid');
+
+  await page.goto('/billing?show=takings');
+  await press(page, say('Export for', 'Esporta per'));
+  await shoot('billing-export');
+  await closeSheet(page);
+  await press(page, say('Choose a day', 'Scegli il giorno'));
+  await press(page, say('Tomorrow', 'Domani'));
+  await shoot('takings-empty');
+  await press(page, say('To settle', 'Da saldare'));
+  await shoot('to-settle');
+  await page.goto('/settings/billing');
+  await shoot('billing-settings');
+});
+
+scene('invoices', 'owner', async ({ page, say, shoot }) => {
+  await page.goto('/billing/to-invoice');
+  await shoot('to-invoice');
+  await press(page, 'Studio Ferretti');
+  await shoot('invoice-editor');
+  await page.goto('/billing/month-end');
+  await shoot('month-end');
+  await press(page, /^(Draft|Prepara) \d/);
+  await page.getByRole('button', { name: say('Issue and email', 'Emetti e invia') }).waitFor();
+  await shoot('month-end-drafted');
+
+  await page.goto('/billing');
+  await shoot('invoices');
+  await page.getByRole('tab', { name: say('Overdue', 'Scadute') }).click();
+  await shoot('invoices-overdue');
+  await press(page, /FT\/\d/);
+  await shoot('invoice');
+  await page.context().setOffline(true);
+  await shoot('invoice-offline');
+});
+
+scene('quotes', 'owner', async ({ page, say, shoot }) => {
+  await page.goto('/billing?show=quotes');
+  await shoot('quotes');
+  await press(page, 'Emma Lindqvist');
+  await shoot('quote');
+  await press(page, /^Email$/);
+  await shoot('quote-mail');
+  await closeSheet(page);
+  await press(page, say('Convert to job', 'Trasforma in servizio'));
+  await shoot('quote-convert');
+  await press(page, /^(Back|Indietro)$/);
+  await press(page, /^(Edit|Modifica)$/);
+  await shoot('quote-editor');
+  await press(page, /^Lake Como/);
+  await shoot('quote-line');
+});

@@ -12,6 +12,7 @@ import { SectionTitle } from '@/components/common/section-title';
 import { EntryRow, registryIcons } from '@/components/registries/entry-row';
 import { useTranslate } from '@/hooks/use-translate';
 
+import { ClientBilling } from '../billing/client-billing';
 import { GrowingList } from './growing-list';
 
 function ClientPassengers({ clientId }: { clientId: string }): ReactElement {
@@ -53,7 +54,12 @@ function ClientPassengers({ clientId }: { clientId: string }): ReactElement {
 
 /** What only a client's detail shows. */
 export function ClientSections({ clientId }: { clientId: string }): ReactElement {
-  return <ClientPassengers clientId={clientId} />;
+  return (
+    <>
+      <ClientPassengers clientId={clientId} />
+      <ClientBilling clientId={clientId} />
+    </>
+  );
 }
 
 export function PassengersClient({

@@ -7,7 +7,10 @@ const closeSheet = (page: Page) => page.keyboard.press('Escape');
 
 scene('takings', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/billing?show=takings');
-  await page.getByRole('button', { name: /\d \S+: €?[1-9]/ }).last().click();
+  await page
+    .getByRole('button', { name: /\d \S+: €?[1-9]/ })
+    .last()
+    .click();
   await shoot('takings');
   await press(page, /\d\d-\d{4}/);
   await shoot('takings-job');
@@ -63,4 +66,11 @@ scene('quotes', 'owner', async ({ page, say, shoot }) => {
   await shoot('quote-editor');
   await press(page, /^Lake Como/);
   await shoot('quote-line');
+});
+
+scene('a client’s billing', 'owner', async ({ page, say, shoot }) => {
+  await page.goto('/registries');
+  await press(page, 'Atelier Moretti');
+  await page.getByRole('button', { name: say('New invoice', 'Nuova fattura') }).scrollIntoViewIfNeeded();
+  await shoot('client-billing');
 });

@@ -34,6 +34,7 @@ export function useBillingFiles(): BillingFiles {
     invoicePdf: (params) => download(getInvoicePdf, { params }, pdfFileName(invoiceTitle(params, language))),
     invoiceXml: (params) => download(getInvoiceXml, { params }, xmlFileName(params)),
     preview: (body) => download(previewInvoice, { body }, pdfFileName(documentNames[language].draft)),
-    accounts: (query) => download(exportForAccountant, { query }, exportFileName(query, language), { timeout: HOUR_MS }),
+    accounts: (query) =>
+      download(exportForAccountant, { query }, exportFileName(query, language), { timeout: HOUR_MS }),
   };
 }

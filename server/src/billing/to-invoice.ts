@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { MAX_INVOICE_JOBS } from '@berlina/domain/billing/invoices';
-import { type BillableJob, type BillableSearch, type ClientToInvoice, periodOfMonth } from '@berlina/domain/billing/to-invoice';
+import {
+  type BillableJob,
+  type BillableSearch,
+  type ClientToInvoice,
+  periodOfMonth,
+} from '@berlina/domain/billing/to-invoice';
 import type { Page } from '@berlina/domain/core/endpoint';
 import { id, type search, text } from '@berlina/domain/core/fields';
 

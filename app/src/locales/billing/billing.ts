@@ -96,7 +96,8 @@ export const billing = inBothLanguages({
     },
     export: {
       title: 'Esporta per il commercialista',
-      contents: 'Fatture, corrispettivi giornalieri e spese in fogli di calcolo, con tutti i PDF e gli XML, in un solo ZIP.',
+      contents:
+        'Fatture, corrispettivi giornalieri e spese in fogli di calcolo, con tutti i PDF e gli XML, in un solo ZIP.',
       download: 'Esporta',
     },
     settings: {

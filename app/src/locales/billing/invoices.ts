@@ -78,6 +78,10 @@ export const invoices = inBothLanguages({
       reason: 'Motivo (facoltativo)',
       issue: 'Emetti nota di credito',
     },
-    remove: { button: 'Elimina bozza', question: 'Eliminare la bozza?', effect: 'I suoi servizi tornano da fatturare.' },
+    remove: {
+      button: 'Elimina bozza',
+      question: 'Eliminare la bozza?',
+      effect: 'I suoi servizi tornano da fatturare.',
+    },
   },
 });

@@ -41,7 +41,8 @@ export const takings = inBothLanguages({
     openInvoice: 'Apri la fattura',
     makeInvoice: 'Fai la fattura',
     toSettle: 'Da saldare',
-    toSettleHint: 'Questi servizi in contanti o con carta sono chiusi, ma entrano nei corrispettivi solo con prezzo e pagamento.',
+    toSettleHint:
+      'Questi servizi in contanti o con carta sono chiusi, ma entrano nei corrispettivi solo con prezzo e pagamento.',
     allSettled: 'Non resta nulla da saldare.',
     priceWithVat: 'Prezzo IVA inclusa',
     paid: 'pagato',

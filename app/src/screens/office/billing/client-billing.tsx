@@ -52,7 +52,9 @@ export function ClientBilling({ clientId }: { clientId: string }): ReactElement 
       </SectionTitle>
       <GrowingList query={usePagedReply(listQuotes, { query: { clientId } })} empty={t('quotes.none')}>
         {(quotes) =>
-          quotes.map((quote) => <QuoteCard key={quote.id} item={quote} onPress={open('Quote', { quoteId: quote.id })} />)
+          quotes.map((quote) => (
+            <QuoteCard key={quote.id} item={quote} onPress={open('Quote', { quoteId: quote.id })} />
+          ))
         }
       </GrowingList>
     </>

@@ -33,15 +33,29 @@ export function DayBox({ label, day, onPick }: DayBoxProps): ReactElement {
   );
 }
 
-export function PeriodPicker({ period, onChange }: { period: Period; onChange: (period: Period) => void }): ReactElement {
+export function PeriodPicker({
+  period,
+  onChange,
+}: {
+  period: Period;
+  onChange: (period: Period) => void;
+}): ReactElement {
   const t = useTranslate();
   const { from, to } = period;
   return (
     <>
       <MonthStepper month={to.slice(0, 7)} onChange={(month) => onChange(periodOfMonth(month))} />
       <FieldRow>
-        <DayBox label={t('billing.from')} day={from} onPick={(day) => onChange({ from: day, to: day > to ? day : to })} />
-        <DayBox label={t('billing.to')} day={to} onPick={(day) => onChange({ from: day < from ? day : from, to: day })} />
+        <DayBox
+          label={t('billing.from')}
+          day={from}
+          onPick={(day) => onChange({ from: day, to: day > to ? day : to })}
+        />
+        <DayBox
+          label={t('billing.to')}
+          day={to}
+          onPick={(day) => onChange({ from: day < from ? day : from, to: day })}
+        />
       </FieldRow>
     </>
   );

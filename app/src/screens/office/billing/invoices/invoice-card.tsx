@@ -47,7 +47,9 @@ export function InvoiceCard(props: ListedProps<InvoiceSummary>): ReactElement {
     >
       <InvoiceChip invoice={props.item} />
       <Detail icon="calendar-blank-outline" text={due || (issueDate && formats.day(issueDate))} />
-      {mail?.status === 'failed' && <Detail icon="email-alert-outline" colour="danger" text={t('invoices.undelivered')} />}
+      {mail?.status === 'failed' && (
+        <Detail icon="email-alert-outline" colour="danger" text={t('invoices.undelivered')} />
+      )}
     </DocumentCard>
   );
 }

@@ -75,7 +75,11 @@ function Actions({ invoice }: { invoice: Invoice }): ReactElement {
       {isDraft ? (
         <Button {...sideAction} icon="pencil-outline" label={t('common.edit')} onPress={edit} />
       ) : (
-        <MailButton {...sideAction} to={invoice.clientEmail} send={(body) => mail.mutateAsync({ params: invoice, body })} />
+        <MailButton
+          {...sideAction}
+          to={invoice.clientEmail}
+          send={(body) => mail.mutateAsync({ params: invoice, body })}
+        />
       )}
       {!isDraft && usesFatturaPa(invoice.seller) && (
         <Button {...sideAction} icon="xml" label="FatturaPA" onPress={downloadXml} />
@@ -95,9 +99,16 @@ export function InvoiceDetail({ id, onGone, beside }: DetailProps): ReactElement
     <Loaded query={useReply(getInvoice, { params: { id } })}>
       {(invoice) => (
         <>
-          <DocumentHero title={invoiceTitle(invoice, language)} chip={<InvoiceChip invoice={invoice} />} document={invoice}>
+          <DocumentHero
+            title={invoiceTitle(invoice, language)}
+            chip={<InvoiceChip invoice={invoice} />}
+            document={invoice}
+          >
             <Fact label={t('invoicing.issueDate')} value={dated(invoice.issueDate) ?? t('invoices.notIssued')} />
-            <Fact label={t(invoice.paidOn ? 'invoices.paidOn' : 'invoices.due')} value={dated(invoice.paidOn ?? invoice.dueDate)} />
+            <Fact
+              label={t(invoice.paidOn ? 'invoices.paidOn' : 'invoices.due')}
+              value={dated(invoice.paidOn ?? invoice.dueDate)}
+            />
           </DocumentHero>
           <Notices invoice={invoice} />
           <Actions invoice={invoice} />

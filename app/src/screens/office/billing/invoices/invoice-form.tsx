@@ -47,7 +47,10 @@ interface Props {
   isAlreadyPaid: boolean;
 }
 
-function useSave({ jobs, draftId: id }: Props): (typed: z.infer<typeof typedInvoice>) => Promise<Invoice | typeof NOT_SAVED> {
+function useSave({
+  jobs,
+  draftId: id,
+}: Props): (typed: z.infer<typeof typedInvoice>) => Promise<Invoice | typeof NOT_SAVED> {
   const [create, update, issue] = [useWrite(createDraft), useWrite(updateDraft), useWrite(issueInvoice)];
   const askToIssue = useAskToIssue();
 
@@ -103,7 +106,13 @@ export function InvoiceFormScreen(props: Props): ReactElement {
           <Text variant="heading" grow>
             {client.name}
           </Text>
-          <Button writes look="tinted" label={t('invoicing.preview')} disabled={ticked.length === 0} onPress={preview} />
+          <Button
+            writes
+            look="tinted"
+            label={t('invoicing.preview')}
+            disabled={ticked.length === 0}
+            onPress={preview}
+          />
         </Row>
         <Rule />
         <TotalRows totals={{ ...charges, ...invoiceTotals(ticked, charges) }} />
@@ -133,7 +142,9 @@ export function InvoiceFormScreen(props: Props): ReactElement {
         </FieldRow>
         <ExemptionField editor={editor} name="exemptionCode" rate={rate} />
         <TextField editor={editor} name="notes" kind="notes" label={t('billing.notes')} />
-        {client.email !== null && <ToggleField editor={editor} name="send" label={t('invoicing.send')} hint={client.email} />}
+        {client.email !== null && (
+          <ToggleField editor={editor} name="send" label={t('invoicing.send')} hint={client.email} />
+        )}
       </Card>
     </FormScreen>
   );

@@ -51,7 +51,10 @@ export function InvoiceNextStep({ invoice }: { invoice: Invoice }): ReactElement
   }
   async function markPaid(): Promise<void> {
     await setPaidOn(today);
-    showToast({ message: t('invoices.markedPaid'), action: { label: t('common.undo'), onPress: () => setPaidOn(null) } });
+    showToast({
+      message: t('invoices.markedPaid'),
+      action: { label: t('common.undo'), onPress: () => setPaidOn(null) },
+    });
   }
   return invoice.status === 'draft' ? (
     <Button {...mainAction} label={t('invoicing.issue')} onPress={issue} />
@@ -71,7 +74,12 @@ function CreditSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => vo
   });
   const total = useFormats().money(invoice.totalCents);
   return (
-    <FormSheet title={t('invoices.credit.title')} submitLabel={t('invoices.credit.issue')} editor={editor} onClose={onClose}>
+    <FormSheet
+      title={t('invoices.credit.title')}
+      submitLabel={t('invoices.credit.issue')}
+      editor={editor}
+      onClose={onClose}
+    >
       <Text colour="secondary">{t('invoices.credit.effect', { total })}</Text>
       <TextField editor={editor} name="reason" label={t('invoices.credit.reason')} />
     </FormSheet>
@@ -96,9 +104,17 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactElement {
           <Button {...sideAction} label={t('invoices.markUnpaid')} onPress={() => setPaidOn(null)} />
         </>
       )}
-      <Button {...sideAction} look="danger" icon="undo" label={t('invoices.credit.title')} onPress={() => setSheet('credit')} />
+      <Button
+        {...sideAction}
+        look="danger"
+        icon="undo"
+        label={t('invoices.credit.title')}
+        onPress={() => setSheet('credit')}
+      />
       {sheet === 'credit' && <CreditSheet invoice={invoice} onClose={close} />}
-      {sheet === 'paidOn' && <DateSheet title={t('invoices.paidOn')} value={invoice.paidOn} onPick={redate} onClose={close} />}
+      {sheet === 'paidOn' && (
+        <DateSheet title={t('invoices.paidOn')} value={invoice.paidOn} onPick={redate} onClose={close} />
+      )}
     </Row>
   );
 }

@@ -47,7 +47,12 @@ function BalancesCard({ balances: { toInvoice, unpaid, overdue } }: { balances: 
         <Fact label={t('invoices.filter.unpaid')} value={money(unpaid.cents)} />
         <Fact label={t('invoices.filter.overdue')} value={money(overdue.cents)} />
       </Facts>
-      <Button look="tinted" icon="calendar-check-outline" label={t('monthEnd.title')} onPress={() => navigate('MonthEnd')} />
+      <Button
+        look="tinted"
+        icon="calendar-check-outline"
+        label={t('monthEnd.title')}
+        onPress={() => navigate('MonthEnd')}
+      />
     </HeroCard>
   );
 }

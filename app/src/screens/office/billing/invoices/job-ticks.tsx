@@ -26,7 +26,10 @@ interface Props {
 }
 
 function tickFor({ ids, set }: Ticks, id: string): Pick<ToggleProps, 'value' | 'onChange'> {
-  return { value: ids.includes(id), onChange: (isOn) => set(isOn ? [...ids, id] : ids.filter((other) => other !== id)) };
+  return {
+    value: ids.includes(id),
+    onChange: (isOn) => set(isOn ? [...ids, id] : ids.filter((other) => other !== id)),
+  };
 }
 
 function PricedTick({ cents, ...toggle }: ToggleProps & { cents: number | null }): ReactElement {

@@ -86,11 +86,15 @@ export function MonthEndScreen(): ReactElement {
   const header = (
     <Stack>
       {progress && progress.failures.length > 0 && <Banner tone="danger" message={progress.failures.join('\n')} />}
-      {unmailed.length > 0 && <Banner tone="warning" message={t('monthEnd.unmailed', { names: unmailed.join(', ') })} />}
+      {unmailed.length > 0 && (
+        <Banner tone="warning" message={t('monthEnd.unmailed', { names: unmailed.join(', ') })} />
+      )}
       <Card>
         <PeriodPicker period={period} onChange={setPeriod} />
         {ready.length > 0 && <Toggle label={t('monthEnd.rebill')} value={rebill} onChange={setRebill} />}
-        {step && ready.length === 0 && <DayBox label={t('invoicing.issueDate')} day={issueDate} onPick={setIssueDate} />}
+        {step && ready.length === 0 && (
+          <DayBox label={t('invoicing.issueDate')} day={issueDate} onPick={setIssueDate} />
+        )}
       </Card>
     </Stack>
   );
@@ -108,7 +112,11 @@ export function MonthEndScreen(): ReactElement {
   const empty = <Loaded query={query}>{() => <EmptyState icon="check-all" message={t('monthEnd.empty')} />}</Loaded>;
 
   return (
-    <Screen fixed title={t('monthEnd.title')} footer={step && <Button {...mainAction} {...step} busy={progress?.isRunning} />}>
+    <Screen
+      fixed
+      title={t('monthEnd.title')}
+      footer={step && <Button {...mainAction} {...step} busy={progress?.isRunning} />}
+    >
       <Stack grow>
         {progress && (
           <HeroCard>

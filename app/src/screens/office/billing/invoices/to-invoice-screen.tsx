@@ -47,7 +47,9 @@ export function ToInvoiceScreen(): ReactElement {
         <CardList
           query={usePagedReply(listClientsToInvoice, { query: { q } })}
           renderItem={(client) => <ClientToInvoiceCard client={client} />}
-          empty={<EmptyState icon={q ? 'magnify' : 'check-all'} message={t(q ? 'common.noMatches' : 'invoicing.allDone')} />}
+          empty={
+            <EmptyState icon={q ? 'magnify' : 'check-all'} message={t(q ? 'common.noMatches' : 'invoicing.allDone')} />
+          }
         />
       </Stack>
     </Screen>

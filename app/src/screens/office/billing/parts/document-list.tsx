@@ -34,7 +34,11 @@ export function DocumentList<Item extends { id: string }>(props: Props<Item>): R
   if (newest && chosenId === goneId) setChosenId(newest.id);
 
   const renderItem = (item: Item): ReactElement => (
-    <Card item={item} chosen={isWide && item.id === chosenId} onPress={() => (isWide ? setChosenId : onOpen)(item.id)} />
+    <Card
+      item={item}
+      chosen={isWide && item.id === chosenId}
+      onPress={() => (isWide ? setChosenId : onOpen)(item.id)}
+    />
   );
   const isShowing = chosenId !== undefined && chosenId !== goneId;
   return (

@@ -17,6 +17,9 @@ export function ExemptionField<Typed extends FieldValues>({ rate, ...field }: Pr
   const [language] = usePreference('language');
   if (!needsExemptionCode(useSignedIn().company, rate)) return null;
 
-  const choices = exemptionCode.options.map((value) => ({ value, label: `${value} ${exemptionNames[language][value]}` }));
+  const choices = exemptionCode.options.map((value) => ({
+    value,
+    label: `${value} ${exemptionNames[language][value]}`,
+  }));
   return <ChoiceField {...field} label={t('billing.exemption')} choices={choices} />;
 }

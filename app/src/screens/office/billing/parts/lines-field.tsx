@@ -20,7 +20,13 @@ import { LineRow } from './lines';
 
 // A phone's number pad has no minus sign, so a discount is a tick.
 const typedLine = lineForm
-  .extend({ qty: z.int().min(1).max(MAX_QTY * 100), isDiscount: z.boolean() })
+  .extend({
+    qty: z
+      .int()
+      .min(1)
+      .max(MAX_QTY * 100),
+    isDiscount: z.boolean(),
+  })
   .transform(({ description, qty: hundredths, unitPriceCents: price, isDiscount }): Line => {
     return { description, qty: hundredths / 100, unitPriceCents: isDiscount ? 0 - Math.abs(price) : price };
   });

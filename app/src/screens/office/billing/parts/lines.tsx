@@ -47,7 +47,11 @@ export function TotalRows({ totals }: { totals: Taxed }): ReactElement {
   );
 }
 
-export function LinesCard({ document }: { document: Taxed & { lines: ShownLine[]; notes: string | null } }): ReactElement {
+export function LinesCard({
+  document,
+}: {
+  document: Taxed & { lines: ShownLine[]; notes: string | null };
+}): ReactElement {
   const t = useTranslate();
   return (
     <Card>

@@ -67,8 +67,18 @@ export function PdfButtons({ fetchPdf }: { fetchPdf: () => Promise<NamedFile> })
   const { viewPdf, share } = useDevice().documents;
   return (
     <>
-      <Button {...sideAction} icon="file-eye-outline" label={t('billing.viewPdf')} onPress={() => fetchPdf().then(viewPdf)} />
-      <Button {...sideAction} icon="share-variant-outline" label={t('billing.share')} onPress={() => fetchPdf().then(share)} />
+      <Button
+        {...sideAction}
+        icon="file-eye-outline"
+        label={t('billing.viewPdf')}
+        onPress={() => fetchPdf().then(viewPdf)}
+      />
+      <Button
+        {...sideAction}
+        icon="share-variant-outline"
+        label={t('billing.share')}
+        onPress={() => fetchPdf().then(share)}
+      />
     </>
   );
 }

@@ -60,6 +60,11 @@ export function EditQuoteScreen({ route }: ScreenProps<'EditQuote'>): ReactEleme
 
   const values = quoteForm.parse(query.data);
   return (
-    <QuoteFormScreen title={title} values={values} save={(body) => update.mutateAsync({ params, body })} onSaved={goBack} />
+    <QuoteFormScreen
+      title={title}
+      values={values}
+      save={(body) => update.mutateAsync({ params, body })}
+      onSaved={goBack}
+    />
   );
 }

@@ -42,7 +42,12 @@ export function QuoteActions({ quote }: { quote: Quote }): ReactElement {
       <PdfButtons fetchPdf={() => files.quotePdf(quote)} />
       {status !== 'draft' && <QuoteMailButton quote={quote} />}
       {(status === 'draft' || status === 'sent') && (
-        <Button {...sideAction} icon="pencil-outline" label={t('common.edit')} onPress={() => navigate('EditQuote', { quoteId })} />
+        <Button
+          {...sideAction}
+          icon="pencil-outline"
+          label={t('common.edit')}
+          onPress={() => navigate('EditQuote', { quoteId })}
+        />
       )}
     </Row>
   );

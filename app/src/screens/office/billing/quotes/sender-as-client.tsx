@@ -22,5 +22,7 @@ export function SenderAsClient({ request, onAdded }: Props): ReactElement | null
 
   const add = async (): Promise<void> =>
     onAdded((await create.mutateAsync({ body: { name, email, phone: parsed.phone, language } })).id);
-  return <Button writes look="tinted" icon="account-plus-outline" label={t('quotes.addSender', { name })} onPress={add} />;
+  return (
+    <Button writes look="tinted" icon="account-plus-outline" label={t('quotes.addSender', { name })} onPress={add} />
+  );
 }

@@ -58,7 +58,12 @@ export function TakingsCard({ takings, onChoose }: Props): ReactElement {
         {figure(t('takings.vatIncluded'), takings.vatCents)}
       </Row>
       {isChoosing && (
-        <DateSheet title={t('takings.chooseDay')} value={takings.date} onPick={onChoose} onClose={() => setChoosing(false)} />
+        <DateSheet
+          title={t('takings.chooseDay')}
+          value={takings.date}
+          onPick={onChoose}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </HeroCard>
   );

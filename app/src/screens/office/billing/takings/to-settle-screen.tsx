@@ -44,7 +44,10 @@ function UnsettledCard({ job, onPrice }: { job: TakingsJob; onPrice: () => void 
       <TakingsRow job={job} when={dayAndTime(job.pickupAt, 'short')} onPress={() => navigate('Job', { jobId: id })} />
       <Details>
         <Detail icon="account-outline" text={job.driverName} />
-        <Detail icon="wallet-outline" text={`${t(`job.paymentMethod.${paymentMethod}`)}, ${t(paid ? 'takings.paid' : 'takings.unpaid')}`} />
+        <Detail
+          icon="wallet-outline"
+          text={`${t(`job.paymentMethod.${paymentMethod}`)}, ${t(paid ? 'takings.paid' : 'takings.unpaid')}`}
+        />
       </Details>
       <Row wrap gap="sm">
         {!paid && <Button {...sideAction} look="outline" {...move} />}

@@ -1,24 +1,20 @@
+import { businessDomainOf } from '../../business-domain';
 import { pattern } from '../patterns';
-import { FROM_HEADER, MACHINE_SENDER, PUBLIC_PROVIDER } from '../vocabulary/mail';
+import { FROM_HEADER, MACHINE_SENDER } from '../vocabulary/mail';
 import type { Line } from './lines';
 import { type Author, authorFrom, emailIn } from './sections';
 
 const MACHINE = pattern`^${MACHINE_SENDER}\b`;
-const SHARED_DOMAIN = pattern`^${PUBLIC_PROVIDER}\.`;
 const EMAIL_LABEL = pattern`^[^a-z]{0,5}(?:(?:your|customer|indirizzo|la tua) )?e-?mail\b`;
 const SENDER_LABEL = pattern`^${FROM_HEADER} ?:.{1,200}@`;
-
-function domainOf(email: string): string {
-  return email.slice(email.lastIndexOf('@') + 1);
-}
 
 /** One of the company's addresses, or a colleague's at the company's own domain. */
 export function isOwn({ email }: Author, ownAddresses: string[]): boolean {
   if (!email) return false;
-  const domain = domainOf(email);
+  const domain = businessDomainOf(email);
   return ownAddresses
     .map((own) => own.toLowerCase())
-    .some((own) => own === email || (domainOf(own) === domain && !SHARED_DOMAIN.test(domain)));
+    .some((own) => own === email || (domain !== null && businessDomainOf(own) === domain));
 }
 
 export function isMachine({ email }: Author): boolean {

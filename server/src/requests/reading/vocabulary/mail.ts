@@ -25,6 +25,3 @@ export const BOUNCE_SENDER = anyOf`mailer-daemon, postmaster`;
 
 export const ITALIAN = anyOf`il, di, da, per, che, con, un, una, alle, ore, sono, siamo, non, mi, ci, vi, e, grazie, buongiorno, buonasera, ciao, salve, saluti, domani, nome, telefono, data, volo, passeggeri, persone, partenza, richiesta`;
 export const ENGLISH = anyOf`the, to, from, for, and, at, on, we, you, is, are, my, of, please, thanks, hello, hi, dear, regards, tomorrow, name, phone, date, time, flight, passengers, car`;
-
-/** Sharing one of these domains with the company doesn't make a sender its colleague. */
-export const PUBLIC_PROVIDER = anyOf`gmail, googlemail, outlook, hotmail, live, msn, yahoo, icloud, me, aol, gmx, proton, protonmail, libero, virgilio, alice, tim, tin, tiscali, fastwebnet, email, pec, legalmail`;

@@ -1,3 +1,4 @@
+import { inviteMember } from '@berlina/domain/accounts/invites';
 import { dayIn } from '@berlina/domain/core/time';
 import { openSession } from '@berlina/server/accounts/sessions';
 import type { Db } from '@berlina/server/core/database';
@@ -46,5 +47,8 @@ export async function seedTeam({ url, db }: SeedTarget): Promise<DemoTeam> {
     await join({ role: 'driver', name: 'Luca Greco', email: 'luca.greco@example.test', phone: '+393355550144' }),
     await join({ role: 'driver', name: 'Amir Daoud', email: 'amir.daoud@example.test', phone: '+393355550145' }),
   ];
+  await owner.call(inviteMember, {
+    body: { role: 'driver', name: 'Chiara Moretti', email: 'chiara.moretti@example.test', phone: '+393355550146' },
+  });
   return { db, companyId, today: dayIn(DEMO_ZONE), owner, drivers };
 }

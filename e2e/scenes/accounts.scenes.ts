@@ -1,5 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { demoLogins } from '@berlina/dev/logins';
+import { inviteMember } from '@berlina/domain/accounts/invites';
+import { disableMember } from '@berlina/domain/accounts/team';
+import { readMail } from '@berlina/server/test/mailbox';
+import { createTestCompany } from '@berlina/server/test/test-company';
+
+import { submitSignIn } from '../support/journey';
 import { scene } from '../support/scene';
 
-scene('signing in', null, async ({ shoot }) => {
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+
+scene('signing in', null, async ({ page, say, shoot }) => {
   await shoot('sign-in');
+  await page.getByLabel('Email').fill(demoLogins.driver);
+  await press(page, say('Forgot password?', 'Password dimenticata?'));
+  await press(page, say('Send the code', 'Invia il codice'));
+  await page.getByRole('textbox', { name: say('Code', 'Codice') }).fill('481920');
+  await shoot('forgot-password');
+});
+
+scene('registering', null, async ({ page, say, shoot }) => {
+  await page.goto('/register');
+  await shoot('register');
+  const typed = {
+    name: 'Duomo NCC',
+    address: 'Via Torino 1',
+    vatNumber: '01234567897',
+    ownerName: 'Elena Riva',
+    email: 'elena@example.test',
+    password: 'eight or more',
+  };
+  for (const [name, value] of Object.entries(typed)) await page.locator(`#${name}`).fill(value);
+  await press(page, say('Register', 'Registrati'));
+  await page.getByLabel(say('Code', 'Codice')).waitFor();
+  await shoot('register-code');
+});
+
+scene('joining and leaving a second company', null, async ({ page, berlina, say, shoot }) => {
+  const company = await createTestCompany(berlina.db, berlina.url, {
+    name: 'Lario Limousine e Noleggi con Conducente S.n.c.',
+  });
+  const invited = await company.owner.call(inviteMember, {
+    body: { name: 'Nadia Costa', email: 'nadia.costa@example.test', role: 'driver' },
+  });
+  await page.goto((await readMail(berlina.mail, invited.email)).link);
+  await shoot('invite');
+  await page.goto('/invite/withdrawn');
+  await shoot('invite-withdrawn');
+
+  const freelance = await company.addMember({ email: 'amir.daoud@example.test' });
+  await press(page, say('Go to sign-in', 'Vai all’accesso'));
+  await submitSignIn(page, freelance.email);
+  await page.getByText('Lario').scrollIntoViewIfNeeded();
+  await shoot('company-choice');
+  await press(page, /Lario/);
+  await page.getByRole('tab', { name: say('Settings', 'Impostazioni') }).click();
+  await shoot('driver-settings');
+  await press(page, say('Location', 'Posizione'));
+  await shoot('permission');
+  await company.owner.call(disableMember, { params: freelance, body: {} });
+  await page.getByText(say('Call the office', 'Chiama l’ufficio')).waitFor();
+  await shoot('access-removed');
+});
+
+scene('the team', 'owner', async ({ page, say, shoot }) => {
+  await page.goto('/settings');
+  await shoot('office-settings');
+  await press(page, /^Team/);
+  await shoot('team');
+  await press(page, say('Invite someone', 'Invita qualcuno'));
+  await shoot('team-invite');
+  await page.keyboard.press('Escape');
+  await press(page, /^Chiara Moretti/);
+  await shoot('team-invited');
+  await page.keyboard.press('Escape');
+  await press(page, /^Amir Daoud/);
+  await shoot('team-member');
+  await press(page, /^(Disable|Disattiva)$/);
+  await shoot('team-disable');
+  await page.keyboard.press('Escape');
+  await page.context().setOffline(true);
+  await page.getByText('Offline.').last().waitFor();
+  await shoot('team-offline');
+});
+
+scene('a new company', 'emptyCompany', async ({ page, say, shoot }) => {
+  await page.goto('/settings/team');
+  await shoot('team-empty');
+  await page.goto('/settings/company');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, /logo/)]);
+  await chooser.setFiles('app/assets/icon.png');
+  await page.getByText(say('Change the logo', 'Cambia il logo')).waitFor();
+  await shoot('company');
+  await page.getByText(say('Delete the company', 'Elimina l’azienda')).scrollIntoViewIfNeeded();
+  await shoot('company-data');
+  await press(page, say('Delete the company', 'Elimina l’azienda'));
+  await shoot('company-delete');
 });

@@ -1,23 +1,31 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { LocationPermission } from '@/device/background';
 
 import { useServices } from './use-services';
+import { useSignedIn } from './use-signed-in';
 
-interface Guarded<State> {
-  permission: () => Promise<State>;
-  requestPermission: () => Promise<State>;
+interface Permission {
+  state: LocationPermission | undefined;
+  request: () => Promise<void>;
 }
 
 /** A permission as it stands, read again whenever the user may have come back from the system's settings. */
-export function usePermission<State>(feature: Guarded<State>): { state: State | null; request: () => Promise<void> } {
-  const { connection } = useServices();
-  const [state, setState] = useState<State | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      const read = (): void => void feature.permission().then(setState);
-      read();
-      return connection.onResume(read);
-    }, [connection, feature]),
-  );
-  return { state, request: () => feature.requestPermission().then(setState) };
+export function usePermission(feature: 'notifier' | 'location'): Permission {
+  const { connection, device } = useServices();
+  const { tracking } = useSignedIn();
+  const { data: state, refetch } = useQuery<LocationPermission>({
+    queryKey: ['permission', feature],
+    queryFn: () => device[feature].permission(),
+    staleTime: 0,
+  });
+  useEffect(() => connection.onResume(() => void refetch()), [connection, refetch]);
+
+  const request = async (): Promise<void> => {
+    await device[feature].requestPermission();
+    await refetch();
+    if (feature === 'location') await tracking.resume();
+  };
+  return { state, request };
 }

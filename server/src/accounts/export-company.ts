@@ -7,17 +7,15 @@ import { raw } from 'sql-template-tag';
 import { type Db, openDatabase, type Sql, sql } from '../core/database';
 
 const SIGN_IN_TABLES = ['sessions', 'invites'];
-const SECRET_COLUMNS = 'password|token|secret';
-/** The binary columns that hold a document. Any other is a hash or encrypted, and stays out. */
-const FILE_COLUMNS = ['bytes', 'pdf'];
-const EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'image/png': 'png' };
+const SECRET_COLUMNS = 'password|token|secret|_key$';
 const ROWS_PER_FETCH = 2000;
 const FILES_PER_FETCH = 5;
 
 interface Table {
   name: string;
   columns: string[];
-  fileColumns: string[];
+  /** Each row holds a file, in `media_type` and `bytes`. Any other binary column is a hash or encrypted. */
+  hasFiles: boolean;
 }
 
 type AddEntry = (name: string, content: Iterable<Buffer> | AsyncIterable<string>) => Promise<unknown>;
@@ -30,8 +28,7 @@ function findTables(tx: Db): Promise<Table[]> {
     select table_name as name,
       array_agg(column_name::text order by ordinal_position)
         filter (where data_type <> 'bytea' and is_generated = 'NEVER' and column_name !~ ${SECRET_COLUMNS}) as columns,
-      coalesce(array_agg(column_name::text)
-        filter (where data_type = 'bytea' and column_name = any(${FILE_COLUMNS})), '{}') as file_columns
+      bool_or(column_name = 'bytes') as has_files
     from information_schema.columns join information_schema.tables using (table_schema, table_name)
     where table_schema = current_schema and table_type = 'BASE TABLE' and table_name <> all(${SIGN_IN_TABLES})
     group by table_name having table_name = 'companies' or bool_or(column_name = 'company_id') order by 1`);
@@ -55,24 +52,16 @@ async function* asJsonArray(tx: Db, query: Sql): AsyncGenerator<string> {
   yield '\n]\n';
 }
 
-async function addTable(
-  tx: Db,
-  companyId: string,
-  { name, columns, fileColumns }: Table,
-  add: AddEntry,
-): Promise<void> {
+async function addTable(tx: Db, companyId: string, { name, columns, hasFiles }: Table, add: AddEntry): Promise<void> {
   const ownRows = sql`from ${named(name)} where ${named(name === 'companies' ? 'id' : 'company_id')} = ${companyId}`;
   await add(`${name}.json`, asJsonArray(tx, sql`select ${named(...columns)} ${ownRows}`));
+  if (!hasFiles) return;
 
-  // A file is named after its own id, or else after the id of what it belongs to.
-  const key = columns.find((column) => /(^|_)id$/.test(column) && column !== 'company_id') ?? 'company_id';
-  const mediaType = columns.includes('media_type') ? sql`media_type` : sql`'' as media_type`;
-  for (const column of fileColumns) {
-    const files = sql`
-      select ${named(key)} as id, ${mediaType}, ${named(column)} as bytes ${ownRows} and ${named(column)} is not null`;
-    for await (const batch of inBatches<{ id: string; mediaType: string; bytes: Buffer }>(tx, files, FILES_PER_FETCH)) {
-      for (const file of batch) await add(`${name}/${file.id}.${EXTENSIONS[file.mediaType] ?? column}`, [file.bytes]);
-    }
+  // A file is named after the id of what it belongs to.
+  const owner = columns.find((column) => column.endsWith('_id') && column !== 'company_id') ?? 'company_id';
+  const files = sql`select ${named(owner)} || '.' || split_part(media_type, '/', 2) as name, bytes ${ownRows}`;
+  for await (const batch of inBatches<{ name: string; bytes: Buffer }>(tx, files, FILES_PER_FETCH)) {
+    for (const file of batch) await add(`${name}/${file.name}`, [file.bytes]);
   }
 }
 

@@ -61,8 +61,8 @@ export function sendForm(visit: Visit, values: Partial<Record<FieldName, string>
         <div class="pair">
           ${field('vatNumber')} ${field('phone', { type: 'tel', autocomplete: 'tel', required: false })}
         </div>
-        <div class="pair">${choice('country', countries)} ${choice('timeZone', timeZones)}</div>
-        <div class="pair">${choice('currency', currencies)} ${choice('language', languageChoices)}</div>
+        <div class="pair">${choice('country', countries)} ${choice('language', languageChoices)}</div>
+        ${choice('timeZone', timeZones)} ${choice('currency', currencies)}
       </section>
       <section>
         <h2>${say.owner}</h2>

@@ -2,7 +2,7 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 
 export const auth = inBothLanguages({
   en: {
-    tagline: 'The office and its drivers, on the same page.',
+    tagline: 'Office and drivers, on the same page.',
     promises: {
       plan: 'From request to assigned job in a few taps',
       drive: 'Jobs and job sheets at hand, even offline',

@@ -48,6 +48,10 @@ export const settings = inBothLanguages({
     },
     delete: {
       confirm: 'Delete for good',
+      unsent: {
+        one: '1 update has not reached the office, and will be lost.',
+        other: '%{count} updates have not reached the office, and will be lost.',
+      },
       account: {
         title: 'Delete my account',
         warning:
@@ -111,6 +115,10 @@ export const settings = inBothLanguages({
     },
     delete: {
       confirm: 'Elimina per sempre',
+      unsent: {
+        one: '1 aggiornamento non è arrivato in ufficio e andrà perso.',
+        other: '%{count} aggiornamenti non sono arrivati in ufficio e andranno persi.',
+      },
       account: {
         title: 'Elimina il mio account',
         warning:

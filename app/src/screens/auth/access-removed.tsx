@@ -4,6 +4,7 @@ import type { Membership } from '@berlina/domain/accounts/schemas';
 import { Problem } from '@berlina/domain/core/problem';
 
 import { Button } from '@/components/common/button';
+import { ShareUnsentActions } from '@/components/driving/share-unsent-actions';
 import { useDevice } from '@/hooks/use-services';
 import { useExplain, useTranslate } from '@/hooks/use-translate';
 
@@ -23,6 +24,7 @@ export function AccessRemoved({
 
   return (
     <AuthFrame title={explain(new Problem('access_removed'))} lead={t('auth.removed.lead', { company: name })}>
+      <ShareUnsentActions membership={membership} />
       {phone ? (
         <Button icon="phone-outline" label={t('auth.removed.call')} onPress={() => otherApps.open(`tel:${phone}`)} />
       ) : null}

@@ -11,6 +11,7 @@ import { PasswordField } from '@/components/forms/password-field';
 import { useEditor } from '@/components/forms/use-editor';
 import { useServices } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
+import { useUnsentCount } from '@/hooks/use-unsent';
 import { leaveSession } from '@/runtime/sign-out';
 
 import { version } from '../../../package.json';
@@ -42,11 +43,13 @@ function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
 function SignOutButton(): ReactElement {
   const t = useTranslate();
   const services = useServices();
+  const count = useUnsentCount();
 
   const signOut = async (): Promise<void> => {
     const agreed = await askFirst({
       title: t('settings.signOut.question'),
-      message: t('settings.signOut.message'),
+      message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.message'),
+      destructive: count > 0,
       confirmLabel: t('settings.signOut.action'),
     });
     if (agreed) await leaveSession(services);

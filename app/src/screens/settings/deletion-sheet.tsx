@@ -5,6 +5,7 @@ import { deleteAccount } from '@berlina/domain/accounts/endpoints';
 import { passwordProof } from '@berlina/domain/accounts/schemas';
 import { MINUTE_MS } from '@berlina/domain/core/time';
 
+import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
 import { showToast } from '@/components/common/overlays';
 import { Sheet } from '@/components/common/sheet';
@@ -15,6 +16,7 @@ import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { useServices } from '@/hooks/use-services';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
+import { useUnsentCount } from '@/hooks/use-unsent';
 
 const endpoints = { account: deleteAccount, company: deleteCompany };
 
@@ -25,6 +27,7 @@ export function DeletionSheet({ of, onClose }: { of: keyof typeof endpoints; onC
   const t = useTranslate();
   const { api, session } = useServices();
   const { company } = useSignedIn();
+  const count = useUnsentCount();
   const editor = useEditor({
     schema: passwordProof,
     values: { password: '' },
@@ -50,6 +53,7 @@ export function DeletionSheet({ of, onClose }: { of: keyof typeof endpoints; onC
     <Sheet title={t(`settings.delete.${of}.title`)} onClose={onClose} footer={confirm}>
       <ConnectionBanner />
       <Text colour="secondary">{t(`settings.delete.${of}.warning`, { company: company.name })}</Text>
+      {count > 0 && <Banner tone="danger" message={t('settings.delete.unsent', { count })} />}
       {/* The keyboard's Done key must not be what deletes. */}
       <PasswordField
         editor={editor}

@@ -8,12 +8,11 @@ import type { NavigationApp } from '@/device/device';
 import { useDevice, usePreference } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
 import type { Preferences } from '@/runtime/preferences';
+import { navigationApps } from '@/screens/driver/navigate/navigation-links';
 
 import { PermissionRow } from './permission-row';
 import { SettingsGroup } from './settings-group';
 import { SheetRow } from './sheet-row';
-
-const navigationAppNames = { google: 'Google Maps', waze: 'Waze', apple: 'Apple Maps' };
 
 type ChosenHere = 'language' | 'appearance' | 'navigationApp';
 
@@ -48,16 +47,16 @@ export function DeviceSettings(): ReactElement {
     value,
     label: t(`settings.appearances.${value}`),
   }));
-  const navigationApps = [
-    { value: null, label: t('settings.askEachTime') },
-    ...installed.map((value) => ({ value, label: navigationAppNames[value] })),
+  const apps: Choice<NavigationApp | null>[] = [
+    { value: null, label: t('settings.askEachTime'), icon: 'gesture-tap' },
+    ...installed.map((value) => ({ value, ...navigationApps[value] })),
   ];
 
   return (
     <SettingsGroup title={t('settings.groups.device')}>
       <PermissionRow feature="notifier" icon="bell-outline" />
       <PermissionRow feature="location" icon="map-marker-outline" />
-      <PreferenceRow name="navigationApp" icon="navigation-variant-outline" choices={navigationApps} />
+      <PreferenceRow name="navigationApp" icon="navigation-variant-outline" choices={apps} />
       <PreferenceRow name="language" icon="translate" choices={languageChoices} />
       <PreferenceRow name="appearance" icon="theme-light-dark" choices={appearances} />
     </SettingsGroup>

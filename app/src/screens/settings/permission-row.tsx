@@ -5,7 +5,6 @@ import { Button } from '@/components/common/button';
 import type { IconName } from '@/components/common/icon';
 import { Sheet } from '@/components/common/sheet';
 import { Text } from '@/components/common/text';
-import type { LocationPermission } from '@/device/background';
 import { usePermission } from '@/hooks/use-permission';
 import { useDevice } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
@@ -16,9 +15,8 @@ const tones = { granted: 'success', whileOpen: 'success', undetermined: 'neutral
 
 export function PermissionRow({ feature, icon }: { feature: 'notifier' | 'location'; icon: IconName }): ReactElement {
   const t = useTranslate();
-  const device = useDevice();
-  const { openSystemSettings } = device.otherApps;
-  const { state, request } = usePermission<LocationPermission>(device[feature]);
+  const { openSystemSettings } = useDevice().otherApps;
+  const { state, request } = usePermission(feature);
   const title = t(`settings.${feature}.title`);
   const standing = state ? t(`settings.permission.${state}`) : '';
   const tone = tones[state ?? 'undetermined'];

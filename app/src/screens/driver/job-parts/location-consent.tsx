@@ -1,21 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/common/banner';
 import { askFirst } from '@/components/common/overlays';
+import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/hooks/use-services';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyJob } from '@/offline/driver-view';
 import { isTracked } from '@/runtime/tracking';
 
-const PERMISSION_KEY = ['location permission'];
-
 /** Gives a function that explains what the position is for, and only then lets the system ask. */
 export function useAskForLocation(): () => Promise<void> {
   const t = useTranslate();
-  const { device, replies, preferences } = useServices();
-  const { tracking, company } = useSignedIn();
+  const { device, preferences } = useServices();
+  const { company } = useSignedIn();
+  const { request } = usePermission('location');
 
   return async () => {
     if (!company.trackingEnabled || (await device.location.permission()) !== 'undetermined') return;
@@ -26,24 +25,17 @@ export function useAskForLocation(): () => Promise<void> {
       confirmLabel: t('location.continue'),
       cancelLabel: t('location.notNow'),
     });
-    if (!agreed) return;
-    replies.setQueryData(PERMISSION_KEY, await device.location.requestPermission());
-    await tracking.resume();
+    if (agreed) await request();
   };
 }
 
 /** On a started job whose position the office can't see. */
 export function LocationNote({ job }: { job: MyJob }): ReactElement | null {
   const t = useTranslate();
-  const { device, connection } = useServices();
+  const { device } = useServices();
   const { company } = useSignedIn();
   const askForLocation = useAskForLocation();
-  const { data: permission, refetch } = useQuery({
-    queryKey: PERMISSION_KEY,
-    queryFn: () => device.location.permission(),
-    staleTime: 0,
-  });
-  useEffect(() => connection.onResume(() => void refetch()), [connection, refetch]);
+  const { state: permission } = usePermission('location');
 
   if (!isTracked(job) || !company.trackingEnabled || (permission !== 'denied' && permission !== 'undetermined'))
     return null;

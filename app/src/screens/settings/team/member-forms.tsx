@@ -26,22 +26,15 @@ function RoleField<Typed extends FieldValues>(props: Omit<FieldProps<Typed>, 'la
   return <SegmentedField {...props} label={t('team.role')} hint={t(`team.powers.${chosen}`)} options={options} />;
 }
 
-export function InviteSheet({
-  onClose,
-  onInvited,
-}: {
-  onClose: () => void;
-  onInvited: (id: string) => void;
-}): ReactElement {
+export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useTranslate();
   const { mutateAsync: invite } = useWrite(inviteMember);
   const editor = useEditor({
     schema: inviteForm,
     values: { name: '', email: '', phone: '', role: 'driver' },
     save: (body) => invite({ body }),
-    onSaved: ({ id, email }) => {
+    onSaved: ({ email }) => {
       onClose();
-      onInvited(id);
       showToast({ message: t('team.invite.sent', { email }) });
     },
   });

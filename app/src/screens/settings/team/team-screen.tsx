@@ -70,7 +70,7 @@ export function TeamScreen(): ReactElement {
           {detail}
         </Sheet>
       )}
-      {isInviting && <InviteSheet onClose={() => setInviting(false)} onInvited={setChosenId} />}
+      {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
     </Screen>
   );
 }

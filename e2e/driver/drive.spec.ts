@@ -2,7 +2,8 @@ import { closeJob, getLastPosition } from '@berlina/domain/driving/endpoints';
 import { getJob } from '@berlina/domain/jobs/endpoints';
 import { tap } from '@berlina/server/test/test-company';
 
-import { inMilan, press, startNextJob, typeInto } from '../support/driving';
+import { press } from '../support/controls';
+import { inMilan, startNextJob, typeInto } from '../support/driving';
 import { expect, test } from '../support/journey';
 
 test('acceptance check 6: a close below the start kilometres is rejected', async ({ company, openAs }) => {
@@ -27,7 +28,7 @@ test('acceptance check 6: a close below the start kilometres is rejected', async
 
 test('acceptance check 8: another driver’s job is denied', async ({ company, openAs }) => {
   const job = await company.addAssignedJob();
-  const page = await openAs(await company.addMember(), `/my-jobs/${job.id}`);
+  const page = await openAs(await company.addMember(), `/jobs/${job.id}`);
   await expect(page.getByText('Access denied')).toBeVisible();
   await expect(page.getByText('Malpensa')).toHaveCount(0);
 });

@@ -5,7 +5,8 @@ import { cancelJob } from '@berlina/domain/jobs/endpoints';
 import { passengers } from '@berlina/domain/registries/endpoints';
 import { createTestCompany } from '@berlina/server/test/test-company';
 
-import { attachReceipt, press, typeInto } from '../support/driving';
+import { press } from '../support/controls';
+import { attachReceipt, typeInto } from '../support/driving';
 import { submitSignIn } from '../support/journey';
 import { scene } from '../support/scene';
 

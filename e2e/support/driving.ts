@@ -1,14 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 
+import { button, press } from './controls';
+
 const receiptPhoto = fileURLToPath(new URL('../../app/assets/icon.png', import.meta.url));
 
 /** A browser that already allows location, so that no Start asks about it. */
 export const inMilan = { permissions: ['geolocation'], geolocation: { latitude: 45.4642, longitude: 9.19 } };
-
-/** Taps the button with exactly this name in the topmost sheet or screen. */
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 /** Types into whatever has the focus once this field is shown, so that no tap on the field goes uncounted. */
 export async function typeInto(page: Page, label: string, digits: string) {
@@ -27,6 +25,7 @@ export async function attachReceipt(page: Page, label = 'Choose photo') {
   const chooser = page.waitForEvent('filechooser');
   await press(page, label);
   await (await chooser).setFiles(receiptPhoto);
+  await button(page, /View receipt|Vedi scontrino/).waitFor();
 }
 
 /** Cuts the network for real, once the app has been kept for reopening without it. Needs `serviceWorkers: 'allow'`. */

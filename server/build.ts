@@ -3,7 +3,9 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts'],
+  // A thread starts from a file of its own, beside the module that starts it.
+  entryPoints: ['src/main.ts', 'src/registries/import/workbook-thread.js'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -131,3 +131,12 @@ create table vehicles (
 );
 create index on vehicles (company_id, archived, title_words, id);
 create index on vehicles using gin (company_id, search_text gin_trgm_ops, typo_keys) with (gin_pending_list_limit = 256);
+
+-- How far an import's transaction has got. Nothing is lost if a crash empties it.
+create unlogged table import_progress (
+  company_id uuid not null references companies on delete cascade,
+  registry text not null,
+  done integer not null,
+  total integer not null,
+  primary key (company_id, registry)
+);

@@ -18,6 +18,11 @@ export const fieldsOf: Record<RegistryName, readonly FieldName[]> = {
   ],
 };
 
+export const registryLabels = inBothLanguages<Record<RegistryName, string>>({
+  en: { clients: 'Clients', passengers: 'Passengers', suppliers: 'Suppliers', vehicles: 'Vehicles' },
+  it: { clients: 'Clienti', passengers: 'Passeggeri', suppliers: 'Fornitori', vehicles: 'Veicoli' },
+});
+
 /** The labels of the forms, which are also the headings of an exported file. */
 export const fieldLabels = inBothLanguages<Record<FieldName, string>>({
   en: {

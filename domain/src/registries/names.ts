@@ -6,10 +6,6 @@ const LEGAL_FORMS = new Set(
 
 const wordsIn = (name: string): string[] => fold(name.replace(/[.'’]/g, '')).match(/[\p{L}\p{N}]+/gu) ?? [];
 
-export function hasLegalForm(name: string): boolean {
-  return LEGAL_FORMS.has(wordsIn(name).slice(1).at(-1) ?? '');
-}
-
 /** The name as typed, less any S.r.l. or Ltd. */
 export function withoutLegalForm(name: string): string {
   return name.replace(/\s+(\S+)/g, (spaced, word: string) => (LEGAL_FORMS.has(wordsIn(word).join()) ? '' : spaced));

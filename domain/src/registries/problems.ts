@@ -1,6 +1,8 @@
 import type { ProblemList } from '../core/problem-list';
+import { importProblems } from './import-problems';
 
 export const registryProblems = {
+  ...importProblems,
   plate_taken: { status: 422, en: 'Another vehicle has this plate.', it: 'Un altro veicolo ha già questa targa.' },
   plate_invalid: {
     status: 422,

@@ -95,10 +95,11 @@ export function findBusyVehicles(db: Db, caller: Caller): Promise<VehicleToday[]
     group by j.vehicle_id`);
 }
 
-/** Drivers see an entry through their jobs, so a change to it makes their apps fetch those again. */
-export async function tellDriversOf(tx: Db, shelf: Shelf, id: string): Promise<void> {
+/** Drivers see an entry through their jobs, so a change to it makes their apps fetch those again. Without an id, any entry may have changed. */
+export async function tellDriversOf(tx: Db, shelf: Shelf, id?: string): Promise<void> {
   const drivers = await tx.all<{ memberId: string }>(sql`
     select distinct j.driver_id as member_id from jobs j
-    where j.company_id = ${shelf.companyId} and j.driver_id is not null and ${isOpen} and ${isJobOf(shelf, id)}`);
+    where j.company_id = ${shelf.companyId} and j.driver_id is not null and ${isOpen}
+      and ${id ? isJobOf(shelf, id) : sql`true`}`);
   for (const { memberId } of drivers) await announce(tx, { companyId: shelf.companyId, memberId, topics: ['jobs'] });
 }

@@ -24,6 +24,7 @@ import { foreseeRemoval, removeEntry, setArchived } from './remove-entry';
 import { addEntry, editEntry } from './save-entry';
 import { searchEntries } from './search';
 import { countShelf, findCategories, findEntry, type Shelf } from './sql';
+import { transferRoutes } from './transfer-routes';
 
 function entryRoutes(server: Server, parts: Parts, registry: RegistryName): void {
   const { db } = parts;
@@ -73,6 +74,7 @@ export function registryRoutes(server: Server, parts: Parts): void {
   const { db } = parts;
 
   for (const registry of registryName.options) entryRoutes(server, parts, registry);
+  server.register(async (scope) => transferRoutes(scope, parts));
 
   for (const registry of mergeableRegistry.options) {
     server.route({

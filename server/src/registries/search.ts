@@ -7,15 +7,13 @@ import type { Entry, RegistrySearch } from '@berlina/domain/registries/schemas';
 
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { pageFrom, readCursor } from '../core/paging';
-import { selectEntries, type Shelf } from './sql';
+import { selectEntries, type Shelf, type SortedEntry } from './sql';
 
 const MAX_WORDS = 8;
 // In a shorter word, or in a number, one changed character is another entry rather than a typo.
 const MAY_HOLD_A_TYPO = /^(?=.*\p{L}).{4,}$/u;
 
 const position = z.tuple([z.int().min(0), z.string().regex(/^[^\0]*$/), id]);
-
-type Found = Entry & { titleWords: string };
 
 function wordsOf(q: string): string[] {
   // A phone is stored without the 00 or the trunk 0 that people dial, and a VAT number without its IT.
@@ -63,12 +61,12 @@ function narrowedRanks({ registry }: Shelf, { q, clientId, firstOfClientId }: Re
 /** Reads rank after rank, each in alphabetical order, only until the page is full. So a common word costs no more than a rare one. */
 export async function searchEntries(db: Db, shelf: Shelf, search: RegistrySearch): Promise<Page<Entry>> {
   const [firstRank = 0, afterTitle, afterId] = readCursor(search.cursor, position) ?? [];
-  const found: (Found & { rank: number })[] = [];
+  const found: (SortedEntry & { rank: number })[] = [];
 
   for (const [rank, condition] of narrowedRanks(shelf, search).entries()) {
     if (rank < firstRank || found.length > search.limit) continue;
     const after = afterId && rank === firstRank ? sql`and (e.title_words, e.id) > (${afterTitle}, ${afterId})` : empty;
-    const rows = await db.all<Found>(
+    const rows = await db.all<SortedEntry>(
       selectEntries(
         shelf,
         sql`e.archived = ${search.show === 'archived'} and ${condition} ${after}

@@ -2,7 +2,7 @@ import { raw } from 'sql-template-tag';
 
 import { Problem } from '@berlina/domain/core/problem';
 import { fieldsOf } from '@berlina/domain/registries/fields';
-import type { EntryOf, EntryValues, RegistryName } from '@berlina/domain/registries/schemas';
+import type { Entry, EntryOf, EntryValues, RegistryName } from '@berlina/domain/registries/schemas';
 
 import { type Db, empty, type Sql, sql } from '../core/database';
 
@@ -13,6 +13,10 @@ export interface Shelf<Name extends RegistryName = RegistryName> {
 }
 
 export type StoredValues = EntryValues & { id: string };
+
+export type SortedEntry = Entry & { titleWords: string };
+
+const BATCH_SIZE = 1000;
 
 const snakeCase = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
@@ -51,6 +55,19 @@ export function selectEntries({ registry, companyId }: Shelf, condition: Sql): S
 
 export function findEntry<Name extends RegistryName>(db: Db, shelf: Shelf<Name>, id: string): Promise<EntryOf[Name]> {
   return db.one(selectEntries(shelf, sql`e.id = ${id}`));
+}
+
+/** The current or the archived entries in alphabetical order, fetched a batch at a time. */
+export async function* everyEntry(db: Db, shelf: Shelf, archived: boolean): AsyncGenerator<Entry> {
+  let last: SortedEntry | undefined;
+  do {
+    const after = last ? sql`and (e.title_words, e.id) > (${last.titleWords}, ${last.id})` : empty;
+    const batch: SortedEntry[] = await db.all(
+      selectEntries(shelf, sql`e.archived = ${archived} ${after} order by e.title_words, e.id limit ${BATCH_SIZE}`),
+    );
+    yield* batch;
+    last = batch[BATCH_SIZE - 1];
+  } while (last);
 }
 
 export async function insertEntries(tx: Db, { registry, companyId }: Shelf, entries: StoredValues[]): Promise<void> {

@@ -1,7 +1,5 @@
 import { inBothLanguages } from '@berlina/domain/core/language';
 
-export { choiceLabels as entryChoice, fieldLabels as entryField } from '@berlina/domain/registries/fields';
-
 export const entryForm = inBothLanguages({
   en: {
     billing: 'Billing',

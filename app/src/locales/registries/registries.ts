@@ -3,7 +3,6 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 export const registries = inBothLanguages({
   en: {
     clients: {
-      tab: 'Clients',
       one: 'Client',
       count: { one: '1 client', other: '%{shown} clients' },
       add: 'New client',
@@ -12,7 +11,6 @@ export const registries = inBothLanguages({
       empty: 'No clients yet. Add the first, or bring them all in from a spreadsheet or your contacts.',
     },
     passengers: {
-      tab: 'Passengers',
       one: 'Passenger',
       count: { one: '1 passenger', other: '%{shown} passengers' },
       add: 'New passenger',
@@ -21,7 +19,6 @@ export const registries = inBothLanguages({
       empty: 'No passengers yet. Add the people you drive, so that drivers can call them.',
     },
     suppliers: {
-      tab: 'Suppliers',
       one: 'Supplier',
       count: { one: '1 supplier', other: '%{shown} suppliers' },
       add: 'New supplier',
@@ -30,7 +27,6 @@ export const registries = inBothLanguages({
       empty: 'No suppliers yet. Add the partners you pass jobs to, and your workshop.',
     },
     vehicles: {
-      tab: 'Vehicles',
       one: 'Vehicle',
       count: { one: '1 vehicle', other: '%{shown} vehicles' },
       add: 'New vehicle',
@@ -47,7 +43,6 @@ export const registries = inBothLanguages({
     addNamed: 'Add “%{name}”',
     added: '%{name} added',
     open: 'Open',
-    import: 'Import a file',
     seats: { one: '1 seat', other: '%{count} seats' },
     onJob: 'On a job',
     nextAt: 'Next %{time}',
@@ -55,7 +50,6 @@ export const registries = inBothLanguages({
   },
   it: {
     clients: {
-      tab: 'Clienti',
       one: 'Cliente',
       count: { one: '1 cliente', other: '%{shown} clienti' },
       add: 'Nuovo cliente',
@@ -64,7 +58,6 @@ export const registries = inBothLanguages({
       empty: 'Ancora nessun cliente. Aggiungi il primo, o importali tutti da un foglio di calcolo o dalla rubrica.',
     },
     passengers: {
-      tab: 'Passeggeri',
       one: 'Passeggero',
       count: { one: '1 passeggero', other: '%{shown} passeggeri' },
       add: 'Nuovo passeggero',
@@ -73,7 +66,6 @@ export const registries = inBothLanguages({
       empty: 'Ancora nessun passeggero. Aggiungi le persone che trasporti, così gli autisti possono chiamarle.',
     },
     suppliers: {
-      tab: 'Fornitori',
       one: 'Fornitore',
       count: { one: '1 fornitore', other: '%{shown} fornitori' },
       add: 'Nuovo fornitore',
@@ -82,7 +74,6 @@ export const registries = inBothLanguages({
       empty: 'Ancora nessun fornitore. Aggiungi i colleghi a cui passi i servizi e la tua officina.',
     },
     vehicles: {
-      tab: 'Veicoli',
       one: 'Veicolo',
       count: { one: '1 veicolo', other: '%{shown} veicoli' },
       add: 'Nuovo veicolo',
@@ -99,7 +90,6 @@ export const registries = inBothLanguages({
     addNamed: 'Aggiungi “%{name}”',
     added: 'Scheda aggiunta: %{name}',
     open: 'Apri',
-    import: 'Importa un file',
     seats: { one: '1 posto', other: '%{count} posti' },
     onJob: 'In servizio',
     nextAt: 'Prossimo %{time}',

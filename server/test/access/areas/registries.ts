@@ -1,5 +1,6 @@
 import { listBusyVehicles, listJobsOf, listMonthsOf } from '@berlina/domain/registries/activity';
 import { countEntries, listCategories, mergeInto, registries } from '@berlina/domain/registries/endpoints';
+import { transfersOf } from '@berlina/domain/registries/import';
 import { registryName } from '@berlina/domain/registries/schemas';
 
 import { type Area, PRICE_CENTS, PRIVATE, sample } from '../sample';
@@ -7,7 +8,9 @@ import { type Area, PRICE_CENTS, PRIVATE, sample } from '../sample';
 export const area: Area = {
   samples: async ({ owner, addJob, addAssignedJob, today }) => {
     const add = (registry, plate = PRIVATE) =>
-      owner.call(registries[registry].create, { body: { name: PRIVATE, category: PRIVATE, plate, seats: 4 } });
+      owner.call(registries[registry].create, {
+        body: { name: PRIVATE, category: PRIVATE, vatNumber: '04512360159', plate, seats: 4 },
+      });
     const ids = {};
     const samples = [sample(countEntries), sample(listCategories), sample(listBusyVehicles)];
 
@@ -15,7 +18,12 @@ export const area: Area = {
       const { list, create, update, lookalikes, ...byId } = registries[registry];
       const params = { id: (ids[registry] = (await add(registry)).id) };
       const body = { name: 'Someone else', plate: 'ZZ999ZZ', seats: 4 };
+      const upload = new FormData();
+      upload.append('file', 'Name,Plate,Seats,VAT number\nSomeone else,ZZ999ZZ,4,04512360159');
       samples.push(
+        ...Object.values(transfersOf(registry)).map((call) =>
+          sample(call, call.method === 'POST' ? { raw: upload } : {}),
+        ),
         sample(list),
         sample(create, { body }),
         sample(update, { params, body }),

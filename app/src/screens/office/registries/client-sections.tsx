@@ -26,7 +26,7 @@ function ClientPassengers({ clientId }: { clientId: string }): ReactElement {
 
   return (
     <>
-      <SectionTitle title={t('registries.passengers.tab')}>
+      <SectionTitle title={t('registryNames.passengers')}>
         <Button
           round
           writes

@@ -32,7 +32,7 @@ export function EntryList({ registry, show, onShow, chosenId, onOpen }: Props): 
   const inArchive = show === 'archived';
 
   const importAll: Action = {
-    label: t('registries.import'),
+    label: t('importing.importFile'),
     icon: 'tray-arrow-down',
     writes: true,
     onPress: () => navigation.navigate('Import', { registry }),

@@ -18,6 +18,7 @@ import type { OfficeTabParams, ScreenProps, StackParams } from '@/navigation/rou
 import { EntryDetail } from './entry-detail';
 import { EntryList } from './entry-list';
 import { registryIn } from './registry-param';
+import { TransferActions } from './transfer-actions';
 
 export function RegistriesScreen({ route }: ScreenProps<'Registries'>): ReactElement {
   const t = useTranslate();
@@ -47,7 +48,7 @@ export function RegistriesScreen({ route }: ScreenProps<'Registries'>): ReactEle
     <>
       <Segmented
         label={t('tabs.Registries')}
-        options={registryName.options.map((value) => ({ value, label: t(`registries.${value}.tab`) }))}
+        options={registryName.options.map((value) => ({ value, label: t(`registryNames.${value}`) }))}
         value={registry}
         onChange={(next) => {
           setShow('current');
@@ -76,7 +77,12 @@ export function RegistriesScreen({ route }: ScreenProps<'Registries'>): ReactEle
         tally ? t(show === 'archived' ? 'registries.archivedCount' : `registries.${registry}.count`, tally) : ''
       }
       title={t('tabs.Registries')}
-      actions={<SettingsShortcut />}
+      actions={
+        <>
+          <TransferActions registry={registry} show={show} />
+          <SettingsShortcut />
+        </>
+      }
       add={add}
       fixed
       fullWidth

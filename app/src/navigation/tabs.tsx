@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
 import { Text } from '@/components/common/text';
@@ -58,10 +59,16 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
   );
 }
 
+/** A browser keeps the other tabs behind the current one, where the keyboard would still reach them. */
+function Scene({ children }: PropsWithChildren): ReactElement {
+  return <View style={[styles.scene, !useIsFocused() && Platform.OS === 'web' && styles.hidden]}>{children}</View>;
+}
+
 export function Tabs({ tabs }: { tabs: Tab[] }): ReactElement {
   return (
     <Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
@@ -73,6 +80,8 @@ export function Tabs({ tabs }: { tabs: Tab[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  hidden: { visibility: 'hidden' },
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flexGrow: 1, flexShrink: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   badge: { position: 'absolute', top: 2, left: '56%' },

@@ -6,8 +6,7 @@ import type { KeyValueStore, SecretStore } from '../storage';
 export const storage: KeyValueStore = {
   read: (key) => AsyncStorage.getItem(key),
   write: (key, value) => AsyncStorage.setItem(key, value),
-  // Android refuses an empty list.
-  remove: async (keys) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
   keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
 };
 

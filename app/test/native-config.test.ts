@@ -17,6 +17,10 @@ test('hands the app its server’s address', () => {
   expect(config.extra).toEqual({ serverUrl: 'https://berlina.example.com', hasGoogleMapsKey: false });
 });
 
+test('refuses to build a release without that address', () => {
+  expect(() => introspect({ NODE_ENV: 'production' })).toThrow(/A release needs EXPO_PUBLIC_SERVER_URL/);
+});
+
 function iosProject() {
   const { infoPlist, entitlements } = config._internal.modResults.ios;
   const purposes = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));

@@ -2,12 +2,12 @@ import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { memoryStorage } from '@berlina/dev/stand-ins/memory-storage';
+import { disableMember } from '@berlina/domain/accounts/team';
 import { unseenMove } from '@berlina/domain/alerts/rules';
 import { topic } from '@berlina/domain/core/endpoint';
 import { HEARTBEAT_MS, SESSION_ENDED } from '@berlina/domain/core/live';
 import { getJob } from '@berlina/domain/jobs/endpoints';
 import { sql } from '@berlina/server/core/database';
-import { announce } from '@berlina/server/core/live';
 import type { TestMember } from '@berlina/server/test/test-company';
 import { startTestServer } from '@berlina/server/test/test-server';
 
@@ -104,10 +104,9 @@ describe('the socket', () => {
   });
 
   test('is closed when its member is disabled', async () => {
-    const { id, driver } = await officeServer.newCompany();
+    const { owner, driver } = await officeServer.newCompany();
     const { closeCode } = await listenAs(driver);
-    await officeServer.db.run(sql`update members set status = 'disabled' where id = ${driver.id}`);
-    await announce(officeServer.db, { companyId: id, topics: ['team'] });
+    await owner.call(disableMember, { params: driver, body: {} });
     expect(await closeCode).toBe(SESSION_ENDED);
   });
 

@@ -5,6 +5,7 @@ import { listAlerts, markAlertsRead } from '@berlina/domain/alerts/endpoints';
 import { closeJob, startJob } from '@berlina/domain/driving/endpoints';
 import { cancelJob, getJob, updateJob } from '@berlina/domain/jobs/endpoints';
 import { statusMoves } from '@berlina/domain/jobs/status';
+import { closeForDriver, reopenJob } from '@berlina/domain/records/endpoints';
 import { suppliers } from '@berlina/domain/registries/endpoints';
 
 import { tap, type TestMember } from '../../test/test-company';
@@ -151,23 +152,9 @@ test('under random edits, drivers get exactly their alerts and status makes only
     { pickupLat: 45.6, pickupLng: 8.7 },
     { pickupAddress: 'Too many for the car', passengerCount: 9 },
   );
+  const odds = { save: 11, start: 4, close: 4, closeFromOffice: 1, reopen: 3, cancel: 1 };
   const step = fc.record({
-    act: fc.constantFrom(
-      'save',
-      'save',
-      'save',
-      'save',
-      'save',
-      'save',
-      'save',
-      'start',
-      'start',
-      'start',
-      'close',
-      'close',
-      'close',
-      'cancel',
-    ),
+    act: fc.constantFrom(...Object.entries(odds).flatMap(([act, count]) => Array(count).fill(act))),
     edits: fc.tuple(edits, details).map(([crew, detail]) => ({ ...crew, ...detail })),
   });
 
@@ -180,6 +167,11 @@ test('under random edits, drivers get exactly their alerts and status makes only
         owner.send(updateJob, { params: job, body: { ...job, ...edited, overrideConflicts: true } }),
     },
     cancel: { moves: ['cancel'], run: (job) => owner.send(cancelJob, { params: job, body: {} }) },
+    closeFromOffice: {
+      moves: ['closeFromOffice'],
+      run: (job) => owner.send(closeForDriver, { params: job, body: {} }),
+    },
+    reopen: { moves: ['reopen'], run: (job) => owner.send(reopenJob, { params: job }) },
     start: { moves: ['start'], run: drive(startJob, { startKm: 100 }) },
     close: { moves: ['close'], run: drive(closeJob, { endKm: 200 }) },
   };
@@ -201,7 +193,7 @@ test('under random edits, drivers get exactly their alerts and status makes only
         expect((await acts[act].run(before, edits))?.status).not.toBe(500);
         const after = await owner.call(getJob, { params: before });
         states.push(after);
-        met.add(after.status);
+        if (after.status !== before.status) met.add(act);
 
         const moves = acts[act].moves
           .map((move) => statusMoves[move])
@@ -211,11 +203,11 @@ test('under random edits, drivers get exactly their alerts and status makes only
       for (const driver of drivers) {
         const kinds = (await alertsOf(driver)).filter(({ jobId }) => jobId === states[0].id).map(({ kind }) => kind);
         expect(kinds.reverse()).toEqual(states.slice(1).flatMap((after, at) => calledFor(driver, states[at], after)));
-        for (const kind of kinds) met.add(`${kind} alert`);
+        for (const kind of kinds) met.add(kind);
       }
     }),
-    { seed: 6, numRuns: 25 },
+    { seed: 6, numRuns: 30 },
   );
-  // Five statuses and three kinds: the runs did reach them all.
-  expect([...met]).toHaveLength(8);
+  // The runs did reach every move and every kind.
+  expect(met).toEqual(new Set([...Object.keys(acts), 'assigned', 'moved', 'cancelled']));
 });

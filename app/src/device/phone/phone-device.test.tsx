@@ -18,8 +18,9 @@ import { shareAsync } from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import * as StoreReview from 'expo-store-review';
 import { defineTask } from 'expo-task-manager';
-import { Appearance, AppState, Platform } from 'react-native';
+import { Appearance, AppState, Modal, Platform } from 'react-native';
 
+import { Sheet } from '@/components/common/sheet';
 import { AppFrame } from '@/components/shell/app-frame';
 import { ServicesContext } from '@/hooks/use-services';
 import { createServices } from '@/runtime/services';
@@ -311,4 +312,15 @@ test('picks a time, whatever renders behind the picker meanwhile', async () => {
   }
   expect(onPick).toHaveBeenCalledWith('02:30');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('opens a sheet from a sheet without the second modal that can freeze iOS', () => {
+  render(
+    <Sheet title="Client" onClose={jest.fn()}>
+      <Sheet title="New client" onClose={jest.fn()} />
+    </Sheet>,
+    { wrapper },
+  );
+  expect(screen.getByRole('heading', { name: 'New client' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(isIos ? 1 : 2);
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { day, failsWith, id, optional } from '../core/fields';
 
-export const absenceReason = z.enum(['sick', 'leave', 'workshop', 'other']);
+const absenceReason = z.enum(['sick', 'leave', 'workshop', 'other']);
 
 export const absence = z.object({
   id: z.string(),

@@ -55,8 +55,8 @@ export const JobBlock = memo(function JobBlock({ job, start, minutes, track, isL
           </Text>
           <Icon name={flag?.icon ?? icon} size={14} colour={flag ? 'warning' : tone} />
         </View>
-        <Text variant="caption" colour={flag ? 'warning' : tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {flag ? t(flag.text) : route}
+        <Text variant="caption" colour={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {flag && (job.needsReview || isLate) ? t(flag.text) : route}
         </Text>
       </Touchable>
       {job.status === 'unassigned' && (

@@ -35,8 +35,8 @@ function headOf(job: OfficeJob, by: LaneKind): LaneHead | undefined {
     : { id: job.vehicleId ?? '', title: job.vehiclePlate ?? '', icon: 'car-outline' };
 }
 
-/** Room for the time and, on an unassigned job, for the Assign button too. */
-const fewestMinutes = ({ status }: OfficeJob): number => (status === 'unassigned' ? 140 : 65);
+/** Room for the time and the pickup and, on an unassigned job, for the Assign button too. */
+const fewestMinutes = ({ status }: OfficeJob): number => (status === 'unassigned' ? 140 : 90);
 
 /** Unassigned work, then each driver or vehicle, idle ones too, then suppliers. Cancelled jobs take no one's time. */
 export function useLanes(by: LaneKind, date: string, jobs: OfficeJob[] | undefined): Lane[] {

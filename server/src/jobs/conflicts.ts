@@ -1,10 +1,10 @@
 import { Problem } from '@berlina/domain/core/problem';
-import { dayIn, MINUTE_MS } from '@berlina/domain/core/time';
 import type { Conflicts } from '@berlina/domain/jobs/conflicts';
 import { MAX_DURATION_MINUTES } from '@berlina/domain/jobs/plan';
 
 import { type Sql, sql } from '../core/database';
 import type { Work } from '../core/work';
+import { findAbsencesOfCrew } from '../planning/absences';
 
 /** When a job takes place. `pickupAt` has an offset, and `id` is there once the job is stored. */
 interface Slot {
@@ -29,29 +29,18 @@ export function clashesWith({ id, pickupAt, durationMinutes }: Slot): Sql {
     ))`;
 }
 
-/** A condition on `a`: an absence on any day that the slot touches. */
-export function awayDuring({ pickupAt, durationMinutes }: Slot, timeZone: string): Sql {
-  const lastMinute = Date.parse(pickupAt) + ((durationMinutes ?? 1) - 1) * MINUTE_MS;
-  return sql`(a.first_day <= ${dayIn(timeZone, lastMinute)} and a.last_day >= ${dayIn(timeZone, pickupAt)})`;
-}
-
-async function findConflicts({ tx, caller: { companyId, company } }: Work, booking: Booking): Promise<Conflicts> {
+async function findConflicts({ tx, caller }: Work, booking: Booking): Promise<Conflicts> {
   const { driverId, vehicleId } = booking;
   return {
     jobs: await tx.all(sql`
-      select j.id, j.reference, wall_time(j.pickup_at, ${company.timeZone}) as pickup_at, j.pickup_address,
+      select j.id, j.reference, wall_time(j.pickup_at, ${caller.company.timeZone}) as pickup_at, j.pickup_address,
         (select name from members where id = j.driver_id and id = ${driverId}) as driver_name,
         (select plate from vehicles where id = j.vehicle_id and id = ${vehicleId}) as vehicle_plate
       from jobs j
-      where j.company_id = ${companyId} and (j.driver_id = ${driverId} or j.vehicle_id = ${vehicleId})
+      where j.company_id = ${caller.companyId} and (j.driver_id = ${driverId} or j.vehicle_id = ${vehicleId})
         and ${clashesWith(booking)}
       order by j.pickup_at limit 20`),
-    absences: await tx.all(sql`
-      select a.id, coalesce(m.name, v.plate) as name, a.first_day, a.last_day
-      from absences a left join members m on m.id = a.driver_id left join vehicles v on v.id = a.vehicle_id
-      where a.company_id = ${companyId} and (a.driver_id = ${driverId} or a.vehicle_id = ${vehicleId})
-        and ${awayDuring(booking, company.timeZone)}
-      order by a.first_day`),
+    absences: await findAbsencesOfCrew(tx, caller, booking),
   };
 }
 

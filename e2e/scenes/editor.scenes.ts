@@ -3,7 +3,11 @@ import { sql } from '@berlina/server/core/database';
 import { scene } from '../support/scene';
 
 scene('new job', 'owner', async ({ page, say, shoot }) => {
-  const tap = (english: string, italian: string) => page.getByRole('button', { name: say(english, italian) }).last().click();
+  const tap = (english: string, italian: string) =>
+    page
+      .getByRole('button', { name: say(english, italian) })
+      .last()
+      .click();
 
   await page.goto('/jobs/new');
   await shoot('job-new');
@@ -13,7 +17,7 @@ scene('new job', 'owner', async ({ page, say, shoot }) => {
   await tap('Client:', 'Cliente:');
   await tap('Studio Ferretti', 'Studio Ferretti');
   await tap('Pickup:', 'Partenza:');
-  await page.getByRole('dialog').getByText('Malpensa').waitFor();
+  await page.getByRole('dialog').getByText('Milano').first().waitFor();
   await shoot('job-address');
   await page.keyboard.type('malp');
   await tap('Malpensa Airport, Terminal 1', 'Malpensa Airport, Terminal 1');
@@ -29,7 +33,11 @@ scene('new job', 'owner', async ({ page, say, shoot }) => {
 });
 
 scene('stored job', 'owner', async ({ page, berlina, say, shoot }) => {
-  const tap = (english: string, italian: string) => page.getByRole('button', { name: say(english, italian), exact: true }).last().click();
+  const tap = (english: string, italian: string) =>
+    page
+      .getByRole('button', { name: say(english, italian), exact: true })
+      .last()
+      .click();
   const { id, driverName } = await berlina.db.one(sql`
     select j.id, m.name as driver_name from jobs j join members m on m.id = j.driver_id
     where j.status = 'assigned' and stops <> '{}' order by pickup_at desc limit 1`);
@@ -80,6 +88,6 @@ scene('closed job', 'owner', async ({ page, berlina, say, shoot }) => {
   await page.reload();
   await page.getByText(say('started the job', 'ha iniziato il servizio')).waitFor();
   await page.context().setOffline(true);
-  await page.getByText('Offline.').waitFor();
+  await page.getByRole('status').getByText('Offline.').waitFor();
   await shoot('job-offline');
 });

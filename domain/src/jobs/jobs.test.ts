@@ -9,7 +9,11 @@ test.each([
   ['Via Roma 12,45.4642,9.1900', 'Via Roma 12', '45.46420, 9.19000'],
   ['Pier 33.8568° S, 70.2153° W', 'Pier', '-33.85680, -70.21530'],
   [`Duomo 45°27'51.1"N 9°11'24.0"E`, 'Duomo', '45.46419, 9.19000'],
-  ['https://www.google.com/maps/place/Villa+d%27Este/@45.8,9.0,17z/data=!8m2!3d45.8446!4d9.0801', `Villa d'Este`, '45.84460, 9.08010'],
+  [
+    'https://www.google.com/maps/place/Villa+d%27Este/@45.8,9.0,17z/data=!8m2!3d45.8446!4d9.0801',
+    `Villa d'Este`,
+    '45.84460, 9.08010',
+  ],
   ['Gate B https://www.google.com/maps/search/?api=1&query=45.63%2C8.72', 'Gate B', '45.63000, 8.72000'],
   ['https://www.google.it/maps/@45.47,9.18,15z', '45.47000, 9.18000', '45.47000, 9.18000'],
   ['https://maps.apple.com/?ll=45.4674,9.1895&q=La%20Scala', 'La Scala', '45.46740, 9.18950'],
@@ -34,7 +38,14 @@ test.each([
 test.each([{ priceCents: 1 }, { clientId: 'another' }, { paymentMethod: 'cash' }, { paid: true }])(
   'an invoiced job refuses %o',
   (edit) => {
-    const job = { status: 'closed', invoiceId: 'one', clientId: 'one', priceCents: 9000, paymentMethod: 'invoice', paid: false };
+    const job = {
+      status: 'closed',
+      invoiceId: 'one',
+      clientId: 'one',
+      priceCents: 9000,
+      paymentMethod: 'invoice',
+      paid: false,
+    };
     expect(() => checkEdit(job, { ...job, ...edit })).toThrow('on an invoice');
     expect(() => checkEdit(job, { ...job, paid: undefined, notes: 'Lost umbrella' })).not.toThrow();
   },

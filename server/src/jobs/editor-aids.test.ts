@@ -1,6 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { cancelJob, getJob, getLastPrice, listAddresses, listJobsOfDay, repeatJob, sendConfirmation } from '@berlina/domain/jobs/endpoints';
+import {
+  cancelJob,
+  getJob,
+  getLastPrice,
+  listAddresses,
+  listJobsOfDay,
+  repeatJob,
+  sendConfirmation,
+} from '@berlina/domain/jobs/endpoints';
 import { suppliers } from '@berlina/domain/registries/endpoints';
 
 import { startTestServer } from '../../test/test-server';
@@ -11,7 +19,10 @@ const berlina = await startTestServer();
 async function mailsTo(address: string) {
   const queued = await berlina.db.all(sql`select from outgoing_mail where recipient = ${address}`);
   await expect.poll(() => berlina.mail.sentTo(address)).toHaveLength(queued.length);
-  return berlina.mail.sentTo(address).map(({ subject, text }) => `${subject}\n${text}`).sort();
+  return berlina.mail
+    .sentTo(address)
+    .map(({ subject, text }) => `${subject}\n${text}`)
+    .sort();
 }
 
 describe('addresses', () => {
@@ -20,7 +31,8 @@ describe('addresses', () => {
   test('complete from any words, this client’s first and then the most used', async () => {
     const { owner, addJob, addClient } = await berlina.newCompany();
     const { id: clientId } = await addClient({ name: 'Hotel Aurora' });
-    for (const pickupAddress of ['Via Cantù 9, Como', 'Via Cantù 2, Milano', 'via cantu 2, milano']) await addJob({ pickupAddress });
+    for (const pickupAddress of ['Via Cantù 9, Como', 'Via Cantù 2, Milano', 'via cantu 2, milano'])
+      await addJob({ pickupAddress });
     await addJob({ clientId, stops: ['Cantù, via Roma'] });
 
     const { items } = await owner.call(listAddresses, { query: { q: 'CANTU via%', clientId } });
@@ -35,7 +47,10 @@ describe('addresses', () => {
     const { addJob, editJob } = await berlina.newCompany();
     const job = await addJob(villa);
     await addJob({ stops: [villa.pickupAddress] });
-    expect(await addJob({ dropoffAddress: villa.pickupAddress })).toMatchObject({ dropoffLat: 45.8589, dropoffLng: 9.1327 });
+    expect(await addJob({ dropoffAddress: villa.pickupAddress })).toMatchObject({
+      dropoffLat: 45.8589,
+      dropoffLng: 9.1327,
+    });
 
     await editJob(job, { pickupLat: null, pickupLng: null });
     expect((await addJob({ dropoffAddress: villa.pickupAddress })).dropoffLat).toBeNull();
@@ -92,7 +107,8 @@ describe('Repeat', () => {
     const params = await addAssignedJob({ pickupAt: '2089-03-21T08:00' });
     await addAssignedJob({ pickupAt: '2089-04-04T08:30' });
 
-    const refuse = async (until: string) => (await owner.refusal(repeatJob, { params, body: { weekdays: [1], until } })).code;
+    const refuse = async (until: string) =>
+      (await owner.refusal(repeatJob, { params, body: { weekdays: [1], until } })).code;
     expect(await refuse('2089-04-04')).toBe('schedule_conflict');
     expect(await refuse('2099-01-01')).toBe('too_many_repeats');
     expect(await refuse('2089-01-01')).toBe('no_days_to_repeat');

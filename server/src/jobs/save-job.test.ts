@@ -1,7 +1,15 @@
 import { describe, expect, test } from 'vitest';
 
 import { closeJob, startJob } from '@berlina/domain/driving/endpoints';
-import { amendCancellation, cancelJob, createJob, getJob, listJobHistory, listJobsOfDay, updateJob } from '@berlina/domain/jobs/endpoints';
+import {
+  amendCancellation,
+  cancelJob,
+  createJob,
+  getJob,
+  listJobHistory,
+  listJobsOfDay,
+  updateJob,
+} from '@berlina/domain/jobs/endpoints';
 import { createAbsence } from '@berlina/domain/planning/endpoints';
 
 import { tap } from '../../test/test-company';
@@ -89,7 +97,8 @@ test('keeps a disabled driver and an archived vehicle on their job, but puts the
   await berlina.db.run(sql`update vehicles set archived = true where id = ${job.vehicleId}`);
 
   expect(await company.editJob(job, { notes: 'Child seat' })).toMatchObject({ status: 'assigned' });
-  const refuse = async (edits: object) => (await company.owner.refusal(createJob, { body: { ...job, ...edits } })).fields;
+  const refuse = async (edits: object) =>
+    (await company.owner.refusal(createJob, { body: { ...job, ...edits } })).fields;
   expect(await refuse({ vehicleId: null })).toEqual({ driverId: 'disabled_on_job' });
   expect(await refuse({ driverId: null })).toEqual({ vehicleId: 'archived_on_job' });
 });
@@ -174,7 +183,10 @@ describe('a job that the driver has started', () => {
   test('asks before a change of vehicle, and moves the start into the history', async () => {
     const { owner, job, addVehicle } = await startedJob();
     const body = { ...job, vehicleId: (await addVehicle()).id };
-    expect(await owner.refusal(updateJob, { params: job, body })).toMatchObject({ status: 409, code: 'crew_under_way' });
+    expect(await owner.refusal(updateJob, { params: job, body })).toMatchObject({
+      status: 409,
+      code: 'crew_under_way',
+    });
 
     const changed = await owner.call(updateJob, { params: job, body: { ...body, reassignStarted: true } });
     expect(changed).toMatchObject({ status: 'assigned', startKm: null, startedAt: null });

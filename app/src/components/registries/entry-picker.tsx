@@ -75,12 +75,15 @@ export function EntryPicker<Name extends RegistryName>({
 
 type EntryFieldProps<Typed extends FieldValues, Name extends RegistryName> = PickerFieldProps<Typed> & {
   registry: Name;
+  /** The title of the entry that the form starts with, to show until that has loaded. */
+  knownTitle?: string | null;
   onPicked?: (entry: EntryOf[Name]) => void;
 };
 
 /** Holds the id of a registry's entry. */
 export function EntryField<Typed extends FieldValues, Name extends RegistryName>({
   registry,
+  knownTitle,
   onPicked,
   ...props
 }: EntryFieldProps<Typed, Name>): ReactElement {
@@ -93,7 +96,7 @@ export function EntryField<Typed extends FieldValues, Name extends RegistryName>
   return (
     <PickerBox
       {...box}
-      shown={chosen ? titleOf(chosen) : value && '…'}
+      shown={chosen ? titleOf(chosen) : value && (knownTitle ?? '…')}
       renderPicker={(close) => <EntryPicker registry={registry} title={box.label} onPick={pick} onClose={close} />}
     />
   );

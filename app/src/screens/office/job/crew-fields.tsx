@@ -41,6 +41,7 @@ function OwnCrewFields({ editor, job }: JobFieldsProps): ReactElement {
         editor={editor}
         name="vehicleId"
         registry="vehicles"
+        knownTitle={job?.vehiclePlate}
         label={t('job.vehicle')}
         hint={vehicle && [vehicle.model, t('editor.seats', { count: vehicle.seats })].filter(Boolean).join(', ')}
         optional
@@ -49,7 +50,7 @@ function OwnCrewFields({ editor, job }: JobFieldsProps): ReactElement {
   );
 }
 
-function SupplierField({ editor }: JobFieldsProps): ReactElement {
+function SupplierField({ editor, job }: JobFieldsProps): ReactElement {
   const t = useTranslate();
   const { data: supplier } = useEntry(
     'suppliers',
@@ -64,6 +65,7 @@ function SupplierField({ editor }: JobFieldsProps): ReactElement {
       editor={editor}
       name="supplierId"
       registry="suppliers"
+      knownTitle={job?.supplierName}
       label={t('job.supplier')}
       hint={supplier && mailHint}
       optional

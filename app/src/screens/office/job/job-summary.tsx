@@ -4,6 +4,7 @@ import { formatPhone } from '@berlina/domain/core/phone';
 import { clockOf, dayOf } from '@berlina/domain/core/time';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 
+import { CallButton } from '@/components/common/call-button';
 import { Card, HeroCard } from '@/components/common/card';
 import { Detail, Details, Fact } from '@/components/common/facts';
 import { Initials } from '@/components/common/icon-circle';
@@ -57,7 +58,9 @@ export function JobSummary({ job }: { job: OfficeJob }): ReactElement {
                 leading={<Initials name={name} />}
                 title={name}
                 detail={[phone && formatPhone(phone), notes].filter(Boolean).join(' · ')}
-              />
+              >
+                <CallButton name={name} phone={phone} />
+              </ListRow>
             ))}
           </Ruled>
         </Card>

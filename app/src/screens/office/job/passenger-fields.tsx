@@ -7,6 +7,7 @@ import type { Passenger } from '@berlina/domain/registries/schemas';
 import { useEntry } from '@/api/registries';
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
+import { CallButton } from '@/components/common/call-button';
 import { Card } from '@/components/common/card';
 import { Initials } from '@/components/common/icon-circle';
 import { ListRow } from '@/components/common/list-row';
@@ -26,6 +27,7 @@ function PassengerRow({ id, job, onRemove }: { id: string; job?: OfficeJob; onRe
 
   return (
     <ListRow leading={<Initials name={name} />} title={name} detail={phone && formatPhone(phone)}>
+      <CallButton name={name} phone={phone} />
       <Button round look="quiet" icon="close" label={t('editor.removePassenger', { name })} onPress={onRemove} />
     </ListRow>
   );

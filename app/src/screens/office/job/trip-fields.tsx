@@ -24,7 +24,13 @@ export function TripFields({ editor, job }: JobFieldsProps): ReactElement {
       {job?.invoiceId ? (
         <Fact fullWidth label={t('job.client')} value={job.clientName} />
       ) : (
-        <EntryField editor={editor} name="clientId" registry="clients" label={t('job.client')} />
+        <EntryField
+          editor={editor}
+          name="clientId"
+          registry="clients"
+          knownTitle={job?.clientName}
+          label={t('job.client')}
+        />
       )}
       <FieldRow>
         <DateField editor={editor} name="date" label={t('editor.date')} />

@@ -132,5 +132,10 @@ export async function seedJobs({ db, owner, drivers, today }: DemoTeam, registri
 
   // The API stamps the present, and a real company would have booked and read these days ago.
   await db.run(sql`update jobs set created_at = least(created_at, pickup_at - interval '66 hours')`);
+  await db.run(sql`
+    update job_history h set at = coalesce(case h.kind
+      when 'created' then j.created_at when 'started' then j.started_at when 'arrived' then j.arrived_at
+      when 'closed' then j.closed_at else j.boarded_at end, h.at)
+    from jobs j where j.id = h.job_id`);
   await db.run(sql`update notifications set read_at = now()`);
 }

@@ -67,7 +67,7 @@ export const jobActions = inBothLanguages({
     cancel: {
       title: 'Annulla il servizio',
       short: 'Annulla',
-      question: 'Annullare il servizio %{reference}?',
+      question: 'Annullare %{reference}?',
       amend: 'Annullamento di %{reference}',
       final: 'Non si può tornare indietro.',
       alerted: '%{name} riceve un avviso.',

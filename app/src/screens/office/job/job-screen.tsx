@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 
@@ -24,6 +25,9 @@ import { JobHistory } from './job-history';
 import { JobSummary } from './job-summary';
 import { MissingJob } from './missing-job';
 import { type ColleagueEdit, useStoredJobEditor } from './use-stored-job-editor';
+
+// On a narrower phone the status leaves room for the reference alone.
+const FULL_TITLE_FROM = 360;
 
 function ColleagueEditSheet({
   name,
@@ -61,7 +65,8 @@ function StoredJob({ job, history }: { job: OfficeJob; history: ReactElement }):
     showToast({ message: t('editor.saved', { reference }) });
   });
 
-  const header = { title: t('job.title', { reference }), actions: <StatusChip status={job.status} /> };
+  const title = useWindowDimensions().width < FULL_TITLE_FROM ? reference : t('job.title', { reference });
+  const header = { title, actions: <StatusChip status={job.status} /> };
   // What became of the job stands above its plan.
   const outcome = (
     <>

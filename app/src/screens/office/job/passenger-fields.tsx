@@ -9,7 +9,6 @@ import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
 import { CallButton } from '@/components/common/call-button';
 import { Card } from '@/components/common/card';
-import { Initials } from '@/components/common/icon-circle';
 import { ListRow } from '@/components/common/list-row';
 import { WholeNumberField } from '@/components/forms/number-fields';
 import { usePickerField } from '@/components/forms/picker-fields';
@@ -26,7 +25,7 @@ function PassengerRow({ id, job, onRemove }: { id: string; job?: OfficeJob; onRe
   const { name = '…', phone } = onJob ?? fetched ?? {};
 
   return (
-    <ListRow leading={<Initials name={name} />} title={name} detail={phone && formatPhone(phone)}>
+    <ListRow title={name} detail={phone && formatPhone(phone)}>
       <CallButton name={name} phone={phone} />
       <Button round look="quiet" icon="close" label={t('editor.removePassenger', { name })} onPress={onRemove} />
     </ListRow>

@@ -110,8 +110,8 @@ export function RepeatSheet({ job, onClose }: { job: OfficeJob; onClose: () => v
 const styles = StyleSheet.create({
   weekday: {
     flexGrow: 1,
+    maxWidth: '16%',
     minWidth: height.touch,
-    maxWidth: 72,
     minHeight: height.touch,
     alignItems: 'center',
     justifyContent: 'center',

@@ -67,7 +67,7 @@ test('asks for the missing time, and opens the message from the list’s copy wh
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 
   server.state.reachable = false;
-  await userEvent.press(screen.getByRole('button', { name: /^Claire Dumont/ }));
+  await userEvent.press(screen.getByRole('button', { name: /^Email, / }));
   expect(await screen.findByText('A car from Bergamo Airport, <b>please</b>')).toBeOnTheScreen();
 });
 

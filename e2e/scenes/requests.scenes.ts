@@ -3,7 +3,8 @@ import { sql } from '@berlina/server/core/database';
 import { scene } from '../support/scene';
 
 scene('requests', 'owner', async ({ page, say, shoot }) => {
-  const tap = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).first().click();
+  const tap = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true, disabled: false }).first().click();
   const tab = (name: string) => page.getByRole('tab', { name }).first().click();
   const isPhone = page.viewportSize().width < 900;
   const back = () => isPhone && tap(say('Back', 'Indietro'));

@@ -100,7 +100,8 @@ create table booking_addresses (
 -- Every company has a booking page, named after it, with a number where the name is taken.
 create function give_booking_address() returns trigger language plpgsql as $$
 declare
-  stem text := coalesce(nullif(trim('-' from left(regexp_replace(fold(new.name), '[^a-z0-9]+', '-', 'g'), 50)), ''), 'ncc');
+  words text := regexp_replace(replace(fold(new.name), '.', ''), '[^a-z0-9]+', '-', 'g');
+  stem text := coalesce(nullif(trim('-' from left(words, 50)), ''), 'ncc');
   wanted text := stem;
 begin
   loop

@@ -32,6 +32,7 @@ footer p a { display: inline-block; padding: 11px 0; }
 label, .hint { color: var(--secondary); font-size: 14px; line-height: 20px; }
 input, select, textarea { width: 100%; min-height: 52px; padding: 0 20px; border: 1px solid var(--outline); border-radius: 26px; background: var(--surface); color: inherit; font: inherit; }
 select { appearance: none; padding-right: 40px; text-overflow: ellipsis; background: var(--surface) conic-gradient(from -40deg at bottom, var(--secondary) 80deg, transparent 0) right 20px center / 10px 6px no-repeat; }
+input[type='date'], input[type='time'] { min-width: 0; padding: 0 12px 0 16px; appearance: none; }
 textarea { min-height: 96px; padding: 14px 20px; border-radius: 16px; resize: vertical; }
 :focus-visible { outline: 2px solid var(--goldFill); outline-offset: 1px; }
 [aria-invalid='true'] { border-color: var(--danger); }

@@ -8,6 +8,7 @@ import { requestForm, tripForm } from '@berlina/domain/requests/schemas';
 import { readText } from './reading/read-text';
 import type { Addressee, Arrival } from './store-request';
 
+export const MAX_FORM_BYTES = 64 * 1024;
 const DEEPEST_NESTING = 5;
 
 interface Answer {
@@ -69,6 +70,7 @@ export function formArrival(posted: unknown, addressee: Addressee): Arrival {
   });
   const exact = Object.fromEntries(answers.flatMap(({ field, exact }) => (field ? [[field, exact]] : [])));
   const written = writeOut(answers);
+  if (written.text.length > MAX_FORM_BYTES) throw new Problem('too_large');
   const reading = readText(written.text, addressee);
   const named = new Map(fields);
   const addresses = answers.flatMap(({ label, value }) => (/mail/i.test(label) && email.safeParse(value).data) || []);

@@ -8,13 +8,12 @@ import { MAX_MESSAGE_BYTES } from '@berlina/domain/requests/schemas';
 
 import { sql } from '../core/database';
 import type { Parts, Server } from '../core/parts';
-import { formArrival } from './form-arrival';
+import { formArrival, MAX_FORM_BYTES } from './form-arrival';
 import { mailArrival } from './mail-arrival';
 import { readText } from './reading/read-text';
 import { findAddressee, storeRequest } from './store-request';
 import { findRequest } from './views';
 
-const MAX_FORM_BYTES = 64 * 1024;
 const OPEN_TO_ANY_SITE = { 'access-control-allow-origin': '*', 'access-control-allow-headers': 'content-type' };
 
 /** A limit on the posts from one address to one company's form. */
@@ -69,7 +68,7 @@ function handedInRoutes(server: Server, { db }: Parts): void {
 function websiteFormRoutes(server: Server, { db }: Parts): void {
   server.register(multipart, {
     attachFieldsToBody: 'keyValues',
-    limits: { parts: 100, fieldSize: MAX_FORM_BYTES / 16 },
+    limits: { parts: 100, fieldSize: MAX_FORM_BYTES },
     throwFileSizeLimit: false,
     // An attachment is dropped, and the booking kept.
     onFile: ({ file }) => void file.resume(),

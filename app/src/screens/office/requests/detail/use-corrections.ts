@@ -20,7 +20,7 @@ function valuesOf({ parsed, fromEmail, notes }: BookingRequest): Values {
   return { ...parsed, phone: parsed.phone && formatPhone(parsed.phone), fromEmail, notes };
 }
 
-interface Corrections {
+interface Correcting {
   editor: Editor<TypedRequest>;
   /** The request as it would be with what has been typed. */
   draft: BookingRequest;
@@ -28,7 +28,7 @@ interface Corrections {
 }
 
 /** Only the fields that were edited here are sent, and the others follow a colleague's corrections. */
-export function useCorrections(request: BookingRequest): Corrections {
+export function useCorrections(request: BookingRequest): Correcting {
   const desk = useDesk();
   const correct = useRequestWrite(correctRequest);
   const isConfirming = useRef(false);

@@ -17,7 +17,7 @@ const companyLinks = [
   { screen: 'Team', icon: 'account-group-outline', isOwners: false },
   { screen: 'Company', icon: 'domain', isOwners: true },
   { screen: 'BillingSettings', icon: 'file-document-outline', isOwners: true },
-  { screen: 'RequestSources', icon: 'inbox-arrow-down-outline', isOwners: false },
+  { screen: 'RequestSources', icon: 'inbox-arrow-down-outline', isOwners: true },
   { screen: 'MonthlyReport', icon: 'chart-box-outline', isOwners: false },
 ] as const;
 

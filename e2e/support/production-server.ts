@@ -22,9 +22,10 @@ export async function runBuiltServer(env: Record<string, string>) {
   return { pid: server.pid, stop: (signal?: NodeJS.Signals) => server.kill(signal) && exited };
 }
 
-/** The production build on an empty database, with its mail caught. */
-export async function startProductionServer() {
-  const [databaseUrl, mail, port] = await Promise.all([createScratchDatabase(), startMailCatcher(), getPort()]);
+/** The production build with its mail caught, on an empty database unless `settings` names one. */
+export async function startProductionServer(settings: Record<string, string> = {}) {
+  const databaseUrl = settings.DATABASE_URL ?? (await createScratchDatabase());
+  const [mail, port] = await Promise.all([startMailCatcher(), getPort()]);
   const url = `http://127.0.0.1:${port}`;
   const env = {
     DATABASE_URL: databaseUrl,
@@ -35,13 +36,14 @@ export async function startProductionServer() {
     HOST: '127.0.0.1',
     PORT: String(port),
     LOG_LEVEL: 'error',
+    ...settings,
   };
   const server = await runBuiltServer(env);
   const db = openDatabase(databaseUrl);
 
   async function stop() {
     await Promise.all([server.stop(), db.close()]);
-    await Promise.all([mail.stop(), dropDatabase(databaseUrl)]);
+    await Promise.all([mail.stop(), settings.DATABASE_URL ?? dropDatabase(databaseUrl)]);
   }
-  return { url, db, mail, stop };
+  return { url, db, mail, env, pid: server.pid, stop };
 }

@@ -9,6 +9,7 @@ import type { JobPlanInput } from '@berlina/domain/jobs/plan';
 import { clients, vehicles } from '@berlina/domain/registries/endpoints';
 
 import { openSession } from '../src/accounts/sessions';
+import type { Caller } from '../src/core/access';
 import type { Db } from '../src/core/database';
 import { apiCaller } from '@berlina/dev/server/api-caller';
 
@@ -23,18 +24,35 @@ function once<Value>(make: () => Promise<Value>) {
   return () => (made ??= make());
 }
 
+function newMember(db: Db, companyId: string, member: Partial<SeededMember>) {
+  const email = `${randomUUID()}@example.test`;
+  return seedMember(db, companyId, { role: 'driver', name: 'Sara Villa', email, ...member });
+}
+
 /** A new company with a signed-in owner and driver, and short ways to give it data. */
 export async function createTestCompany(db: Db, serverUrl: string, details: Partial<Company> = {}) {
   const id = await seedCompany(db, details);
+  return openTestCompany(db, serverUrl, {
+    owner: await newMember(db, id, { role: 'owner', name: 'Giulia Bianchi' }),
+    driver: await newMember(db, id, { name: 'Marco Conti', phone: '+393355550142' }),
+  });
+}
 
-  async function addMember(member: Partial<SeededMember> = {}) {
-    const email = `${randomUUID()}@example.test`;
-    const caller = await seedMember(db, id, { role: 'driver', name: 'Sara Villa', email, ...member });
+/** The same for a company that exists. Its usual client and vehicle are made on first use, unless it has them. */
+export async function openTestCompany(
+  db: Db,
+  serverUrl: string,
+  existing: { owner: Caller; driver: Caller; clientId?: string; vehicleId?: string },
+) {
+  const id = existing.owner.companyId;
+
+  async function signIn(caller: Caller) {
     const token = await openSession(db, caller);
     return { ...caller.member, caller, token, ...apiCaller(serverUrl, token) };
   }
-  const owner = await addMember({ role: 'owner', name: 'Giulia Bianchi' });
-  const driver = await addMember({ name: 'Marco Conti', phone: '+393355550142' });
+  const addMember = async (member: Partial<SeededMember> = {}) => signIn(await newMember(db, id, member));
+  const owner = await signIn(existing.owner);
+  const driver = await signIn(existing.driver);
   const today = dayIn(owner.caller.company.timeZone);
 
   let plates = 0;
@@ -44,8 +62,9 @@ export async function createTestCompany(db: Db, serverUrl: string, details: Part
     });
   const addClient = (form = {}) =>
     owner.call(clients.create, { body: { name: 'Studio Ferretti', kind: 'business', ...form } });
-  const usualClient = once(addClient);
-  const usualVehicle = once(addVehicle);
+  const { clientId, vehicleId } = existing;
+  const usualClient = once(() => (clientId ? owner.call(clients.get, { params: { id: clientId } }) : addClient()));
+  const usualVehicle = once(() => (vehicleId ? owner.call(vehicles.get, { params: { id: vehicleId } }) : addVehicle()));
 
   /** Unassigned and tomorrow at 10:40, unless the plan says otherwise. */
   async function addJob(plan: Partial<JobPlanInput> = {}) {

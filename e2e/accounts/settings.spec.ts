@@ -1,7 +1,7 @@
 import { DEMO_PASSWORD } from '@berlina/dev/logins';
-import { readMail } from '@berlina/server/test/mailbox';
 
-import { expect, submitSignIn, test } from '../support/journey';
+import { expect, test } from '../support/journey';
+import { inviteMarco, registerDuomo } from '../support/register';
 
 test('a driver who is moved to the office gets its screens at once, and switches to Italian', async ({
   company,
@@ -37,29 +37,12 @@ test('a company registers, takes on another company’s driver, exports its data
   const owner = await openBrowser('/register');
   await expect(owner.getByLabel('Country')).toHaveValue('IT');
   await expect(owner.getByLabel('Currency')).toHaveValue('EUR');
-  const typed = {
-    'Company name': 'Duomo NCC',
-    Address: 'Via Torino 1, Milano',
-    'VAT number': '01234567897',
-    'Your name': 'Elena Riva',
-    Email: email,
-    Password: DEMO_PASSWORD,
-  };
-  for (const [label, value] of Object.entries(typed)) await owner.getByLabel(label).fill(value);
-  await owner.getByRole('button', { name: 'Register' }).click();
-  await owner.getByLabel('Code').fill((await readMail(berlina.mail, email)).code);
-  await owner.getByRole('button', { name: 'Confirm' }).click();
-  await owner.getByRole('link', { name: 'Sign in' }).click();
-  await submitSignIn(owner, email);
+  await registerDuomo(owner, berlina.mail, email);
 
   await owner.getByRole('button', { name: 'Settings' }).click();
   await owner.getByRole('button', { name: /^Team/ }).click();
-  await owner.getByRole('button', { name: 'Invite someone' }).click();
-  await owner.getByLabel('Name', { exact: true }).fill('Marco Conti');
-  await owner.getByLabel('Email', { exact: true }).fill(company.driver.email);
-  await owner.getByRole('button', { name: 'Send invitation' }).click();
+  const link = await inviteMarco(owner, berlina.mail, company.driver.email);
 
-  const { link } = await readMail(berlina.mail, company.driver.email);
   const driver = await openAs(company.driver, link);
   await expect(driver.getByRole('heading', { name: 'Join Duomo NCC' })).toBeVisible();
   await driver.getByLabel('Password', { exact: true }).fill('only for Duomo');

@@ -2,7 +2,7 @@ import { listMembers } from '@berlina/domain/accounts/endpoints';
 import { type Endpoint, type InputOf, topic } from '@berlina/domain/core/endpoint';
 import { dayIn, HOUR_MS, shiftDay, shiftMonth } from '@berlina/domain/core/time';
 import { listJobsOfDay } from '@berlina/domain/jobs/endpoints';
-import { countJobsOfMonth } from '@berlina/domain/planning/endpoints';
+import { countJobsOfMonth, getAttention, listAbsences, listJobsOfConcern } from '@berlina/domain/planning/endpoints';
 import { countEntries } from '@berlina/domain/registries/endpoints';
 import { getKeptEntries } from '@berlina/domain/registries/kept-entries';
 import { getRequestSummary, listRequests } from '@berlina/domain/requests/endpoints';
@@ -30,6 +30,9 @@ function officeCalls(today: string): KeptCall[] {
     { ...call(listRequests, { query: { status: 'pending' } }), isPaged: true },
     call(getRequestSummary, {}),
     ...[0, 1, -1].map((offset) => call(countJobsOfMonth, { query: { month: shiftMonth(today.slice(0, 7), offset) } })),
+    call(getAttention, {}),
+    { ...call(listJobsOfConcern, {}), isPaged: true },
+    call(listAbsences, {}),
     call(countEntries, {}),
     call(getKeptEntries, {}),
     ...[-1, 2, 3, 4, 5, 6, 7].map(day),

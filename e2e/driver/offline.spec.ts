@@ -104,3 +104,34 @@ test('two tabs neither lose nor double an action, and it outlives the end of the
     berlina.db.all(sql`select amount_cents from expenses where company_id = ${company.id} order by 1`);
   await expect.poll(amounts).toEqual([{ amountCents: 1100 }, { amountCents: 2200 }]);
 });
+
+test('a disabled driver’s jobs are erased, while unsent actions can be shared and go when access returns', async ({
+  berlina,
+  company,
+  openAs,
+}) => {
+  const job = await company.addAssignedJob();
+  const page = await openAs(company.driver, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
+  const setStatus = (status: string) =>
+    berlina.db.run(sql`update members set status = ${status} where id = ${company.driver.id}`);
+  const onDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  await expect.poll(onDevice).toContain('Studio Ferretti');
+
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Expenses' }).click();
+  await addFuel(page, '40');
+  await page.getByText('1 change saved on this phone').last().waitFor();
+  await setStatus('disabled');
+  await page.context().setOffline(false);
+
+  await press(page, 'Share as text');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    new RegExp(`${job.reference}.*Fuel €40.00`),
+  );
+  await expect.poll(onDevice).not.toMatch(/Studio Ferretti|Malpensa/);
+
+  await setStatus('active');
+  await press(page, 'Go to sign-in');
+  await submitSignIn(page, company.driver.email);
+  await expect.poll(() => expensesOf(company)).toMatchObject([{ amountCents: 4000 }]);
+});

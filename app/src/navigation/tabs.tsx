@@ -33,6 +33,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
       {tabs.map(({ name, icon, Badge }, index) => {
         const isCurrent = index === state.index;
         const colour = isCurrent ? 'gold' : 'secondary';
+        const label = t(`tabs.${name}`);
         return (
           <Touchable
             key={name}
@@ -40,7 +41,8 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
             aria-selected={isCurrent}
             onPressIn={tapFeedback}
             onPress={() => navigation.navigate(name, undefined, { merge: true })}
-            style={styles.tab}
+            // Equal, except that a long Italian word gets the room it needs.
+            style={[styles.tab, { flex: Math.max(label.length, 8) }]}
           >
             <Icon name={icon} size={24} colour={colour} />
             <Text
@@ -49,7 +51,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
             >
-              {t(`tabs.${name}`)}
+              {label}
             </Text>
             <View style={styles.badge}>{Badge && <Badge />}</View>
           </Touchable>
@@ -83,6 +85,6 @@ const styles = StyleSheet.create({
   scene: { flex: 1 },
   hidden: { visibility: 'hidden' },
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: space.sm },
   badge: { position: 'absolute', top: 2, left: '56%' },
 });

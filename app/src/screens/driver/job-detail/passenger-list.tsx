@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatPhone } from '@berlina/domain/core/phone';
 
 import { Button } from '@/components/common/button';
+import { CallButton } from '@/components/common/call-button';
 import { Card } from '@/components/common/card';
 import { Detail } from '@/components/common/facts';
 import { Initials } from '@/components/common/icon-circle';
@@ -37,13 +38,7 @@ export function PassengerList({ job }: { job: MyJob }): ReactElement {
                     label={t('myJobs.message', { name })}
                     onPress={() => otherApps.open(`sms:${phone}`)}
                   />
-                  <Button
-                    round
-                    look="success"
-                    icon="phone-outline"
-                    label={t('common.call', { name })}
-                    onPress={() => otherApps.open(`tel:${phone}`)}
-                  />
+                  <CallButton name={name} phone={phone} />
                 </>
               ) : null}
             </ListRow>

@@ -11,6 +11,7 @@ import {
 } from '@berlina/domain/accounts/company';
 import { MINUTE_MS } from '@berlina/domain/core/time';
 
+import { findLetterheadLogo } from '../billing/documents/print';
 import { sql } from '../core/database';
 import { sendDownload } from '../core/downloads';
 import type { Parts, Server } from '../core/parts';
@@ -18,7 +19,7 @@ import { doWork } from '../core/work';
 import { countAttempt, limits } from './attempts';
 import { editCompany, findCompany } from './company';
 import { companyArchive } from './export-company';
-import { logoAsDataUrl, saveLogo } from './logo';
+import { saveLogo } from './logo';
 import { checkOwnPassword } from './passwords';
 import { regionsIn } from './regions';
 
@@ -34,7 +35,10 @@ export function companyRoutes(server: Server, parts: Parts): void {
     handler: ({ caller, body }) => doWork(parts, caller, (work) => editCompany(work, body)),
   });
 
-  server.route({ ...getLogo, handler: async ({ caller }) => ({ dataUrl: await logoAsDataUrl(db, caller.companyId) }) });
+  server.route({
+    ...getLogo,
+    handler: async ({ caller }) => ({ dataUrl: (await findLetterheadLogo(db, caller)) ?? null }),
+  });
 
   server.route({
     ...uploadLogo,
@@ -55,11 +59,11 @@ export function companyRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...exportCompany,
-    handler: async ({ caller: { companyId } }, reply) => {
-      await countAttempt(parts, limits.exports(companyId));
+    handler: async ({ caller }, reply) => {
+      await countAttempt(parts, limits.exports(caller.companyId));
       // A download that stalls would hold its transaction open for good.
       reply.raw.setTimeout(2 * MINUTE_MS, () => reply.raw.destroy());
-      return sendDownload(reply, 'berlina.zip', 'application/zip', companyArchive(settings.databaseUrl, companyId));
+      return sendDownload(reply, 'berlina.zip', 'application/zip', companyArchive(settings.databaseUrl, caller));
     },
   });
 

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { basename } from 'node:path';
 import JSZip from 'jszip';
 import { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
@@ -98,7 +99,7 @@ describe('the demo company, which has rows from every area,', async () => {
     await owner.call(uploadLogo, asPng(tinyPng));
     const zip = await JSZip.loadAsync(await (await owner.send(exportCompany)).arrayBuffer());
     const files = await Promise.all(
-      zip.file(/\.json$/).map(async (file) => [file.name.replace('.json', ''), JSON.parse(await file.async('string'))]),
+      zip.file(/\.json$/).map(async (file) => [basename(file.name, '.json'), JSON.parse(await file.async('string'))]),
     );
 
     // Chores add mail at any moment.
@@ -107,7 +108,8 @@ describe('the demo company, which has rows from every area,', async () => {
       ...exported,
       companies: 1,
     });
-    expect(zip.file(/^(sessions|invites)/)).toEqual([]);
+    expect(zip.file(/sessions|invites/)).toEqual([]);
+    expect(zip.file(/\.pdf$/)).toHaveLength(Object.fromEntries(files).invoices.filter(({ number }) => number).length);
     expect(zip.file(/^company_logos\/.+\.png$/)).toHaveLength(1);
     expect(JSON.stringify(files)).not.toMatch(/argon2|password|\\\\x[0-9a-f]{16}|Navigli S\.r\.l/);
   });

@@ -1,10 +1,11 @@
-import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import archiver, { type Archiver } from 'archiver';
 import pg from 'pg';
 import { raw } from 'sql-template-tag';
 
+import { invoiceFilesOf } from '../billing/export/archive';
+import type { Caller } from '../core/access';
 import { type Db, openDatabase, type Sql, sql } from '../core/database';
+import { streamZip, type ZipFiles } from '../core/zip';
 
 const SIGN_IN_TABLES = ['sessions', 'invites'];
 const SECRET_COLUMNS = 'password|token|secret|_key$';
@@ -17,8 +18,6 @@ interface Table {
   /** Each row holds a file, in `media_type` and `bytes`. Any other binary column is a hash or encrypted. */
   hasFiles: boolean;
 }
-
-type AddEntry = (name: string, content: Iterable<Buffer> | AsyncIterable<string>) => Promise<unknown>;
 
 const named = (...names: string[]): Sql => raw(names.map(pg.escapeIdentifier).join(', '));
 
@@ -52,40 +51,30 @@ async function* asJsonArray(tx: Db, query: Sql): AsyncGenerator<string> {
   yield '\n]\n';
 }
 
-async function addTable(tx: Db, companyId: string, { name, columns, hasFiles }: Table, add: AddEntry): Promise<void> {
+async function* tableFiles(tx: Db, companyId: string, { name, columns, hasFiles }: Table): ZipFiles {
   const ownRows = sql`from ${named(name)} where ${named(name === 'companies' ? 'id' : 'company_id')} = ${companyId}`;
-  await add(`${name}.json`, asJsonArray(tx, sql`select ${named(...columns)} ${ownRows}`));
+  yield [
+    `data/${name}.json`,
+    Readable.from(asJsonArray(tx, sql`select ${named(...columns)} ${ownRows}`), { objectMode: false }),
+  ];
   if (!hasFiles) return;
 
   // A file is named after the id of what it belongs to.
   const owner = columns.find((column) => column.endsWith('_id') && column !== 'company_id') ?? 'company_id';
   const files = sql`select ${named(owner)} || '.' || split_part(media_type, '/', 2) as name, bytes ${ownRows}`;
   for await (const batch of inBatches<{ name: string; bytes: Buffer }>(tx, files, FILES_PER_FETCH)) {
-    for (const file of batch) await add(`${name}/${file.name}`, [file.bytes]);
+    for (const file of batch) yield [`${name}/${file.name}`, file.bytes];
   }
 }
 
-async function fill(archive: Archiver, tx: Db, companyId: string, signal: AbortSignal): Promise<void> {
-  const add: AddEntry = (name, content) => {
-    const source = Readable.from(content, { objectMode: false }).on('error', (error) => archive.destroy(error));
-    return once(archive.append(source, { name }), 'entry', { signal });
-  };
+async function* filesOf(tx: Db, caller: Caller): ZipFiles {
   await tx.run(sql`set transaction isolation level repeatable read, read only`);
-  for (const table of await findTables(tx)) await addTable(tx, companyId, table, add);
+  for (const table of await findTables(tx)) yield* tableFiles(tx, caller.companyId, table);
+  yield* invoiceFilesOf({ db: tx, caller, language: caller.company.language, from: '-infinity', to: 'infinity' });
 }
 
-/**
- * A ZIP of all that the company has stored, as of one moment. It is read no faster than it is downloaded, and so on a
- * connection of its own.
- */
-export function companyArchive(databaseUrl: string, companyId: string): Readable {
+/** All that the company has stored, as of one moment. A download may be slow, so it has a connection of its own. */
+export function companyArchive(databaseUrl: string, caller: Caller): Readable {
   const db = openDatabase(databaseUrl);
-  const abandoned = new AbortController();
-  const archive = archiver('zip', { zlib: { level: 1 } }).once('close', () => abandoned.abort());
-  void db
-    .transaction((tx) => fill(archive, tx, companyId, abandoned.signal))
-    .finally(db.close)
-    .then(() => archive.finalize())
-    .catch((error) => archive.destroy(error));
-  return archive;
+  return streamZip((add) => db.transaction((tx) => add(filesOf(tx, caller))).finally(db.close));
 }

@@ -28,10 +28,3 @@ export async function saveLogo(db: Db, companyId: string, body: unknown): Promis
     values (${companyId}, ${mediaType}, ${mediaType === 'image/png' ? soundPng(bytes) : bytes})
     on conflict (company_id) do update set media_type = excluded.media_type, bytes = excluded.bytes`);
 }
-
-export async function logoAsDataUrl(db: Db, companyId: string): Promise<string | null> {
-  const logo = await db.first<{ mediaType: string; bytes: Buffer }>(
-    sql`select media_type, bytes from company_logos where company_id = ${companyId}`,
-  );
-  return logo ? `data:${logo.mediaType};base64,${logo.bytes.toString('base64')}` : null;
-}

@@ -33,7 +33,7 @@ export const company = inBothLanguages({
     saved: 'Company saved',
     data: 'Your data',
     export: 'Export all data',
-    exportHint: 'One ZIP file with every record and receipt photo.',
+    exportHint: 'One ZIP file with every record, receipt and invoice.',
   },
   it: {
     logo: {
@@ -68,6 +68,6 @@ export const company = inBothLanguages({
     saved: 'Azienda salvata',
     data: 'I tuoi dati',
     export: 'Esporta tutti i dati',
-    exportHint: 'Un file ZIP con tutti i dati e le foto delle ricevute.',
+    exportHint: 'Un file ZIP con tutti i dati, le ricevute e le fatture.',
   },
 });

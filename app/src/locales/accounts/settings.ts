@@ -7,8 +7,8 @@ export const settings = inBothLanguages({
     links: {
       Team: { title: 'Team', detail: 'Drivers, office and invitations' },
       Company: { title: 'Company', detail: 'Details, logo, tracking and your data' },
-      BillingSettings: { title: 'Invoicing', detail: 'VAT, numbering and IBAN' },
-      RequestSources: { title: 'Request sources', detail: 'Mailbox and booking page' },
+      BillingSettings: { title: 'Billing settings', detail: 'VAT, numbering and IBAN' },
+      RequestSources: { title: 'Mailbox and website', detail: 'Where requests come from' },
       MonthlyReport: { title: 'Monthly report', detail: 'Jobs, kilometres and expenses' },
     },
     editProfile: 'Edit profile',
@@ -69,12 +69,12 @@ export const settings = inBothLanguages({
   },
   it: {
     groups: { company: 'La tua azienda', device: 'Questo dispositivo', account: 'Il tuo account' },
-    switchTo: { DriverTabs: 'Passa a I miei servizi', OfficeTabs: 'Passa all’ufficio' },
+    switchTo: { DriverTabs: 'Passa ai miei servizi', OfficeTabs: 'Passa all’ufficio' },
     links: {
       Team: { title: 'Team', detail: 'Autisti, ufficio e inviti' },
       Company: { title: 'Azienda', detail: 'Anagrafica, logo, posizione e dati' },
       BillingSettings: { title: 'Fatturazione', detail: 'IVA, numerazione e IBAN' },
-      RequestSources: { title: 'Fonti delle richieste', detail: 'Casella email e pagina di prenotazione' },
+      RequestSources: { title: 'Posta e sito web', detail: 'Da dove arrivano le richieste' },
       MonthlyReport: { title: 'Riepilogo mensile', detail: 'Servizi, chilometri e spese' },
     },
     editProfile: 'Modifica il profilo',

@@ -22,6 +22,7 @@ export const team = inBothLanguages({
     },
     lastContact: 'Seen %{when}',
     noContact: 'Not seen yet',
+    write: 'Send an email',
     edit: 'Edit details',
     editWithRole: 'Edit details or role',
     invite: {
@@ -72,6 +73,7 @@ export const team = inBothLanguages({
     },
     lastContact: 'Ultimo contatto: %{when}',
     noContact: 'Nessun contatto',
+    write: 'Scrivi un’email',
     edit: 'Modifica i dati',
     editWithRole: 'Modifica dati o ruolo',
     invite: {

@@ -12,8 +12,6 @@ export type AccountParams = {
   Company: undefined;
 };
 
-export const accountScreens: StackScreens = {};
-
 export const accountTabs: Tab[] = [
   { name: 'Settings', path: 'my-settings', icon: 'cog-outline', component: DriverSettingsScreen },
 ];

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { listMembers, signIn } from '@berlina/domain/accounts/endpoints';
+import { deleteAccount, listMembers, signIn } from '@berlina/domain/accounts/endpoints';
 import { createInviteLink, previewInvite } from '@berlina/domain/accounts/invites';
 import { Problem } from '@berlina/domain/core/problem';
 import { listJobsOfDay } from '@berlina/domain/jobs/endpoints';
@@ -78,4 +78,17 @@ test('signs out with no connection', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Sign out', busy: false }));
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(await session.token()).toBeNull();
+});
+
+test('deletes the account after asking for its password', async () => {
+  const { server, open } = prepareApp('driver');
+  const deletions = server.answer(deleteAccount, {});
+  await open('my-settings');
+
+  await userEvent.press(screen.getByRole('button', { name: /Delete my account/ }));
+  await userEvent.paste(screen.getByLabelText('Current password'), 'some password');
+  await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(deletions).toMatchObject([{ body: { password: 'some password' } }]);
 });

@@ -17,6 +17,7 @@ import { useServices } from '@/hooks/use-services';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import { useUnsentCount } from '@/hooks/use-unsent';
+import { forgetAccount } from '@/runtime/sign-out';
 
 const endpoints = { account: deleteAccount, company: deleteCompany };
 
@@ -25,15 +26,15 @@ const DELETION_MS = 5 * MINUTE_MS;
 
 export function DeletionSheet({ of, onClose }: { of: keyof typeof endpoints; onClose: () => void }): ReactElement {
   const t = useTranslate();
-  const { api, session } = useServices();
-  const { company } = useSignedIn();
+  const services = useServices();
+  const { company, storage } = useSignedIn();
   const count = useUnsentCount();
   const editor = useEditor({
     schema: passwordProof,
     values: { password: '' },
     save: async (body) => {
-      await api.call(endpoints[of], { body }, { timeout: DELETION_MS });
-      await session.end();
+      await services.api.call(endpoints[of], { body }, { timeout: DELETION_MS });
+      await forgetAccount(services, storage);
       showToast({ message: t(`settings.delete.${of}.done`) });
     },
   });

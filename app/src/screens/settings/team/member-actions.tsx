@@ -87,7 +87,12 @@ export function MemberActions({ member }: { member: TeamMember }): ReactElement 
           onPress={() => otherApps.open(`tel:${phone}`)}
         />
       ) : null}
-      <ActionRow icon="email-outline" label={email} onPress={() => otherApps.open(`mailto:${email}`)} />
+      <ActionRow
+        icon="email-outline"
+        label={t('team.write')}
+        detail={email}
+        onPress={() => otherApps.open(`mailto:${email}`)}
+      />
       {isManaged && (
         <SheetRow
           writes

@@ -2,7 +2,8 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 
 export const requestSources = inBothLanguages({
   en: {
-    title: 'Mailbox and website',
+    title: 'Request sources',
+    link: 'Mailbox and website',
     mailbox: {
       title: 'Mailbox',
       pitch:
@@ -43,7 +44,8 @@ export const requestSources = inBothLanguages({
     },
   },
   it: {
-    title: 'Posta e sito web',
+    title: 'Fonti delle richieste',
+    link: 'Posta e sito web',
     mailbox: {
       title: 'Casella di posta',
       pitch:

@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { getJob } from '@berlina/domain/jobs/endpoints';
 import { clients } from '@berlina/domain/registries/endpoints';
 
+import { field, press } from '../support/controls';
 import { expect, test } from '../support/journey';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('a new vehicle appears in Vehicles, and lowering its seats names the job affected', async ({
   company,

@@ -1,8 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { press } from '../support/controls';
 import { scene } from '../support/scene';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
 
 scene('clients', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/registries');

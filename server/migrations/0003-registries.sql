@@ -56,8 +56,7 @@ create table clients (
   unique (company_id, id)
 );
 create index on clients (company_id, archived, title_words, id);
--- Every search reads the whole of a GIN index's pending list, so it is kept short.
-create index on clients using gin (company_id, search_text gin_trgm_ops, typo_keys) with (gin_pending_list_limit = 256);
+create index clients_search on clients using gin (company_id, search_text gin_trgm_ops, typo_keys);
 create index on clients (company_id, phone) where phone is not null;
 create index on clients (company_id, email) where email is not null;
 create index on clients (company_id, vat_number) where vat_number is not null;
@@ -80,7 +79,7 @@ create table passengers (
   foreign key (company_id, client_id) references clients (company_id, id)
 );
 create index on passengers (company_id, archived, title_words, id);
-create index on passengers using gin (company_id, search_text gin_trgm_ops, typo_keys) with (gin_pending_list_limit = 256);
+create index passengers_search on passengers using gin (company_id, search_text gin_trgm_ops, typo_keys);
 create index on passengers (company_id, phone) where phone is not null;
 create index on passengers (company_id, email) where email is not null;
 create index on passengers (company_id, client_id) where client_id is not null;
@@ -103,7 +102,7 @@ create table suppliers (
   unique (company_id, id)
 );
 create index on suppliers (company_id, archived, title_words, id);
-create index on suppliers using gin (company_id, search_text gin_trgm_ops, typo_keys) with (gin_pending_list_limit = 256);
+create index suppliers_search on suppliers using gin (company_id, search_text gin_trgm_ops, typo_keys);
 
 create table vehicles (
   id uuid primary key default gen_random_uuid(),
@@ -130,7 +129,7 @@ create table vehicles (
   constraint plate_taken unique (company_id, plate)
 );
 create index on vehicles (company_id, archived, title_words, id);
-create index on vehicles using gin (company_id, search_text gin_trgm_ops, typo_keys) with (gin_pending_list_limit = 256);
+create index vehicles_search on vehicles using gin (company_id, search_text gin_trgm_ops, typo_keys);
 
 -- How far an import's transaction has got. Nothing is lost if a crash empties it.
 create unlogged table import_progress (

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { getInvoice, issueInvoice } from '@berlina/domain/billing/invoice-endpoints';
 import { shiftDay } from '@berlina/domain/core/time';
 import { addExpense } from '@berlina/domain/driving/endpoints';
 import { cancelJob, getJob } from '@berlina/domain/jobs/endpoints';
@@ -233,6 +234,17 @@ describe('merging', () => {
     expect((await owner.call(getJob, { params: job })).clientId).toBe(kept.id);
     expect((await owner.call(passengers.get, { params: passenger })).clientId).toBe(kept.id);
     expect(idsIn(await owner.call(clients.list))).toEqual([kept.id]);
+  });
+
+  test('files an issued invoice under the kept client, and leaves it as it was', async () => {
+    const { owner, addClient, addClosedJob } = await berlina.newCompany();
+    const { id, clientId } = await addClosedJob({ priceCents: 10_000 });
+    const { number, buyer, lines, ...params } = await owner.call(issueInvoice, { body: { clientId, jobIds: [id] } });
+    const kept = await addClient({ name: 'Ferretti & Partners' });
+
+    await owner.call(mergeInto('clients'), { params: kept, body: { duplicateId: clientId } });
+    expect(buyer.name).toBe('Studio Ferretti');
+    expect(await owner.call(getInvoice, { params })).toMatchObject({ clientId: kept.id, number, buyer, lines });
   });
 
   test('leaves one passenger on a job that had both', async () => {

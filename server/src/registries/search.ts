@@ -32,30 +32,38 @@ export function resembles(text: string): Sql {
   return words.length > 0 ? join(words.map(nearlyHolds), ' and ') : sql`false`;
 }
 
+interface Rank {
+  condition: Sql;
+  /** Few entries match, however many the planner expects. */
+  isRare?: boolean;
+}
+
 /** Conditions on `e` that share no entry, from the best kind of match to the loosest. */
-function ranksFor(q: string): Sql[] {
+function ranksFor(q: string): Rank[] {
   const words = wordsOf(q);
-  if (words.length === 0) return q ? [] : [sql`true`];
+  if (words.length === 0) return q ? [] : [{ condition: sql`true` }];
 
   const holdsAll = join(words.map(holds), ' and ');
   const startsTitle = sql`e.title_words like spaced_words(${q}) || '%'`;
   const startsWords = join(words.map(startsATitleWord), ' and ');
+  const isRare = words.length > 1;
   const exact = [
-    sql`${holdsAll} and ${startsTitle}`,
-    sql`${holdsAll} and not ${startsTitle} and ${startsWords}`,
-    sql`${holdsAll} and not ${startsTitle} and not (${startsWords})`,
+    { condition: sql`${holdsAll} and ${startsTitle}` },
+    { condition: sql`${holdsAll} and not ${startsTitle} and ${startsWords}`, isRare },
+    { condition: sql`${holdsAll} and not ${startsTitle} and not (${startsWords})`, isRare },
   ];
-  return words.some((word) => MAY_HOLD_A_TYPO.test(word))
-    ? [...exact, sql`${resembles(q)} and not (${holdsAll})`]
-    : exact;
+  const mistyped = { condition: sql`${resembles(q)} and not (${holdsAll})`, isRare: true };
+  return words.some((word) => MAY_HOLD_A_TYPO.test(word)) ? [...exact, mistyped] : exact;
 }
 
-function narrowedRanks({ registry }: Shelf, { q, clientId, firstOfClientId }: RegistrySearch): Sql[] {
+function narrowedRanks({ registry }: Shelf, { q, clientId, firstOfClientId }: RegistrySearch): Rank[] {
   const ranks = ranksFor(q);
   const owner = clientId ?? firstOfClientId;
   if (registry !== 'passengers' || !owner) return ranks;
-  const own = ranks.map((rank) => sql`${rank} and e.client_id = ${owner}`);
-  return clientId ? own : [...own, ...ranks.map((rank) => sql`${rank} and e.client_id is distinct from ${owner}`)];
+  const within = (group: Sql): Rank[] =>
+    ranks.map((rank) => ({ ...rank, condition: sql`${rank.condition} and ${group}` }));
+  const own = within(sql`e.client_id = ${owner}`);
+  return clientId ? own : [...own, ...within(sql`e.client_id is distinct from ${owner}`)];
 }
 
 /** Reads rank after rank, each in alphabetical order, only until the page is full. So a common word costs no more than a rare one. */
@@ -63,14 +71,16 @@ export async function searchEntries(db: Db, shelf: Shelf, search: RegistrySearch
   const [firstRank = 0, afterTitle, afterId] = readCursor(search.cursor, position) ?? [];
   const found: (SortedEntry & { rank: number })[] = [];
 
-  for (const [rank, condition] of narrowedRanks(shelf, search).entries()) {
+  for (const [rank, { condition, isRare }] of narrowedRanks(shelf, search).entries()) {
     if (rank < firstRank || found.length > search.limit) continue;
     const after = afterId && rank === firstRank ? sql`and (e.title_words, e.id) > (${afterTitle}, ${afterId})` : empty;
+    // An order that no index gives makes the planner find the few and sort them, rather than walk the whole alphabet.
+    const title = isRare ? sql`e.title_words || ''` : sql`e.title_words`;
     const rows = await db.all<SortedEntry>(
       selectEntries(
         shelf,
         sql`e.archived = ${search.show === 'archived'} and ${condition} ${after}
-          order by e.title_words, e.id limit ${search.limit + 1 - found.length}`,
+          order by ${title}, e.id limit ${search.limit + 1 - found.length}`,
       ),
     );
     found.push(...rows.map((row) => ({ ...row, rank })));

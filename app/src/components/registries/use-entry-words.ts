@@ -46,7 +46,7 @@ export function useEntryWords(): EntryWords {
     linesOf: (jobs) => {
       const lines = jobs
         .slice(0, JOBS_NAMED)
-        .map((job) => `${job.reference}, ${formats.dayAndTime(job.pickupAt, 'short')}, ${job.clientName}`);
+        .map((job) => `${job.reference}, ${formats.dayAndTime(job.pickupAt, 'short')}`);
       if (jobs.length > JOBS_NAMED) lines.push(t('entry.andMore', { count: jobs.length - JOBS_NAMED }));
       return lines.join('\n');
     },

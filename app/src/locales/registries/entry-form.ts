@@ -8,7 +8,7 @@ export const entryForm = inBothLanguages({
     hints: {
       officeNotes: 'Only the office sees these.',
       driverNotes: 'The driver of each job sees these: child seat, quiet ride.',
-      seats: 'For passengers, without the driver.',
+      seats: 'Without the driver.',
       odometer: 'Follows the jobs. Correct it here.',
       recipientCode: 'The SDI code for e-invoices.',
       language: 'For their emails, quotes and invoices.',
@@ -35,7 +35,7 @@ export const entryForm = inBothLanguages({
     hints: {
       officeNotes: 'Le vede solo l’ufficio.',
       driverNotes: 'Le vede l’autista di ogni servizio: seggiolino, viaggio in silenzio.',
-      seats: 'Per i passeggeri, autista escluso.',
+      seats: 'Autista escluso.',
       odometer: 'Segue i servizi. Correggilo qui.',
       recipientCode: 'Il codice SDI per la fattura elettronica.',
       language: 'Per email, preventivi e fatture.',

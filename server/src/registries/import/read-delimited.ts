@@ -25,9 +25,14 @@ function separatorOf(text: string, registry: RegistryName): string {
   return tried.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
-async function* piecesOf(text: string): AsyncGenerator<string> {
-  for (let start = 0; start < text.length; start += PIECE_LENGTH)
-    yield setImmediate(text.slice(start, start + PIECE_LENGTH));
+/** The text as a stream that pauses between its pieces. */
+function streamOf(text: string): Readable {
+  const pieces = Array.from({ length: Math.ceil(text.length / PIECE_LENGTH) }, (_, index) =>
+    text.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH),
+  );
+  // No table has a line this long, and the parser would read it again with every piece.
+  if (pieces.slice(0, -1).some((piece) => !piece.includes('\n'))) throw new Problem('import_unreadable');
+  return Readable.from(pieces).map((piece: string) => setImmediate(piece));
 }
 
 export function readDelimited(text: string, registry: RegistryName): Promise<Table> {
@@ -35,7 +40,7 @@ export function readDelimited(text: string, registry: RegistryName): Promise<Tab
   let line = 1;
 
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(Readable.from(piecesOf(text)), {
+    Papa.parse<string[]>(streamOf(text), {
       delimiter: separatorOf(text, registry),
       newline: '\n',
       step: ({ data: cells, errors }) => {

@@ -46,6 +46,12 @@ async function writePlan(db: Db, tx: Db, shelf: Shelf, { steps }: ImportPlan): P
   }
 }
 
+/** Until autovacuum came by, searches would be planned for the old table and read the new rows' unsorted keys. */
+async function prepareForSearches(tx: Db, { registry }: Shelf): Promise<void> {
+  await tx.run(sql`select gin_clean_pending_list(${`${registry}_search`})`);
+  await tx.run(sql`analyze (skip_locked) ${raw(registry)} (company_id, archived, title_words, search_text)`);
+}
+
 /** Writes the whole file or none of it. */
 export function runImport(db: Database, shelf: Shelf, layout: Layout, companyCountry: string): Promise<ImportCounts> {
   return db.transaction(async (tx) => {
@@ -57,8 +63,7 @@ export function runImport(db: Database, shelf: Shelf, layout: Layout, companyCou
     const plan = await planImport(tx, shelf, layout, companyCountry);
     await writePlan(db, tx, shelf, plan);
     if (plan.counts.updated > 0) await tellDriversOf(tx, shelf);
-    // Otherwise the first searches would be planned for the table as it was.
-    if (plan.counts.added >= BATCH_SIZE) await tx.run(sql`analyze (skip_locked) ${raw(shelf.registry)}`);
+    if (plan.counts.added >= BATCH_SIZE) await prepareForSearches(tx, shelf);
     return plan.counts;
   });
 }

@@ -4,6 +4,7 @@ import { updateBillingSettings } from '@berlina/domain/billing/settings';
 import { shiftMonth } from '@berlina/domain/core/time';
 import { closeJob, startJob } from '@berlina/domain/driving/endpoints';
 import { listQuotes } from '@berlina/domain/billing/quotes';
+import { pasteRequest } from '@berlina/domain/requests/endpoints';
 import { tap } from '@berlina/server/test/test-company';
 
 import { expect, test } from '../support/journey';
@@ -34,7 +35,9 @@ test('two closed jobs at 100.00 make an invoice of 220.00 with the next number',
 
 test('a quote becomes a job, then an invoice for the same total, which is paid', async ({ company, openAs }) => {
   await company.addClient({ name: 'Hotel Aurora', email: 'concierge@example.test' });
-  const page = await openAs(company.owner, '/quotes/new');
+  const text = 'Date: tomorrow\nTime: 09:30\nPickup: Corso Venezia 18, Milano\nDrop-off: Linate Airport';
+  const request = await company.owner.call(pasteRequest, { body: { text } });
+  const page = await openAs(company.owner, `/quotes/new?requestId=${request.id}`);
   await press(page, 'Client: Choose');
   await press(page, /Hotel Aurora/);
   await press(page, 'Add a line');
@@ -43,12 +46,7 @@ test('a quote becomes a job, then an invoice for the same total, which is paid',
   await page.getByLabel('Price before VAT').fill('80');
   await press(page, 'Done');
   await expect(page.getByRole('group', { name: 'Total €220.00' })).toBeVisible();
-  await press(page, 'Date: Choose');
-  await press(page, 'Tomorrow');
-  await press(page, 'Time: Choose');
-  await page.getByLabel('Hour and minutes').fill('0930');
-  await page.keyboard.press('Enter');
-  await page.getByLabel('Pickup').fill('Corso Venezia 18');
+  await expect(page.getByLabel('Pickup')).toHaveValue('Corso Venezia 18, Milano');
   await press(page, 'Save');
 
   await press(page, 'Send by email');

@@ -44,6 +44,7 @@ create table quotes (
   net_cents bigint not null check (net_cents >= 0),
   vat_cents bigint not null,
   total_cents bigint not null check (total_cents = net_cents + vat_cents),
+  request_id uuid references booking_requests on delete set null,
   job_id uuid unique,
   mail_id uuid references outgoing_mail on delete set null,
   unique (company_id, number),
@@ -51,6 +52,7 @@ create table quotes (
   foreign key (company_id, job_id) references jobs (company_id, id)
 );
 create index on quotes (client_id, number);
+create index on quotes (request_id) where request_id is not null;
 create index on quotes (mail_id) where mail_id is not null;
 
 create table invoices (

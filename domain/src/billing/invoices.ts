@@ -53,6 +53,7 @@ export const invoiceSummary = pricedDocument.extend({
   issueDate: z.string().nullable(),
   dueDate: z.string().nullable(),
   paidOn: z.string().nullable(),
+  jobCount: z.number(),
   mail: mailing.nullable(),
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummary>;

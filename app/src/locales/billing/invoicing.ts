@@ -3,6 +3,7 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 export const invoicing = inBothLanguages({
   en: {
     toInvoice: 'To invoice',
+    beforeVat: 'before VAT',
     searchClients: 'Search client',
     allDone: 'Every closed job is invoiced.',
     unpriced: { one: '1 job has no price', other: '%{count} jobs have no price' },
@@ -28,6 +29,7 @@ export const invoicing = inBothLanguages({
   },
   it: {
     toInvoice: 'Da fatturare',
+    beforeVat: 'IVA esclusa',
     searchClients: 'Cerca cliente',
     allDone: 'Tutti i servizi chiusi sono fatturati.',
     unpriced: { one: '1 servizio senza prezzo', other: '%{count} servizi senza prezzo' },

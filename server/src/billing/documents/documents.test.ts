@@ -16,6 +16,7 @@ import { answerQuote, convertQuote, createQuote, mailQuote, updateQuote } from '
 import { exportForAccountant } from '@berlina/domain/billing/to-invoice';
 import { shiftDay } from '@berlina/domain/core/time';
 import { addExpense } from '@berlina/domain/driving/endpoints';
+import { getRequest, pasteRequest } from '@berlina/domain/requests/endpoints';
 
 import { tinyPng } from '../../../test/pictures';
 import { tap } from '../../../test/test-company';
@@ -53,6 +54,15 @@ describe('a quote', () => {
 
     await owner.call(answerQuote, { params, body: { answer: 'accepted' } });
     expect(await owner.refusal(updateQuote, { params, body })).toMatchObject({ code: 'quote_answered' });
+  });
+
+  test('confirms the request that it answers when it becomes a job', async () => {
+    const { owner, body, plan } = await withQuote();
+    const request = await owner.call(pasteRequest, { body: { text: 'How much is a car from Linate to Como?' } });
+    const params = await owner.call(createQuote, { body: { ...body, requestId: request.id } });
+
+    const job = await owner.call(convertQuote, { params, body: plan });
+    expect(await owner.call(getRequest, { params: request })).toMatchObject({ status: 'confirmed', jobId: job.id });
   });
 
   test.each([

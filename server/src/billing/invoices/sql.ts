@@ -18,7 +18,7 @@ export type StoredInvoice = Invoice & { forXml: Parties };
 
 const summaryColumns = sql`
   i.id, i.version, i.kind, i.status, i.number, i.issue_date, i.due_date, i.paid_on, i.client_id, i.position,
-  case i.status when 'draft' then c.name else i.buyer ->> 'name' end as client_name,
+  case i.status when 'draft' then c.name else i.buyer ->> 'name' end as client_name, cardinality(i.job_ids) as job_count,
   i.vat_basis_points, i.net_cents, i.vat_cents, i.total_cents, ${lastMailing(sql`i.mail_id`)}`;
 
 /** Conditions on `invoices i`. */
@@ -108,9 +108,8 @@ export async function findInvoice(db: Db, caller: Caller, id: string): Promise<S
   return invoiceFrom(await db.one(selectInvoices(caller, sql`i.id = ${id}`)), await findSeller(db, caller));
 }
 
-/** Takes the jobs off the invoice. Those that its payment had marked paid are owed again. */
 export async function freeJobs(tx: Db, caller: Caller, invoiceId: string): Promise<void> {
   await tx.run(sql`
-    update jobs set invoice_id = null, paid = paid and payment_method <> 'invoice', updated_at = now()
+    update jobs set invoice_id = null, updated_at = now()
     where company_id = ${caller.companyId} and invoice_id = ${invoiceId}`);
 }

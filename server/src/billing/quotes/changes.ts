@@ -51,14 +51,15 @@ async function writeQuote({ tx, caller }: Work, id: string, changes: Sql): Promi
 
 export async function addQuote(work: Work, form: QuoteForm): Promise<Quote> {
   const { tx, caller } = work;
+  const request = sql`select id from booking_requests where company_id = ${caller.companyId} and id = ${form.requestId}`;
   await lockBilling(work);
   const { id } = await tx.one<Quote>(sql`
     with counter as (
       update billing_settings set last_quote_number = last_quote_number + 1 where company_id = ${caller.companyId}
       returning last_quote_number
     )
-    insert into quotes (company_id, number, ${formColumns})
-    values (${caller.companyId}, (table counter), ${formValues(work, form)}) returning id`);
+    insert into quotes (company_id, number, request_id, ${formColumns})
+    values (${caller.companyId}, (table counter), (${request}), ${formValues(work, form)}) returning id`);
   return findQuote(tx, caller, id);
 }
 
@@ -95,5 +96,9 @@ export async function turnIntoJob(work: Work, id: string, plan: JobPlan): Promis
 
   const job = await addJob(work, { ...plan, paymentMethod, priceCents });
   await writeQuote(work, id, sql`status = 'accepted', job_id = ${job.id}`);
+  await work.tx.run(sql`
+    update booking_requests r set status = 'confirmed', kind = 'booking', filed_at = now(),
+      job_id = q.job_id, client_id = ${job.clientId}, bills_new_client = false
+    from quotes q where q.id = ${id} and r.id = q.request_id and r.status = 'pending'`);
   return job;
 }

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { InvoiceSummary } from '@berlina/domain/billing/invoices';
-import { documentNames } from '@berlina/domain/billing/titles';
 
 import { Chip } from '@/components/common/chip';
 import { Detail } from '@/components/common/facts';
 import { useToday } from '@/hooks/use-clock';
-import { usePreference } from '@/hooks/use-services';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
@@ -34,7 +32,6 @@ export function InvoiceChip({ invoice }: { invoice: InvoiceSummary }): ReactElem
 export function InvoiceCard(props: ListedProps<InvoiceSummary>): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
-  const [language] = usePreference('language');
   const { kind, status, number, issueDate, dueDate, totalCents, mail } = props.item;
   const due = status === 'issued' && dueDate && t('invoices.dueOn', { day: formats.day(dueDate) });
 
@@ -42,7 +39,7 @@ export function InvoiceCard(props: ListedProps<InvoiceSummary>): ReactElement {
     <DocumentCard
       {...props}
       icon="file-document-outline"
-      detail={number ?? documentNames[language].draft}
+      detail={number ?? t('billing.jobCount', { count: props.item.jobCount })}
       cents={kind === 'creditNote' ? -totalCents : totalCents}
     >
       <InvoiceChip invoice={props.item} />

@@ -24,7 +24,7 @@ import { DeleteButton } from '../parts/delete-button';
 import { DocumentHero } from '../parts/document-cards';
 import type { DetailProps } from '../parts/document-list';
 import { LinesCard } from '../parts/lines';
-import { MailBanner, MailButton, PdfButtons, sideAction } from '../parts/sending';
+import { gridAction, MailBanner, MailButton, PdfButtons } from '../parts/sending';
 import { InvoiceChip } from './invoice-card';
 import { Corrections, hasNextStep, InvoiceNextStep } from './invoice-steps';
 
@@ -73,16 +73,16 @@ function Actions({ invoice }: { invoice: Invoice }): ReactElement {
     <Row wrap gap="sm">
       <PdfButtons fetchPdf={() => files.invoicePdf(invoice)} />
       {isDraft ? (
-        <Button {...sideAction} icon="pencil-outline" label={t('common.edit')} onPress={edit} />
+        <Button {...gridAction} icon="pencil-outline" label={t('common.edit')} onPress={edit} />
       ) : (
         <MailButton
-          {...sideAction}
+          {...gridAction}
           to={invoice.clientEmail}
           send={(body) => mail.mutateAsync({ params: invoice, body })}
         />
       )}
       {!isDraft && usesFatturaPa(invoice.seller) && (
-        <Button {...sideAction} icon="xml" label="FatturaPA" onPress={downloadXml} />
+        <Button {...gridAction} icon="xml" label="FatturaPA" onPress={downloadXml} />
       )}
     </Row>
   );

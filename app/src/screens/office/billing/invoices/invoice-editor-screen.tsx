@@ -47,7 +47,7 @@ export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): Re
     <InvoiceFormScreen
       title={title}
       client={client.data}
-      jobs={items}
+      jobs={paidJobId ? [...new Set([...firstTicked, ...items])] : items}
       values={values}
       draftId={draftId}
       isAlreadyPaid={Boolean(paidJobId)}

@@ -22,8 +22,11 @@ const mailLooks = {
   failed: { tone: 'danger', icon: 'email-alert-outline' },
 } as const;
 
-/** The look of the buttons under a document's top card. */
+/** The look of lesser buttons in a row that wraps. */
 export const sideAction = { grow: true, writes: true, look: 'surface', style: { flexBasis: 'auto' } } as const;
+
+/** The same in equal columns, as under a document's top card. */
+export const gridAction = { ...sideAction, style: { flexBasis: 136 } } as const;
 
 /** The look of a document's next step. */
 export const mainAction = { tall: true, grow: true, writes: true, look: 'gold' } as const;
@@ -68,13 +71,13 @@ export function PdfButtons({ fetchPdf }: { fetchPdf: () => Promise<NamedFile> })
   return (
     <>
       <Button
-        {...sideAction}
+        {...gridAction}
         icon="file-eye-outline"
         label={t('billing.viewPdf')}
         onPress={() => fetchPdf().then(viewPdf)}
       />
       <Button
-        {...sideAction}
+        {...gridAction}
         icon="share-variant-outline"
         label={t('billing.share')}
         onPress={() => fetchPdf().then(share)}

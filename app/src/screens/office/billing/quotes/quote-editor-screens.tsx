@@ -29,6 +29,7 @@ export function NewQuoteScreen({ route }: ScreenProps<'NewQuote'>): ReactElement
   const asked = request.data?.parsed;
   const values = {
     clientId: clientId ?? request.data?.clientId ?? '',
+    requestId: request.data?.id,
     lines: [],
     vatBasisPoints: settings.data.defaultVatBasisPoints,
     validUntil: shiftDay(today, QUOTE_VALID_DAYS),

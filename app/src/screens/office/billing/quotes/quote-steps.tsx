@@ -11,12 +11,12 @@ import { Row } from '@/components/common/layout';
 import { SectionTitle } from '@/components/common/section-title';
 import { useTranslate } from '@/hooks/use-translate';
 
-import { MailButton, mainAction, PdfButtons, sideAction } from '../parts/sending';
+import { gridAction, MailButton, mainAction, PdfButtons } from '../parts/sending';
 
 function QuoteMailButton({ quote, isNextStep }: { quote: Quote; isNextStep?: boolean }): ReactElement {
   const t = useTranslate();
   const mail = useWrite(mailQuote);
-  const look = isNextStep ? { ...mainAction, label: t('billing.mail.title') } : sideAction;
+  const look = isNextStep ? { ...mainAction, label: t('billing.mail.title') } : gridAction;
   return <MailButton {...look} to={quote.clientEmail} send={(body) => mail.mutateAsync({ params: quote, body })} />;
 }
 
@@ -43,7 +43,7 @@ export function QuoteActions({ quote }: { quote: Quote }): ReactElement {
       {status !== 'draft' && <QuoteMailButton quote={quote} />}
       {(status === 'draft' || status === 'sent') && (
         <Button
-          {...sideAction}
+          {...gridAction}
           icon="pencil-outline"
           label={t('common.edit')}
           onPress={() => navigate('EditQuote', { quoteId })}
@@ -58,7 +58,7 @@ export function ClientsAnswer({ quote }: { quote: Quote }): ReactElement {
   const record = useWrite(answerQuote);
   const button = (answer: QuoteAnswer, icon: IconName): ReactElement => (
     <Button
-      {...sideAction}
+      {...gridAction}
       icon={icon}
       label={t(answer ? `quotes.status.${answer}` : 'quotes.takeBackAnswer')}
       onPress={() => record.mutateAsync({ params: quote, body: { answer } })}

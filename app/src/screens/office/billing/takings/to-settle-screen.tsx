@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { listJobsToSettle, settleJob, type Settlement, type TakingsJob } from '@berlina/domain/billing/takings';
+import { dayOf } from '@berlina/domain/core/time';
 
 import { usePagedReply, useWrite } from '@/api/hooks';
 import { Button } from '@/components/common/button';
@@ -22,7 +23,7 @@ import { TakingsRow } from './takings-row';
 
 function UnsettledCard({ job, onPrice }: { job: TakingsJob; onPrice: () => void }): ReactElement {
   const t = useTranslate();
-  const { dayAndTime } = useFormats();
+  const { day } = useFormats();
   const { navigate } = useNavigation();
   const write = useWrite(settleJob);
   const { id, reference, paid, paymentMethod } = job;
@@ -41,7 +42,7 @@ function UnsettledCard({ job, onPrice }: { job: TakingsJob; onPrice: () => void 
 
   return (
     <Card>
-      <TakingsRow job={job} when={dayAndTime(job.pickupAt, 'short')} onPress={() => navigate('Job', { jobId: id })} />
+      <TakingsRow job={job} when={day(dayOf(job.pickupAt), 'short')} onPress={() => navigate('Job', { jobId: id })} />
       <Details>
         <Detail icon="account-outline" text={job.driverName} />
         <Detail

@@ -54,6 +54,9 @@ test('a quote becomes a job, then an invoice for the same total, which is paid',
   await expect(shown(page, /^Emailed to concierge@example.test/)).toBeVisible();
   await press(page, 'Accepted');
   await press(page, 'Convert to job');
+  await page.getByRole('radio', { name: 'Card' }).click();
+  await expect(page.getByRole('textbox', { name: /^Price/ })).toHaveValue('220.00');
+  await page.getByRole('radio', { name: 'Invoice' }).click();
   await press(page, 'Save');
   await page.getByRole('button', { name: 'Open job' }).waitFor();
 
@@ -67,6 +70,31 @@ test('a quote becomes a job, then an invoice for the same total, which is paid',
   await press(page, 'Mark paid');
   await expect(shown(page, 'Paid')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Total €220.00' })).toBeVisible();
+});
+
+test('a draft is edited, issued, downloaded and undone with a credit note', async ({ company, openAs }) => {
+  const details = { vatNumber: '04512360159', street: 'Via Manzoni 29', postcode: '20121', town: 'Milano' };
+  const clientId = (await company.addClient(details)).id;
+  await company.addClosedJob({ clientId, priceCents: 10_000 });
+  const page = await openAs(company.owner, `/billing/to-invoice/${clientId}`);
+  const [preview] = await Promise.all([page.waitForResponse('**/invoices/preview'), press(page, 'Preview')]);
+  expect(preview.headers()['content-type']).toBe('application/pdf');
+  await page.bringToFront();
+  await press(page, 'Save draft');
+  await press(page, 'Edit');
+  await page.getByLabel('VAT rate').fill('22');
+  await press(page, 'Save draft');
+  await page.getByLabel('VAT rate').waitFor({ state: 'detached' });
+  await page.getByRole('group', { name: 'Total €122.00' }).waitFor();
+  await press(page, 'Issue');
+  await press(page, 'Issue invoice');
+
+  const [xml] = await Promise.all([page.waitForEvent('download'), press(page, 'FatturaPA')]);
+  expect(xml.suggestedFilename()).toMatch(/^IT01234567897_\w{5}\.xml$/);
+  await press(page, 'Undo with a credit note');
+  await press(page, 'Issue credit note');
+  await press(page, /^Undone by credit note/);
+  await expect(shown(page, `Credit note FT/${company.today.slice(0, 4)}/2`)).toBeVisible();
 });
 
 test('month end drafts an invoice for each client, then issues and mails them', async ({ company, openAs }) => {

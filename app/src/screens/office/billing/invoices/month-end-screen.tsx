@@ -102,7 +102,7 @@ export function MonthEndScreen(): ReactElement {
     <Stack>
       {item === clients[0] && <SectionTitle title={t('invoicing.toInvoice')} />}
       {item === drafts[0] && <SectionTitle title={t('invoices.filter.draft')} />}
-      {'jobCount' in item ? (
+      {'unpricedCount' in item ? (
         <ClientToInvoiceCard client={item} />
       ) : (
         <InvoiceCard item={item} onPress={() => navigate('Invoice', { invoiceId: item.id })} />

@@ -32,10 +32,19 @@ export function DocumentCard({ item, chosen, onPress, icon, detail, cents, child
   );
 }
 
+const WIDEST_LARGE_AMOUNT = '9.999,00 €'.length;
+
 export function Amount({ cents }: { cents: number }): ReactElement {
+  const amount = useFormats().money(cents);
   return (
-    <Text variant="display" figures numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-      {useFormats().money(cents)}
+    <Text
+      variant={amount.length > WIDEST_LARGE_AMOUNT ? 'title' : 'display'}
+      figures
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}
+    >
+      {amount}
     </Text>
   );
 }

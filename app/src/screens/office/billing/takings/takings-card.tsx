@@ -41,7 +41,7 @@ export function TakingsCard({ takings, onChoose }: Props): ReactElement {
 
   return (
     <HeroCard>
-      <Row top>
+      <Row top gap="none">
         <Stack grow gap="none">
           <Text variant="small" colour="gold">
             {day(takings.date, 'full')}

@@ -2,7 +2,16 @@ import { getSnapshot } from '@berlina/domain/driving/endpoints';
 
 import { type DriverParts, type DriverStore, SNAPSHOT_KEY } from './driver-store';
 import { mergeSnapshot } from './merge-snapshot';
-import { hasUnsentPhoto, idOf, isUnsent } from './outbox';
+import { hasUnsentPhoto, idOf, isUnsent, type OutboxEntry, writeEntry } from './outbox';
+
+/** After a full disk, an action can still read as unsent although its job's later ones went. Those wait for it. */
+function deliveredInOrder(entries: OutboxEntry[]): OutboxEntry[] {
+  const waitingJobs = new Set<string>();
+  return entries.filter((entry) => {
+    if (isUnsent(entry)) waitingJobs.add(entry.action.jobId);
+    return !waitingJobs.has(entry.action.jobId);
+  });
+}
 
 /** Fetches what changed, and lets go of the delivered actions that the stored snapshot now includes. */
 export async function refreshSnapshot(
@@ -11,7 +20,7 @@ export async function refreshSnapshot(
   isStopped: () => boolean,
 ): Promise<void> {
   const { snapshot: known, entries: entriesBefore } = store.getState();
-  const included = entriesBefore.filter((entry) => !isUnsent(entry));
+  const included = deliveredInOrder(entriesBefore);
   const includedIds = new Set(included.map(idOf));
 
   const have = known?.parts.map(({ digest }) => digest).join('.');
@@ -27,9 +36,19 @@ export async function refreshSnapshot(
     await storage.cache.write(SNAPSHOT_KEY, snapshot);
   });
 
+  // Unlike other changes of state, this one must reach the disk before any later entry may go.
+  async function absorb(entry: OutboxEntry): Promise<void> {
+    const { entries } = store.getState();
+    const current = entries.find((other) => idOf(other) === idOf(entry));
+    if (!current) return;
+    const absorbed: OutboxEntry = { ...current, state: 'absorbed' };
+    await writeEntry(storage.unsent, absorbed);
+    store.show({ entries: entries.map((other) => (other === current ? absorbed : other)) });
+  }
+
   // Oldest first and one at a time, so that no crash leaves an earlier action applied without a later one.
   for (const entry of included) {
     if (!hasUnsentPhoto(entry)) await store.change(() => store.dropEntries([entry]));
-    else if (entry.state !== 'absorbed') await store.amendEntry(entry, { state: 'absorbed' });
+    else if (entry.state !== 'absorbed') await store.change(() => absorb(entry));
   }
 }

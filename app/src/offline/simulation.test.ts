@@ -93,7 +93,9 @@ async function workTroubledDay(seed: number) {
   return { company, jobs, confirmed, leftOnPhone: phone.state().entries };
 }
 
-const seeds = Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index);
+// In these two the disk fills just as an expense is marked as sent, and the expense is then removed.
+const RARE_SEEDS = [1930, 2232];
+const seeds = [...new Set([...Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index), ...RARE_SEEDS])];
 
 test.concurrent.for(seeds)(
   'every confirmed action is applied once, held or flagged, in order (seed %i)',

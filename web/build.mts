@@ -4,18 +4,23 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
+import { cutIconFont } from './cut-icon-font.mjs';
+
 execSync('expo export --platform web', {
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
+await writeFile('dist/icons.woff2', await cutIconFont());
+
 await generateSW({
   globDirectory: 'dist',
-  globPatterns: ['**/*.{html,js,ttf,png,ico}', 'manifest.json'],
+  globPatterns: ['**/*.{html,js,ttf,woff2,png,ico}', 'manifest.json'],
   swDest: 'dist/service-worker.js',
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-  // Fonts are exported under assets/node_modules, which is ignored by default.
-  globIgnores: [],
+  globIgnores: ['**/MaterialCommunityIcons.*'],
+  // Fingerprinted files come from the browser's cache, or a first visit would download them twice.
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|register|book|pages|\.well-known)(\/|\?|$)/],
   inlineWorkboxRuntime: true,

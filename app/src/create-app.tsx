@@ -24,7 +24,7 @@ export function createApp(device: Device, config: AppConfig): WiredApp {
   const restored = services.preferences.load().then(services.session.load);
 
   const App: ComponentType = () => {
-    const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
+    const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont(config.iconFontUrl) });
     const [isRestored, setRestored] = useState(false);
     useEffect(() => void restored.finally(() => setRestored(true)), []);
     const isReady = isRestored && (fontsLoaded || fontError !== null);

@@ -15,6 +15,8 @@ import { createSession, type SessionStore } from './session';
 
 export interface AppConfig {
   serverUrl: string;
+  /** A smaller copy of the icon font, to load in place of the whole one. */
+  iconFontUrl?: string;
   onFirstScreen?: () => void;
   /** Shown under the sign-in form. */
   SignInFooter?: ComponentType<{ signIn: (credentials: Credentials) => void }>;

@@ -5,9 +5,12 @@ import type { ColourName } from '@berlina/domain/core/palette';
 
 import { usePalette } from '@/hooks/use-palette';
 
+/** Write each name out in full: the browser's build keeps only the icons that it finds in the source. */
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-export const iconFont = MaterialCommunityIcons.font;
+export function iconFont(url?: string): typeof MaterialCommunityIcons.font {
+  return url ? { [MaterialCommunityIcons.getFontFamily()]: url } : MaterialCommunityIcons.font;
+}
 
 interface Props {
   name: IconName;

@@ -11,11 +11,15 @@ import { guardAccess } from './core/access';
 import { healthRoutes } from './core/health';
 import { announceWrites, liveRoutes } from './core/live-routes';
 import type { Parts, Server } from './core/parts';
+import { apiHeaders } from './core/security-headers';
 import { drivingRoutes } from './driving/routes';
 import { jobRoutes } from './jobs/routes';
 import { registryRoutes } from './registries/routes';
 
 export function addApiRoutes(api: Server, parts: Parts): void {
+  api.addHook('onRoute', (route) => {
+    route.config = Object.assign({ helmet: apiHeaders }, route.config);
+  });
   guardAccess(api, parts);
   announceWrites(api, parts);
   api.addContentTypeParser(

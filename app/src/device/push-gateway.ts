@@ -8,6 +8,6 @@ export interface PushGateway {
   register: (token: string) => void;
   unregister: () => void;
   onAlert: (handler: (alert: PushAlert) => void) => Unsubscribe;
-  /** What to fetch again. After a gap in the connection, or the end of the session, that is every topic. */
+  /** What to fetch again. After `register`, a gap in the connection or the end of the session, that is every topic. */
   onChange: (handler: (topics: readonly Topic[]) => void) => Unsubscribe;
 }

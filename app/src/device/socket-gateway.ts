@@ -5,6 +5,7 @@ import { createListeners } from './listeners';
 import type { PushGateway } from './push-gateway';
 
 const LONGEST_WAIT_MS = 30_000;
+const SLOW_GREETING_MS = 2000;
 
 /** Alerts and live changes over a WebSocket to our own server. Phones and browsers both use it. */
 export function createSocketGateway(serverUrl: string): PushGateway {
@@ -12,9 +13,16 @@ export function createSocketGateway(serverUrl: string): PushGateway {
   const changes = createListeners<readonly Topic[]>();
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let patience: typeof timer;
+
+  function catchUp(): void {
+    clearTimeout(patience);
+    void changes.tell(topic.options);
+  }
 
   function unregister(): void {
     clearTimeout(timer);
+    clearTimeout(patience);
     if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
   }
 
@@ -27,6 +35,7 @@ export function createSocketGateway(serverUrl: string): PushGateway {
 
     unregister();
     reconnectIn(HEARTBEAT_MS);
+    patience = setTimeout(catchUp, SLOW_GREETING_MS);
     socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api${LIVE_URL}`);
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => {
@@ -35,12 +44,13 @@ export function createSocketGateway(serverUrl: string): PushGateway {
       failures = 0;
       reconnectIn(HEARTBEAT_MS * 2);
       if (alert) void alerts.tell(alert);
-      if (!greeted || topics.length > 0) void changes.tell(greeted ? topics : topic.options);
+      if (!greeted) catchUp();
+      else if (topics.length > 0) void changes.tell(topics);
       greeted = true;
     };
     socket.onclose = ({ code }) => {
       // Where a network blocks sockets, each failed try stands in for the events that can't arrive.
-      if (code === SESSION_ENDED || !greeted) void changes.tell(topic.options);
+      if (code === SESSION_ENDED || !greeted) catchUp();
       reconnectIn(Math.min(1000 * 2 ** failures, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2));
     };
   }

@@ -17,6 +17,7 @@ export interface DriverSync {
   record: (recording: Recording) => Promise<DriverAction>;
   /** Sends what waits and fetches what changed. Never rejects: what fails is tried again by itself. */
   syncNow: () => Promise<void>;
+  sendNow: () => Promise<void>;
   refresh: () => Promise<void>;
   retry: (refused: OutboxEntry) => Promise<void>;
   discard: (refused: OutboxEntry) => Promise<void>;
@@ -50,6 +51,7 @@ export function createDriverSync(parts: DriverParts): DriverSync {
   const snapshots = laneFor('snapshot', refreshSnapshot);
   const photos = laneFor('photos', sendPhotos, [snapshots]);
   const actions = laneFor('actions', sendActions, [photos, snapshots]);
+  const sendNow = (): Promise<void> => actions.run().then(photos.run);
 
   const amendSnapshot = (amend: (snapshot: StoredSnapshot) => Partial<StoredSnapshot>): Promise<void> =>
     store.change(async ({ snapshot: stored }) => {
@@ -68,9 +70,10 @@ export function createDriverSync(parts: DriverParts): DriverSync {
     },
     syncNow: async () => {
       // A long queue must not keep new jobs from showing, so the fetch doesn't wait for it.
-      await Promise.all([snapshots.run(), actions.run().then(photos.run)]);
+      await Promise.all([snapshots.run(), sendNow()]);
       if (!store.getState().entries.every(isUnsent)) await snapshots.run();
     },
+    sendNow,
     refresh: snapshots.run,
     retry: (entry) => store.amendEntry(entry, { state: 'waiting', refusal: undefined }).then(actions.run),
     discard: async (entry) => {

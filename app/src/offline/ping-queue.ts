@@ -22,7 +22,7 @@ export interface PingQueue extends Lane {
 
 export function createPingQueue(
   { api, storage, device, memberId }: DriverParts,
-  onUnreadAlerts: () => Promise<void>,
+  onUnreadAlert: (id: string) => Promise<void>,
 ): PingQueue {
   const read = async (): Promise<StoredPings> =>
     (await storage.unsent.read<StoredPings>(KEY)) ?? { last: null, waiting: [] };
@@ -42,7 +42,7 @@ export function createPingQueue(
       await storage.unsent.write(KEY, { last, waiting: waiting.filter(({ at }) => !sent.has(at)) });
     });
     if (pings.length === MAX_PINGS_PER_CALL) void lane.run();
-    if (reply?.hasUnreadAlerts) await onUnreadAlerts();
+    if (reply?.unreadAlertId) await onUnreadAlert(reply.unreadAlertId);
   });
 
   return {

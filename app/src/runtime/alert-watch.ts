@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 import type { Alert } from '@berlina/domain/alerts/schemas';
 import { describeAlert, screenOf } from '@berlina/domain/alerts/wording';
 import { createFormats } from '@berlina/domain/core/format';
-import { PING_INTERVAL_MS } from '@berlina/domain/driving/endpoints';
 
 import type { LocalNotification } from '@/device/background';
 import { translators } from '@/locales/translator';
@@ -42,9 +41,8 @@ async function notify(alerts: Alert[], services: Services): Promise<void> {
 
 /** Fetches the member's alerts at every chance that an app without a push vendor gets. */
 export function watchAlerts(services: Services, storage: MemberStorage): AlertInbox {
-  const { api, connection, device } = services;
+  const { api, device } = services;
   let notified: Promise<unknown> | undefined;
-  let lastPositionCheck = 0;
 
   const inbox = createAlertInbox({
     api,
@@ -61,15 +59,9 @@ export function watchAlerts(services: Services, storage: MemberStorage): AlertIn
   void check();
   const stops = [
     inbox.close,
-    connection.onResume(check),
     device.background.onWake(check),
     device.push.onAlert(check),
     device.push.onChange((topics) => topics.includes('alerts') && check()),
-    device.location.onPosition(async () => {
-      if (Math.abs(Date.now() - lastPositionCheck) < PING_INTERVAL_MS) return;
-      lastPositionCheck = Date.now();
-      await check();
-    }),
   ];
-  return { ...inbox, close: () => stops.forEach((stop) => stop()) };
+  return { ...inbox, sync: check, close: () => stops.forEach((stop) => stop()) };
 }

@@ -1,5 +1,5 @@
 import { getMembership } from '@berlina/domain/accounts/endpoints';
-import { type Topic, topic } from '@berlina/domain/core/endpoint';
+import type { Topic } from '@berlina/domain/core/endpoint';
 
 import { refetchTopics } from '@/api/cache';
 import type { Unsubscribe } from '@/device/device';
@@ -31,11 +31,8 @@ export function keepRepliesFresh({ api, connection, device, replies, session }: 
     device.push.onChange(refetch),
     device.push.unregister,
     connection.watch(checkMembership),
-    connection.onResume(() => {
-      // Sockets die silently in the background.
-      void listen();
-      refetch(topic.options);
-    }),
+    // Sockets die silently in the background. A new one has everything fetched again.
+    connection.onResume(listen),
   ];
   return () => stops.forEach((stop) => stop());
 }

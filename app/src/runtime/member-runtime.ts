@@ -21,7 +21,7 @@ export interface MemberRuntime extends Driving {
 function startMemberRuntime(services: Services, membership: Membership): MemberRuntime {
   const storage = memberStorage(services.device.storage, services.config.serverUrl, membership);
   const alerts = watchAlerts(services, storage);
-  const driving = startDriving(services, membership.member.id, storage);
+  const driving = startDriving(services, membership.member.id, storage, alerts);
   const stops = [
     driving.stop,
     keepRepliesFresh(services),

@@ -1,3 +1,4 @@
+import type { AlertInbox } from '@/offline/alert-inbox';
 import type { DriverParts } from '@/offline/driver-store';
 import type { DriverSync } from '@/offline/driver-sync';
 import type { MyJob } from '@/offline/driver-view';
@@ -21,8 +22,12 @@ export function startTracking(
   { device: { location }, session, preferences }: Services,
   parts: DriverParts,
   driver: DriverSync,
+  inbox: AlertInbox,
 ): Tracking {
-  const pings = createPingQueue(parts, driver.refresh);
+  const pings = createPingQueue(parts, async (unreadId) => {
+    const isKnown = inbox.getState().alerts?.some(({ id }) => id === unreadId);
+    if (!isKnown) await Promise.all([inbox.sync(), driver.refresh()]);
+  });
   let isOn: boolean | undefined;
 
   function trackedJob(): MyJob | undefined {

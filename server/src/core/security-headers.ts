@@ -2,6 +2,20 @@ import type { FastifyHelmetOptions } from '@fastify/helmet';
 
 import type { Settings } from './settings';
 
+/** What protects a page does nothing for data, and would outweigh most replies on a driver's mobile plan. */
+export const apiHeaders: FastifyHelmetOptions = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 export function securityHeaders({ publicUrl }: Settings, framedBy = "'self'"): FastifyHelmetOptions {
   return {
     contentSecurityPolicy: {

@@ -26,10 +26,11 @@ export function positionRoutes(server: Server, { db }: Parts): void {
     handler: async ({ caller, body }) => {
       if (caller.company.trackingEnabled) await storePings(db, caller, 'pings' in body ? body.pings : [body]);
       // A phone in the background has no socket, so this reply is how it learns that a job has changed.
-      return db.one<{ hasUnreadAlerts: boolean }>(sql`
-        select exists (
-          select from notifications where company_id = ${caller.companyId} and member_id = ${caller.memberId} and read_at is null
-        ) as has_unread_alerts`);
+      const unread = await db.first<{ id: string }>(sql`
+        select id from notifications
+        where company_id = ${caller.companyId} and member_id = ${caller.memberId} and read_at is null
+        order by sent_at desc limit 1`);
+      return { unreadAlertId: unread?.id ?? null };
     },
   });
 

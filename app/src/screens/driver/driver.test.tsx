@@ -51,7 +51,7 @@ test('starts with location refused, after explaining it, and shows a note', asyn
 
 test('sends a position every two minutes while a job is started, and stops on Close', async () => {
   const { device, script, server, accept, open } = prepareDriver(running);
-  const pings = server.answer(sendLocations, { hasUnreadAlerts: false });
+  const pings = server.answer(sendLocations, { unreadAlertId: null });
   accept(closeJob, { status: 'closed' });
   await open();
   await waitFor(() => expect(device.location.start).toHaveBeenCalled());

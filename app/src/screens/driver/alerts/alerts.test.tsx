@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor, within } from '@testing-library/react-
 
 import { listAlerts, markAlertsRead } from '@berlina/domain/alerts/endpoints';
 import { type Alert, alert, trip } from '@berlina/domain/alerts/schemas';
+import { getSnapshot, sendLocations } from '@berlina/domain/driving/endpoints';
 
 import { prepareApp } from '../../../../test/prepare-app';
 import { aDriverJob, filledIn } from '../../../../test/samples';
@@ -42,9 +43,13 @@ test('shows a pushed move in the list, on the badge and as one notification that
 });
 
 test('finds alerts without the socket, on a position and on a background wake', async () => {
-  const { items, device, script, open } = prepareDriver();
+  const { items, device, script, server, open } = prepareDriver();
+  const parts = [{ digest: 'today', content: { jobs: [{ ...job, status: 'started' }], expenses: [] } }];
+  server.answer(getSnapshot, { parts, odometers: {}, held: [], expensesFrom: '2000-01', owedEarlierCents: 0 });
+  server.answer(sendLocations, () => ({ unreadAlertId: items[0].id }));
   await open('alerts');
   await screen.findByText(/you will see it here/);
+  await waitFor(() => expect(device.location.start).toHaveBeenCalled());
 
   items.push(anAlert());
   await act(() => script.position.tell({ lat: 45.46, lng: 9.19, at: new Date().toISOString() }));

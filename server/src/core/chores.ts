@@ -1,8 +1,15 @@
+import { once } from 'node:events';
+import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 
 import { type Db, sql } from './database';
 import type { Parts } from './parts';
+
+const RUNS_OF_ONE_CHORE = 2;
+// Sending mail and reading mailboxes can both be kept waiting by a silent server, and still leave a worker free.
+const WORKERS = 2 * RUNS_OF_ONE_CHORE + 1;
+const RESTART_MS = 1000;
 
 /**
  * Background work that finds what is due in the tables, and so takes no arguments. If a process dies halfway, the next
@@ -20,16 +27,32 @@ export async function nudge(db: Db, chore: Pick<Chore, 'name'>, at: string | nul
   await db.run(sql`select graphile_worker.add_job(${chore.name}, run_at => ${at}, max_attempts => 3)`);
 }
 
-export async function startChores(chores: Chore[], parts: Parts, log: FastifyBaseLogger): Promise<() => Promise<void>> {
-  const runner = await run({
+/** A call that finds enough runs under way takes no worker: one of those runs goes round again for it. */
+function withFewRuns(runOnce: () => Promise<void>): () => Promise<void> {
+  let underWay = 0;
+  let isWanted = false;
+  return async () => {
+    isWanted = true;
+    while (isWanted && underWay < RUNS_OF_ONE_CHORE) {
+      isWanted = false;
+      underWay += 1;
+      await runOnce().finally(() => (underWay -= 1));
+    }
+  };
+}
+
+function startRunner(chores: Chore[], parts: Parts, log: FastifyBaseLogger): Promise<Runner> {
+  return run({
     connectionString: parts.settings.databaseUrl,
-    concurrency: 3,
+    // Unbatched, a result that can't be stored is an unhandled rejection, which ends the process. This ends the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    concurrency: WORKERS,
     maxPoolSize: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error') log.error(message);
     }),
-    taskList: Object.fromEntries(chores.map((chore) => [chore.name, () => chore.run(parts, log)])),
+    taskList: Object.fromEntries(chores.map((chore) => [chore.name, withFewRuns(() => chore.run(parts, log))])),
     parsedCronItems: parseCronItems(
       chores.map(({ name, schedule }) => ({
         task: name,
@@ -38,5 +61,25 @@ export async function startChores(chores: Chore[], parts: Parts, log: FastifyBas
       })),
     ),
   });
-  return () => runner.stop();
+}
+
+/** Keeps the chores running, through any outage of the database, until the function that it gives is called. */
+export async function startChores(chores: Chore[], parts: Parts, log: FastifyBaseLogger): Promise<() => Promise<void>> {
+  const stopping = new AbortController();
+  const stopped = once(stopping.signal, 'abort');
+  const report = (error: Error): undefined => void log.error({ cause: error.message }, 'chores interrupted');
+
+  async function supervise(runner: Runner | undefined): Promise<void> {
+    while (!stopping.signal.aborted) {
+      await Promise.race([runner?.promise ?? wait(RESTART_MS), stopped]);
+      if (!stopping.signal.aborted) runner = await startRunner(chores, parts, log).catch(report);
+    }
+    await runner?.stop().catch(report);
+  }
+
+  const supervising = supervise(await startRunner(chores, parts, log));
+  return () => {
+    stopping.abort();
+    return supervising;
+  };
 }

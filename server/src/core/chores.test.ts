@@ -1,0 +1,42 @@
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+
+import { createScratchDatabase, dropDatabase } from '@berlina/dev/server/databases';
+
+import { type Chore, nudge, startChores } from './chores';
+import { openDatabase, sql } from './database';
+import { migrate } from './migrate';
+
+const databaseUrl = await createScratchDatabase();
+await migrate(databaseUrl);
+const db = openDatabase(databaseUrl);
+afterAll(() => db.close().then(() => dropDatabase(databaseUrl)));
+
+/** Starts a chore that counts its runs beside the given ones. */
+async function startCounting(...others: Chore[]) {
+  const counter = { name: 'count', schedule: '0 0 30 2 *', runs: 0, run: async () => void counter.runs++ };
+  onTestFinished(await startChores([counter, ...others], { settings: { databaseUrl } }, { error: () => undefined }));
+  return counter;
+}
+
+test('a chore that hangs, as mail does on a silent server, holds up no other', async () => {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const stuck = { name: 'stuck', schedule: '0 0 30 2 *', run: () => released };
+  const counter = await startCounting(stuck);
+  onTestFinished(release);
+
+  for (const chore of [...Array(20).fill(stuck), counter]) await nudge(db, chore);
+  await expect.poll(() => counter.runs).toBe(1);
+});
+
+test('chores go on after the database has failed to note that one is done', async () => {
+  const counter = await startCounting();
+  await db.run(sql`
+    create function refuse() returns trigger language plpgsql as 'begin raise admin_shutdown; end';
+    create trigger refuse before delete on graphile_worker._private_jobs execute function refuse()`);
+
+  for (const runs of [1, 2, 3]) {
+    await nudge(db, counter);
+    await expect.poll(() => counter.runs).toBeGreaterThanOrEqual(runs);
+  }
+});

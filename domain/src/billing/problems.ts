@@ -7,6 +7,11 @@ export const billingProblems = {
     en: 'An issued invoice cannot be changed. Undo it with a credit note.',
     it: 'Una fattura emessa non si può modificare. Stornala con una nota di credito.',
   },
+  draft_outdated: {
+    status: 409,
+    en: 'A job’s amount has changed since this draft was saved. Edit the draft to check the new total.',
+    it: 'L’importo di un servizio è cambiato dopo il salvataggio. Modifica la bozza per controllare il nuovo totale.',
+  },
   invoice_not_issued: { status: 422, en: 'Issue this invoice first.', it: 'Prima emetti la fattura.' },
   invoice_credited: {
     status: 422,

@@ -20,6 +20,7 @@ export const historyKind = z.enum([
   'reportAccepted',
   'reportDiscarded',
   'confirmationSent',
+  'supplierNotMailed',
 ]);
 export type HistoryKind = z.infer<typeof historyKind>;
 

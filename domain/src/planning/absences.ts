@@ -31,5 +31,5 @@ export const absenceForm = z
     path: ['driverId'],
     ...failsWith('driver_or_vehicle_needed'),
   })
-  .refine(({ firstDay, lastDay }) => lastDay >= firstDay, { path: ['lastDay'], ...failsWith('ends_before_start') });
+  .refine(({ firstDay, lastDay }) => lastDay >= firstDay, { path: ['lastDay'], ...failsWith('last_day_before_first') });
 export type AbsenceForm = z.infer<typeof absenceForm>;

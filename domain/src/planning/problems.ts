@@ -6,7 +6,7 @@ export const planningProblems = {
     en: 'Choose one driver or one vehicle.',
     it: 'Scegli un autista oppure un veicolo.',
   },
-  ends_before_start: {
+  last_day_before_first: {
     status: 422,
     en: 'The last day cannot come before the first.',
     it: 'L’ultimo giorno non può precedere il primo.',

@@ -50,6 +50,10 @@ export async function removeAccess(work: Work, id: string, unassignJobs: boolean
   mustHaveJoined(await lockManagedMember(work, id));
   if (unassignJobs) await unassignUpcomingJobs(work, id);
   await changeStanding(work, id, sql`status = 'disabled'`);
+  // They can't open anything now, so a job that is no longer theirs would stay "Not seen yet" for good.
+  await work.tx.run(sql`
+    delete from notifications n where company_id = ${work.caller.companyId} and member_id = ${id} and read_at is null
+      and not exists (select from jobs where id = n.job_id and driver_id = ${id} and status in ('assigned', 'started'))`);
 }
 
 export async function restoreAccess(work: Work, id: string): Promise<void> {
@@ -65,6 +69,10 @@ export async function restoreAccess(work: Work, id: string): Promise<void> {
 export async function eraseMember(work: Work, id: string): Promise<void> {
   const { tx, caller } = work;
   await unassignUpcomingJobs(work, id);
+  // The rows stay, since they count towards the daily limit.
+  await tx.run(sql`
+    update outgoing_mail mail set recipient = m.name from members m
+    where mail.company_id = ${caller.companyId} and m.id = ${id} and mail.recipient = m.email and mail.status <> 'queued'`);
   await changeStanding(
     work,
     id,

@@ -5,6 +5,9 @@ import { Problem } from '@berlina/domain/core/problem';
 
 export { default as sql, empty, type Sql } from 'sql-template-tag';
 
+const DEADLOCK = '40P01';
+const TRIES_ON_DEADLOCK = 3;
+
 const { builtins, getTypeParser, setTypeParser } = pg.types;
 const parseInstant: (value: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
 setTypeParser(builtins.TIMESTAMPTZ, (value) => new Date(parseInstant(value)).toISOString());
@@ -23,6 +26,7 @@ export interface Db {
 }
 
 export interface Database extends Db {
+  /** `work` runs again from the start if PostgreSQL undoes it to end a deadlock. */
   transaction: <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 }
@@ -62,17 +66,20 @@ export function openDatabase(connectionString: string): Database {
     ...statementsOn(pool),
     close: () => pool.end(),
     transaction: async (work) => {
-      const connection = await pool.connect();
-      try {
-        await connection.query('begin');
-        const result = await work(statementsOn(connection));
-        await connection.query('commit');
-        return result;
-      } catch (error) {
-        await connection.query('rollback').catch(ignore);
-        throw error;
-      } finally {
-        connection.release();
+      for (let tries = 1; ; tries++) {
+        const connection = await pool.connect();
+        try {
+          await connection.query('begin');
+          const result = await work(statementsOn(connection));
+          await connection.query('commit');
+          return result;
+        } catch (error) {
+          await connection.query('rollback').catch(ignore);
+          const wasDeadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
+          if (!wasDeadlocked || tries === TRIES_ON_DEADLOCK) throw error;
+        } finally {
+          connection.release();
+        }
       }
     },
   };

@@ -13,8 +13,8 @@ const REPORTED_FIELDS = [...jobFacts.keyof().options, 'receivedCents'] as const;
 /** Gives the vehicle the job's latest reading, unless it already has a later one. */
 export async function noteOdometer(tx: Db, companyId: string, job: OfficeJob): Promise<void> {
   const km = job.endKm ?? job.startKm;
-  // The office may enter kilometres without their time.
-  const at = job.closedAt ?? job.startedAt ?? new Date(Math.min(Date.parse(job.pickupAt), Date.now()));
+  // The office may enter kilometres without their time, or mistype one that no later reading would ever pass.
+  const at = new Date(Math.min(Date.parse(job.closedAt ?? job.startedAt ?? job.pickupAt), Date.now()));
   if (km === null) return;
   await tx.run(sql`
     update vehicles set odometer_km = ${km}, odometer_at = ${at}

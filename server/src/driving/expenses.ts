@@ -42,10 +42,12 @@ export async function findOwnExpense({ tx, caller }: Pick<Work, 'tx' | 'caller'>
 export async function applyExpense(work: Work, action: ExpenseAction, driverId: string): Promise<void> {
   const { tx, caller } = work;
   if (action.kind === 'addExpense') {
-    await tx.run(sql`
+    const added = await tx.run(sql`
       insert into expenses (company_id, id, job_id, driver_id, type, amount_cents, paid_by, created_at)
       values (${caller.companyId}, ${action.actionId}, ${action.jobId}, ${driverId}, ${action.type},
-        ${action.amountCents}, ${action.paidBy}, ${action.at})`);
+        ${action.amountCents}, ${action.paidBy}, ${action.at})
+      on conflict do nothing`);
+    if (!added) throw new Problem('action_id_reused');
     return insertHistory(tx, caller, action.jobId, 'expenseAdded', changesBetween(NO_EXPENSE, action, FIELDS));
   }
 

@@ -11,10 +11,12 @@ export interface Background {
   closedItThemselves: boolean;
 }
 
-function contradictsOfficeClose({ startKm, endKm, invoiceId, paid }: OfficeJob, action: DriverAction): boolean {
+function contradictsOfficeClose(job: OfficeJob, action: DriverAction): boolean {
+  const { startKm, endKm, invoiceId, paid, paymentMethod } = job;
   if (action.kind === 'start') return action.startKm !== (startKm ?? Math.min(action.startKm, endKm ?? Infinity));
   if (action.kind !== 'close') return false;
-  const paidWhatWasInvoiced = Boolean(invoiceId && action.paid && !paid);
+  const isKnownPayment = paid && paymentMethod === (action.paymentMethod ?? paymentMethod);
+  const paidWhatWasInvoiced = Boolean(invoiceId && action.paid && !isKnownPayment);
   return paidWhatWasInvoiced || action.endKm !== (endKm ?? action.endKm);
 }
 

@@ -12,6 +12,7 @@ import { findOfficeJob } from './views';
 export async function confirmToClient(work: Work, id: string, address: string | null): Promise<{ to: string }> {
   const { tx, caller } = work;
   const job = await findOfficeJob(tx, caller, id);
+  if (job.status === 'cancelled') throw new Problem('job_finished');
   const client = await tx.one<{ email: string | null; language: Language | null }>(
     sql`select email, language from clients where company_id = ${caller.companyId} and id = ${job.clientId}`,
   );

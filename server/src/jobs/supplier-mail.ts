@@ -1,4 +1,5 @@
 import { formatPhone } from '@berlina/domain/core/phone';
+import { isProblem } from '@berlina/domain/core/problem';
 import { pinOf, ROUTE_ENDS, writePin } from '@berlina/domain/jobs/places';
 import type { OfficeJob, SharedJob } from '@berlina/domain/jobs/schemas';
 import { isOpen } from '@berlina/domain/jobs/status';
@@ -7,6 +8,7 @@ import { sql } from '../core/database';
 import type { Work } from '../core/work';
 import type { LetterBlock } from '../mail/letter';
 import { type JobMail, jobMailIn, type MailFact } from './job-mail';
+import { insertHistory } from './sql';
 
 /** Has no client's price or office notes, so that no mail from here can tell them. */
 type PassedJob = SharedJob & Pick<OfficeJob, 'supplierId' | 'supplierCostCents'>;
@@ -54,7 +56,12 @@ async function writeToSupplier(
   const mail = jobMailIn(work.caller.company.language, work);
   const { subject, opening } = mail.texts.supplier[news];
   const blocks = compose(mail);
-  if (email && blocks.length > 0) await mail.send(email, job, subject, [opening, ...blocks]);
+  if (!email || blocks.length === 0) return;
+  await mail.send(email, job, subject, [opening, ...blocks]).catch((error) => {
+    // A trip can't wait for tomorrow's allowance, so the change stands without its mail.
+    if (!isProblem(error, 'mail_limit_reached')) throw error;
+    return insertHistory(work.tx, work.caller, job.id, 'supplierNotMailed', []);
+  });
 }
 
 /** One mail for a job and its repeats. */

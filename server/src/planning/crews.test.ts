@@ -115,6 +115,6 @@ describe('time away', () => {
 
     expect(await fieldsOf({})).toEqual({ driverId: 'driver_or_vehicle_needed' });
     expect(await fieldsOf({ driverId, vehicleId })).toEqual({ driverId: 'driver_or_vehicle_needed' });
-    expect(await fieldsOf({ driverId, ...between(company, 2, 1) })).toEqual({ lastDay: 'ends_before_start' });
+    expect(await fieldsOf({ driverId, ...between(company, 2, 1) })).toEqual({ lastDay: 'last_day_before_first' });
   });
 });

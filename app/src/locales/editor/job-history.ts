@@ -24,6 +24,7 @@ export const jobHistory = inBothLanguages({
       reportAccepted: '%{name} accepted the driver’s report',
       reportDiscarded: '%{name} discarded the driver’s report',
       confirmationSent: '%{name} sent a confirmation',
+      supplierNotMailed: 'The supplier was not emailed, because of the daily limit. Tell them yourself.',
     },
   },
   it: {
@@ -49,6 +50,7 @@ export const jobHistory = inBothLanguages({
       reportAccepted: '%{name} ha accettato il resoconto dell’autista',
       reportDiscarded: '%{name} ha scartato il resoconto dell’autista',
       confirmationSent: '%{name} ha inviato una conferma',
+      supplierNotMailed: 'Email al fornitore non inviata per il limite giornaliero. Avvisalo tu.',
     },
   },
 });

@@ -35,6 +35,7 @@ function invoiceColumns(words: Words, language: Language): SheetColumn<Invoice>[
     { title: words.vatNumber, value: (row) => row.buyer.vatNumber },
     { title: words.taxCode, width: 20, value: (row) => row.buyer.taxCode },
     ...taxColumns(words),
+    { title: words.currency, value: (row) => row.seller.currency },
     { title: words.exemption, value: (row) => row.exemptionCode },
     { title: words.status, value: (row) => words.statuses[row.status] },
     { title: words.dueDate, kind: 'day', value: (row) => row.dueDate },

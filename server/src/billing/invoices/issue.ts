@@ -62,6 +62,8 @@ export async function issue(work: Work, order: IssueOrder): Promise<Invoice> {
   const form = typed ?? (known && { ...formOf(known), version: order.version });
   if (!form) throw new Problem('malformed', { fields: { [clientId ? 'jobIds' : 'clientId']: 'required' } });
   const draft = await writeDraft(work, form, id);
+  // A late toll or an accepted report changes what the jobs come to, and the office agreed to the total that it saw.
+  if (!typed && draft.totalCents !== known?.totalCents) throw new Problem('draft_outdated');
   const invoice = await numberAndFreeze(work, draft, issueDate ?? dayIn(caller.company.timeZone));
   return send && invoice.clientEmail ? mailIssued(work, invoice, null) : invoice;
 }

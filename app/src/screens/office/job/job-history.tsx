@@ -38,6 +38,7 @@ const looks: Record<HistoryKind, { icon: IconName; tone?: Tone }> = {
   reportAccepted: { icon: 'check-all', tone: 'success' },
   reportDiscarded: { icon: 'trash-can-outline', tone: 'neutral' },
   confirmationSent: { icon: 'email-check-outline', tone: 'info' },
+  supplierNotMailed: { icon: 'email-alert-outline', tone: 'warning' },
 };
 
 function HistoryRow({ entry: { kind, memberName, at, changes } }: { entry: HistoryEntry }): ReactElement {

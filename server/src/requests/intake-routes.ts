@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import multipart from '@fastify/multipart';
 import type { RateLimitOptions } from '@fastify/rate-limit';
+import type { FastifyError, FastifyRequest } from 'fastify';
 
 import { Problem } from '@berlina/domain/core/problem';
 import { pasteRequest, postWebsiteForm, uploadEmail } from '@berlina/domain/requests/endpoints';
@@ -65,14 +66,22 @@ function handedInRoutes(server: Server, { db }: Parts): void {
   });
 }
 
+async function multipartFields(request: FastifyRequest): Promise<object[]> {
+  const fields = [];
+  try {
+    for await (const part of request.parts()) {
+      // An attachment is dropped, and the booking kept.
+      if (part.type === 'file') part.file.resume();
+      else fields.push({ [part.fieldname]: part.value });
+    }
+  } catch (error) {
+    throw new Problem((error as FastifyError).statusCode === 413 ? 'too_large' : 'malformed');
+  }
+  return fields;
+}
+
 function websiteFormRoutes(server: Server, { db }: Parts): void {
-  server.register(multipart, {
-    attachFieldsToBody: 'keyValues',
-    limits: { parts: 100, fieldSize: MAX_FORM_BYTES },
-    throwFileSizeLimit: false,
-    // An attachment is dropped, and the booking kept.
-    onFile: ({ file }) => void file.resume(),
-  });
+  server.register(multipart, { limits: { parts: 100, fieldSize: MAX_FORM_BYTES }, throwFileSizeLimit: false });
   server.addHook('onRequest', async (_request, reply) => void reply.headers(OPEN_TO_ANY_SITE));
   server.options(postWebsiteForm.url, { config: postWebsiteForm.config }, (_request, reply) =>
     reply.status(204).send(),
@@ -82,12 +91,14 @@ function websiteFormRoutes(server: Server, { db }: Parts): void {
     ...postWebsiteForm,
     bodyLimit: MAX_FORM_BYTES,
     config: { ...postWebsiteForm.config, rateLimit: perVisitorAndCompany(60) },
-    handler: async ({ params, body, headers }, reply) => {
+    handler: async (request, reply) => {
+      const { params, headers } = request;
       const { companyId, slug } = await db.one<{ companyId: string; slug: string }>(
         sql`select company_id, slug from booking_addresses where form_key = ${params.key}`,
       );
       const addressee = await findAddressee(db, companyId);
-      await storeRequest(db, addressee, formArrival(body, addressee));
+      const posted = request.isMultipart() ? await multipartFields(request) : request.body;
+      await storeRequest(db, addressee, formArrival(posted, addressee));
       const isVisitor = headers.accept?.includes('text/html');
       return isVisitor ? reply.redirect(`/book/${slug}/sent`, 303) : { received: true };
     },

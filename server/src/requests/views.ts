@@ -85,7 +85,7 @@ export async function lockRequest(tx: Db, caller: Caller, id: string): Promise<S
   return findRequest(tx, caller, id);
 }
 
-const sortKey = z.tuple([z.iso.datetime().startsWith('2'), z.guid()]);
+const sortKey = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), z.guid()]);
 
 export async function searchRequests(
   db: Db,

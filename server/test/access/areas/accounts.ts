@@ -40,7 +40,7 @@ export const area: Area = {
       sample(accounts.signOut),
       sample(accounts.updateProfile, { body: { name: 'Renamed' } }),
       sample(accounts.changePassword, { body: { ...proof, newPassword: DEMO_PASSWORD } }),
-      sample(inviteMember, { body: { ...invite, name: 'Someone new' } }),
+      sample(inviteMember, { body: { ...invite, name: 'Someone new', email: 'new@example.test' } }),
       sample(resendInvite, invited),
       sample(createInviteLink, invited),
       sample(revokeInvite, invited),

@@ -31,6 +31,7 @@ export const area: Area = {
       sample(uploadReceipt, { ...receipt, raw: new Blob([tinyPng], { type: 'image/png' }) }),
       sample(sendLocations, { body: { jobId: params.id, lat: 45.46, lng: 9.19, at: tap().at } }),
       sample(getLastPosition, { params }),
+      sample(startJob, { params: await addAssignedJob(), body: { ...tap(), ...report } }),
       ...Object.values(actionEndpoints).map((endpoint) => sample(endpoint, { params, body: { ...tap(), ...report } })),
     ];
   },

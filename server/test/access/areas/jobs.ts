@@ -27,7 +27,7 @@ export const area: Area = {
     return [
       sample(listJobsOfDay, { query: { date: job.pickupAt.slice(0, 10) } }),
       sample(getJob, { params }),
-      sample(createJob, { body: job }),
+      sample(createJob, { body: { ...job, overrideConflicts: true } }),
       sample(updateJob, { params, body: job }),
       sample(cancelJob, { params, body: {} }),
       sample(amendCancellation, { params: cancelled, body: {} }),

@@ -19,7 +19,9 @@ export function tidyText(text: string): string {
 
 export function readMessage(message: Message, context: ReadingContext): Reading {
   const thread = threadOf({ ...message, body: tidyText(message.body.slice(0, MAX_KEPT_CHARACTERS)) }, context);
-  const found = { ...readTrip(thread.sources), ...readContact(thread.parts, thread.sources) };
+  const trip = readTrip(thread.sources);
+  const places = [trip.pickup, trip.dropoff].flatMap((place) => place?.value ?? []);
+  const found = { ...trip, ...readContact(thread.parts, thread.sources, places) };
   const fields = parsedRequest.keyof().options;
   const parsed = parsedRequest.parse(Object.fromEntries(fields.map((field) => [field, found[field]?.value ?? null])));
   const customer = thread.parts.map((part) => part.author).find((author) => !isOwn(author, context.ownAddresses));

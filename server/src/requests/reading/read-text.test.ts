@@ -25,6 +25,9 @@ describe('dates, in a message of Wednesday 13 January 2027', () => {
     ['Da Piazza 20 Settembre 3 a Ciampino', { date: null, pickup: 'Piazza 20 Settembre 3' }],
     ['A car from Via Maggio 15', { date: null, pickup: 'Via Maggio 15' }],
     ['Please answer by 20 January. We need a car on 2 February.', { date: '2027-02-02' }],
+    ['We come in March, and need a car on the 9th', { date: '2027-03-09' }],
+    ['Ordine n. 41 del 13/01/27\n\nAuto per sab 6 feb', { date: '2027-02-06' }],
+    ['We fly on 3 March and land at Linate the next morning at 7:05', { date: '2027-03-04', time: '07:05' }],
   ]);
 });
 
@@ -37,6 +40,11 @@ describe('times', () => {
     ['Da via Dante 4 a Fiumicino, il volo parte alle 11.20', { time: null }],
     ['We land at Pisa airport at 13:05 on BA602', { time: '13:05', flight: 'BA602' }],
     ['We land at Pisa airport at 13:05, so meet us at 13:45', { time: '13:45' }],
+    ['Collect us at ten to eight. We have a table at 8.30pm.', { time: '19:50' }],
+    ['Un van dalle 8.30 alle 18', { time: '08:30' }],
+    ['08:10 Departure from Via Po 2\n09:00 Meeting', { time: '08:10' }],
+    ['A car from FCO\n2 AZ 205 Y 09APR 5 LHRFCO HK1 0650 1025', { time: '10:25', phone: null }],
+    ['A car on 4 May. Please reply by 2 May 12:00.', { time: null }],
   ]);
 });
 
@@ -48,6 +56,9 @@ describe('what is in doubt stays blank', () => {
     ['A car next Friday', { date: null }],
     ['A car at 4 from Via Roma 1 to Hotel Aurora', { time: null }],
     ['Ritiro tra le 9 e le 10', { time: null }],
+    ['Siamo a Roma dal 10 al 15 marzo e ci servirà un van', { date: null }],
+    ['We are 2 adults and 3 littluns', { passengers: null }],
+    ['A car for me, my wife, and my in-laws', { passengers: null }],
     ['Saremo 3 o 4 persone', { passengers: null }],
     ['Collect us from our hotel in Rome', { pickup: null }],
     ['Pickup: to be confirmed', { pickup: null }],
@@ -62,6 +73,9 @@ describe('places', () => {
       'We arrive at Ciampino on FR3072 from Stansted and are staying at Villa Flora in Tivoli.',
       { pickup: 'Ciampino', dropoff: 'Villa Flora in Tivoli' },
     ],
+    ['Da Via Natale Battaglia 6 a Via del Corso 12', { pickup: 'Via Natale Battaglia 6', dropoff: 'Via del Corso 12' }],
+    ['Collect me at Piazza Leonardo da Vinci 32, La Spezia', { pickup: 'Piazza Leonardo da Vinci 32, La Spezia' }],
+    ['From\tTo\nHotel Aurora\tLinate', { pickup: 'Hotel Aurora', dropoff: 'Linate' }],
     ['Partenza: Corso Italia 9, Lecce\nArrivo: Otranto', { pickup: 'Corso Italia 9, Lecce', dropoff: 'Otranto' }],
   ]);
 });
@@ -71,6 +85,14 @@ describe('people', () => {
     ['2 adults, 2 children and a baby, with 1 child seat', { passengers: 5 }],
     ['Adults: 2 Children: 1', { passengers: 3 }],
     ['Siamo io e mia moglie', { passengers: 2 }],
+    ['8 pax + guida', { passengers: 9 }],
+    ['3 people and 2 kids', { passengers: 5 }],
+    ['2 persone + 2 valigie', { passengers: 2 }],
+    ['My three brothers and I need a van', { passengers: 4 }],
+    ['Passengers: Ann Lee, Tom Lee', { passengers: 2, name: 'Ann Lee' }],
+    ['Il tenore Pavel Novak atterra domani.\n\nSaluti\nAnna Neri', { name: 'Pavel Novak' }],
+    ['Transfer per Baia Verde alle 9', { name: null }],
+    ['Our host is on 347 1234567, we are on +44 7400 123456', { phone: '+447400123456' }],
     ['Auto per il dott. Ferri Giorgio, cell. 347 1234567', { name: 'Giorgio Ferri', phone: '+393471234567' }],
     ['Dear Mr Bruno, a car please.\n\nRegards,\nAnn Lee\nFax +39 06 4549 2210', { name: 'Ann Lee', phone: null }],
   ]);
@@ -82,6 +104,8 @@ describe('return trips', () => {
       'Sabato ore 19 da via Po 2 al Teatro Regio, ritorno a mezzanotte',
       { returnDate: '2027-01-17', returnTime: '00:00' },
     ],
+    ['Friday at 8pm from Via Po 2 to Teatro Regio, and back around 11.15', { time: '20:00', returnTime: '23:15' }],
+    ['Domani vogliono rientrare: ritiro alle 23 in Via Po 2', { time: '23:00', returnTime: null }],
     [
       'A car on 5 March at 9am from Via Po 2. Back on Sunday at 6pm.',
       { returnDate: '2027-03-07', returnTime: '18:00' },
@@ -98,6 +122,9 @@ test.each([
   ['Could you move the pickup to 10:30?', 'change'],
   ['My flight was cancelled, so I need a car today at 3pm from Via Po 2', 'booking'],
   ['A car tomorrow from Via Po 2, please. If we have to cancel, is there a fee?', 'booking'],
+  ['Please disregard my request for the 20th', 'cancellation'],
+  ['On Friday we go to Hotel Aurora rather than Asti. Same flight.', 'change'],
+  ['Ho cambiato numero. Mi serve una macchina venerdì alle 9 da Via Po 2 a Caselle.', 'booking'],
   ['In allegato la fattura di dicembre', 'other'],
 ])('%j is of the kind %s', (text, kind) => {
   expect(read(text).kind).toBe(kind);

@@ -1,10 +1,11 @@
 import type { ParsedRequest, RequestKind } from '@berlina/domain/requests/reading';
 
+import { before } from '../mentions/surroundings';
 import { isMachine } from '../message/customer';
 import { fieldsLabelled } from '../message/passage';
 import type { Message, Thread } from '../message/thread';
-import { before } from '../mentions/surroundings';
-import { matchesOf, wordIn } from '../patterns';
+import { anyOf, matchesOf, wordIn } from '../patterns';
+import { CUES } from '../vocabulary/cues';
 import * as intents from '../vocabulary/intents';
 import { THANKS } from '../vocabulary/mail';
 
@@ -14,57 +15,119 @@ const CHANGES = wordIn(intents.CHANGES);
 const CHANGE_SUBJECT = wordIn(intents.CHANGE_SUBJECT);
 const CONTRASTS = wordIn(intents.CONTRASTS);
 const ALREADY_BOOKED = wordIn(intents.ALREADY_BOOKED);
+const REPLACES = wordIn(intents.REPLACES);
+const REST_UNCHANGED = wordIn(intents.REST_UNCHANGED);
 const SUPPOSING = wordIn(intents.SUPPOSING);
 const AUTOMATIC_SUBJECT = wordIn(intents.AUTOMATIC_SUBJECT);
 const OFFICE_MATTER = wordIn(intents.OFFICE_MATTER);
+const SUPPLIERS_MATTER = wordIn(intents.SUPPLIERS_MATTER);
 const THANKING = wordIn(THANKS);
 const ACCEPTS = wordIn(intents.ACCEPTS);
 const CONFIRMATION = wordIn(intents.CONFIRMATION);
 const ASKS = wordIn(intents.ASKS);
+const ASKS_FOR_A_CAR = wordIn(`${intents.ASKS} (?:di )?(?:an?|another|una?|un'altra)[ ']${CUES.vehicle}`);
+const ORDERS = wordIn(
+  anyOf`book, reserve, arrange, needs?, prenot[a-z]{1,7}, serv(?:e|irebbe), (?:an?|another|una?|altra)[ ']${CUES.vehicle}, ${CUES.collect}, ${CUES.arrive}`,
+);
 const ABOUT_A_TRIP = wordIn(intents.ABOUT_A_TRIP);
+
+/** What the customer's side wrote this time, and how much of a trip was read from it. */
+interface Evidence {
+  trip: ParsedRequest;
+  isReply: boolean;
+  /** A reply's subject was written for an earlier message, so it is in neither of these. */
+  ownSubject: string;
+  words: string;
+  /** Of date, time, pickup, drop-off, passengers and flight. */
+  details: number;
+  namesDay: boolean;
+  goesSomewhere: boolean;
+  isComingTrip: boolean;
+  isForm: boolean;
+  asks: boolean;
+}
+
+function evidenceOf({ parts, subject, isReply }: Thread, trip: ParsedRequest): Evidence {
+  const bodies = parts.filter((part) => part.origin !== 'quoted').map((part) => part.body);
+  const ownSubject = isReply ? '' : subject.folded;
+  const words = [ownSubject, ...bodies.map((body) => body.folded)].join('\n');
+  const details = [trip.date, trip.time, trip.pickup, trip.dropoff, trip.passengers, trip.flight].filter(
+    Boolean,
+  ).length;
+  const goesSomewhere = Boolean(trip.pickup ?? trip.dropoff ?? trip.flight);
+  const hasFields = bodies.some(
+    (body) => [...fieldsLabelled(body, 'pickup'), ...fieldsLabelled(body, 'phone')].length > 0,
+  );
+  return {
+    trip,
+    isReply,
+    ownSubject,
+    words,
+    details,
+    namesDay: bodies.some((body) => body.dates.length > 0),
+    goesSomewhere,
+    isComingTrip: goesSomewhere && trip.date !== null,
+    isForm: details >= 2 && hasFields,
+    asks: ASKS.test(words),
+  };
+}
 
 function states(intent: RegExp, folded: string): boolean {
   return matchesOf(intent, folded).some((match) => !SUPPOSING.test(before(folded, match).slice(-40)));
 }
 
-/** In doubt it is a booking, since one that lands under "Other" may be seen too late. */
-export function readKind({ automation, sender }: Message, thread: Thread, parsed: ParsedRequest): RequestKind {
-  const subject = thread.subject.folded;
-  if (automation === 'reply' || AUTOMATIC_SUBJECT.test(subject)) return 'other';
-
-  const bodies = thread.parts.filter((part) => part.origin !== 'quoted').map((part) => part.body);
-  const words = [thread.isReply ? '' : subject, ...bodies.map((body) => body.folded)].join('\n');
-  const details = [parsed.date, parsed.time, parsed.pickup, parsed.dropoff, parsed.passengers, parsed.flight].filter(
-    Boolean,
-  ).length;
+function isAutomatic({ automation, sender }: Message, thread: Thread, { isForm, details, words }: Evidence): boolean {
+  if (automation === 'reply' || AUTOMATIC_SUBJECT.test(thread.subject.folded)) return true;
   // Forms and marketplaces send through the same services as newsletters.
-  const isForm =
-    details >= 2 &&
-    bodies.some((body) => fieldsLabelled(body, 'pickup').length + fieldsLabelled(body, 'phone').length > 0);
-  if (automation === 'bulk' && !isForm && details < 5) return 'other';
+  if (isForm) return false;
+  if (automation === 'bulk' && details < 5) return true;
+  return isMachine(thread.parts[0]?.author ?? sender) && details < 4 && !ABOUT_A_TRIP.test(words);
+}
 
-  const isNotice = isMachine(thread.parts[0]?.author ?? sender) && !isForm && details < 4;
-  if (isNotice && !ABOUT_A_TRIP.test(words)) return 'other';
+/** "At 10 instead" changes a booking, but a whole new trip may also be wanted "instead of the train". */
+function impliesChange({ words, isReply, trip }: Evidence): boolean {
+  if (!CONTRASTS.test(words)) return false;
+  if (isReply || (REPLACES.test(words) && REST_UNCHANGED.test(words))) return true;
+  if (trip.pickup && trip.dropoff) return false;
+  return ALREADY_BOOKED.test(words) || !(trip.pickup ?? trip.dropoff);
+}
 
+function isChange(evidence: Evidence): boolean {
+  const { words, ownSubject, details, namesDay, isReply } = evidence;
+  // "My meeting has moved, so I need a car from A to B" changes nothing that was booked.
+  const isNewTrip = ASKS_FOR_A_CAR.test(words) && details >= 4 && !ALREADY_BOOKED.test(words) && !REPLACES.test(words);
+  if (isNewTrip && !CHANGE_SUBJECT.test(ownSubject)) return false;
+  const concernsTrip = details > 0 || namesDay || isReply || ABOUT_A_TRIP.test(words);
+  return concernsTrip && (states(CHANGES, words) || impliesChange(evidence) || CHANGE_SUBJECT.test(ownSubject));
+}
+
+function isOfficeMatter({ trip, words, ownSubject, details, asks, goesSomewhere, isComingTrip }: Evidence): boolean {
+  const saysWhoTravels = Boolean(trip.passengers ?? trip.flight);
+  if (SUPPLIERS_MATTER.test(words) && !saysWhoTravels && !asks) return true;
+  if (OFFICE_MATTER.test(ownSubject) && !saysWhoTravels && !ORDERS.test(words)) return true;
+  if (asks && (isComingTrip || (goesSomewhere && details >= 3))) return false;
+  // A full booking may well mention its invoice, so only its subject can speak against it.
+  return OFFICE_MATTER.test(isComingTrip && details >= 4 ? ownSubject : words) && details < 5;
+}
+
+function onlyThanks({ isReply, words, asks }: Evidence): boolean {
+  return isReply && THANKING.test(words) && !asks && !ACCEPTS.test(words) && !/[\d?]/.test(words);
+}
+
+/** In doubt it is a booking, since one that lands under "Other" may be seen too late. */
+export function readKind(message: Message, thread: Thread, trip: ParsedRequest): RequestKind {
+  const evidence = evidenceOf(thread, trip);
+  const { words, details, asks, isComingTrip, namesDay } = evidence;
+  const subject = thread.subject.folded;
+
+  if (isAutomatic(message, thread, evidence)) return 'other';
   if (states(CANCELS, words) || CANCELLATION_SUBJECT.test(subject)) return 'cancellation';
-  const contrasts =
-    CONTRASTS.test(words) &&
-    (parsed.pickup && parsed.dropoff && !thread.isReply
-      ? false
-      : thread.isReply || ALREADY_BOOKED.test(words) || !(parsed.pickup ?? parsed.dropoff));
-  if (states(CHANGES, words) || contrasts || (!thread.isReply && CHANGE_SUBJECT.test(subject))) {
-    if (details > 0 || thread.isReply || ABOUT_A_TRIP.test(words)) return 'change';
-  }
+  if (isChange(evidence)) return 'change';
+  if (evidence.isForm) return 'booking';
+  if (isOfficeMatter(evidence) || onlyThanks(evidence)) return 'other';
 
-  const asks = ASKS.test(words);
-  const goesSomewhere = Boolean(parsed.pickup ?? parsed.dropoff ?? parsed.flight);
-  const isComingTrip = goesSomewhere && parsed.date !== null;
-  if (isForm || (asks && isComingTrip)) return 'booking';
-  if (OFFICE_MATTER.test(isComingTrip && details >= 4 ? subject : words) && !(asks && goesSomewhere && details >= 3))
-    return 'other';
-  if (thread.isReply && THANKING.test(words) && !asks && !ACCEPTS.test(words) && !/[\d?]/.test(words)) return 'other';
   const answersConfirmation = thread.isReply && CONFIRMATION.test(subject);
-  if (answersConfirmation && !(isComingTrip && bodies.some((body) => body.dates.length > 0))) return 'change';
+  if (answersConfirmation && !(isComingTrip && (namesDay || asks))) return 'change';
   const signs = details + Number(asks) + Number(ABOUT_A_TRIP.test(words));
   return signs >= 2 ? 'booking' : 'other';
 }

@@ -11,7 +11,8 @@ import { FLYING } from '../vocabulary/flights';
 import { STREET } from '../vocabulary/places';
 import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
 import { readDate } from './date';
-import { type Ends, readTime } from './time';
+import { END_OF_NIGHT, firstAfter } from './time/half-day';
+import { type Ends, readTime } from './time/read-time';
 
 interface FirstLeg extends Ends {
   date: string | undefined;
@@ -23,7 +24,6 @@ const ON_LATER_DAY = wordIn(LATER_DAY);
 const RETURNING = wordIn(RETURN);
 const FLIES = wordIn(FLYING);
 const STREET_WORD = wordIn(anyOf`${STREET}, hotel`);
-const END_OF_NIGHT = '05:00';
 
 /** A second trip to somewhere else is no return. */
 function leadsBack(words: string, { from = '', to = '' }: FirstLeg): boolean {
@@ -42,19 +42,24 @@ export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string
     .join('\n');
   if (!leadsBack(words, first)) return { date: undefined, time: undefined };
 
-  const time = readTime(source, onReturn(source, source.times), { from: first.to, to: first.from });
   // "Back on Sunday" counts from the way out.
   const dates = onReturn(source, source.dates).map((date) => {
     if (!first.date || date.form === 'relative') return date;
     return { ...date, value: datesIn(source.folded.slice(date.start, date.end), first.date)[0]?.value ?? null };
   });
+  const isSameOuting =
+    dates.every(({ value }) => value === first.date) && !ON_NEXT_DAY.test(words) && !ON_LATER_DAY.test(words);
+  const times = onReturn(source, source.times).map((time) =>
+    isSameOuting && first.time ? firstAfter(first.time, time) : time,
+  );
+  const time = readTime(source, times, { from: first.to, to: first.from });
   const date = readDate(source, dates, time);
   if (!time || !first.date) return { date, time };
 
   const isEarlier = first.time !== undefined && time.value <= first.time;
   if (date === null || (date && date.value !== first.date)) return { date, time };
 
-  if (ON_NEXT_DAY.test(words) || (isEarlier && time.value < END_OF_NIGHT))
+  if (ON_NEXT_DAY.test(words) || ((isEarlier || !first.time) && time.value < END_OF_NIGHT))
     return { date: { ...time, value: shiftDay(first.date, 1) }, time };
   if (isEarlier) return { date, time: null };
   return { date: date ?? (ON_LATER_DAY.test(words) ? null : { ...time, value: first.date }), time };

@@ -4,24 +4,27 @@ import type { TimeMention } from '../mentions/times';
 import { pattern } from '../patterns';
 import { LATE_DAY } from '../vocabulary/calendar';
 import { readDate } from './date';
-import { readPassengers } from './passengers';
+import { readPassengers } from './passengers/read-passengers';
 import { readReturn } from './return-trip';
 import { readRoute } from './route/read-route';
-import { readTime } from './time';
+import { afterNoon, END_OF_NIGHT } from './time/half-day';
+import { readTime } from './time/read-time';
 
 type TextField = 'date' | 'time' | 'pickup' | 'dropoff' | 'flight' | 'returnDate' | 'returnTime';
 type Trip = Record<TextField, Found<string> | null> & { passengers: Found<number> | null };
 
 /** "Tonight" in the subject settles a "7.30" in the body. */
-const SAID_OF_LATE_DAY = pattern`^(?:[a-z]{4,9} )?${LATE_DAY}\b`;
+const SAID_OF_LATE_DAY = pattern`^(?:[a-z]{4,9} )?(?<part>${LATE_DAY}|night)\b`;
 
-function afterNoon(time: TimeMention): TimeMention {
-  const hour = Number(time.value.slice(0, 2));
-  return time.isBare && hour < 12 ? { ...time, isBare: false, value: `${hour + 12}${time.value.slice(2)}` } : time;
+function lateDayPartIn(scans: Scan[]): string | undefined {
+  return scans
+    .flatMap((source) => onFirstLeg(source, source.dates).map(({ start, end }) => source.folded.slice(start, end + 12)))
+    .map((words) => SAID_OF_LATE_DAY.exec(words)?.groups?.part)
+    .find(Boolean);
 }
 
 /** Each field comes from the first of the sources that speaks of it. */
-export function readTrip(scans: Scan[]): Trip {
+function readLegs(scans: Scan[]): Trip {
   const routed = scans.map((source) => ({ ...source, route: readRoute(source) }));
   const pickup = firstAnswer(routed, ({ route }) => route.pickup);
   const dropoff = firstAnswer(routed, ({ route }) =>
@@ -29,18 +32,12 @@ export function readTrip(scans: Scan[]): Trip {
   );
   const ends = { from: pickup?.value, to: dropoff?.value };
 
-  const isTonight = scans.some((source) =>
-    onFirstLeg(source, source.dates).some(({ start, end }) =>
-      SAID_OF_LATE_DAY.test(source.folded.slice(start, end + 12)),
-    ),
-  );
+  const dayPart = lateDayPartIn(scans);
+  const inDayPart = (time: TimeMention): TimeMention =>
+    !dayPart || (dayPart === 'night' && time.value < END_OF_NIGHT) ? time : afterNoon(time);
   const sources = scans.map((source) => ({
     ...source,
-    time: readTime(
-      source,
-      onFirstLeg(source, source.times).map((time) => (isTonight ? afterNoon(time) : time)),
-      ends,
-    ),
+    time: readTime(source, onFirstLeg(source, source.times).map(inDayPart), ends),
   }));
   const time = firstAnswer(sources, (source) => source.time);
   const known = scans.flatMap((source) => onFirstLeg(source, source.dates));
@@ -59,4 +56,11 @@ export function readTrip(scans: Scan[]): Trip {
     returnDate: firstAnswer(returns, ({ back }) => back.date),
     returnTime: firstAnswer(returns, ({ back }) => back.time),
   };
+}
+
+export function readTrip(scans: Scan[]): Trip {
+  const trip = readLegs(scans);
+  // "They need taking back at 11", with no way out described, is the only leg.
+  const isOnlyWayBack = trip.returnTime && !trip.time && !trip.pickup && !trip.dropoff;
+  return isOnlyWayBack ? readLegs(scans.map((source) => ({ ...source, returnStretches: [] }))) : trip;
 }

@@ -4,7 +4,7 @@ import { isExists } from 'date-fns';
 import { daysBetween, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
 import type { Found } from '../message/passage';
-import { exactly, type Match, MAX_MENTIONS, matchesOfAny, pattern, wordIn } from '../patterns';
+import { exactly, hide, type Match, MAX_MENTIONS, matchesOfAny, pattern, wordIn } from '../patterns';
 import { LATE_DAY, MONTH, MORNING, NEAR_DAYS, NEXT_WEEK, PAST, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
@@ -14,6 +14,8 @@ export interface DateMention extends Found<string | null> {
   /** How much the words say: "4 May", "the 4th", "Tuesday" or "tomorrow". */
   form: 'full' | 'day' | 'weekday' | 'relative';
   weekday?: number;
+  /** Of the month, when the month isn't given. */
+  day?: number;
 }
 
 const FULL_WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
@@ -23,29 +25,32 @@ const DAY = String.raw`(?<day>[0-3]?\d|primo)(?:st|nd|rd|th|°|º)?`;
 const YEAR = String.raw`(?:,?[ -]?(?<year>20[2-3]\d|(?<!\d[a-z]{3} )(?:19\d|20[01])\d)\b|(?<=\d-?[a-z]{3})-?(?<shortYear>\d\d)\b)?`;
 const NOT_A_COUNT = String.raw`(?![a-z\d]|[:.,/]\d| ?(?:[ap]\.?m|${PEOPLE}|${ADULTS}|(?!ore )${EQUIPMENT}|floor|piano)\b)`;
 
-const FORMS = [
-  pattern`${START}(?<year>20\d\d)[-/.](?<month>[01]?\d)[-/.]${DAY}(?!\d)`,
-  pattern`${START}${DAY}(?<mark>[-/.])(?<month>[0-3]?\d)\k<mark>(?:(?<year>20\d\d)|(?<shortYear>\d\d))(?!\d|[/.]\d)`,
-  pattern`${START}${DAY}(?:\.? |-| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
-  pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
-  pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
-  pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the) ${DAY}[.-](?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
-  pattern`\b${WEEKDAY},? (?:(?:${MORNING}|${LATE_DAY}|prossimo) )?\(?(?:the )?${DAY}${NOT_A_COUNT}`,
-  pattern`\b(?:il |del |(?:del)?l'|giorno |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
-  pattern`\b(?<near>${NEAR_DAYS.join('|')})\b`,
-  pattern`\b(?:in|tra|fra) (?<ahead>\d\d?|${NUMBER_WORD}) (?:days|giorni)\b`,
-  pattern`\b(?<weekday>${FULL_WEEKDAY})(?![a-z])`,
-  pattern`\b${WEEKDAY}(?=\.? (?:at |alle |ore |h ?)?\d)`,
-];
+/** Each under an example. Where two overlap, the earlier wins. */
+const FORMS = Object.values({
+  '2027-05-04': pattern`${START}(?<year>20\d\d)[-/.](?<month>[01]?\d)[-/.]${DAY}(?!\d)`,
+  '04/05/2027': pattern`${START}${DAY}(?<mark>[-/.])(?<month>[0-3]?\d)\k<mark>(?:(?<year>20\d\d)|(?<shortYear>\d\d))(?!\d|[/.]\d)`,
+  '4 May': pattern`${START}${DAY}(?:\.? |-| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
+  'May 4': pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
+  '4/5': pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
+  'il 4.05': pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the|(?<!\d )am) ${DAY}[.-](?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
+  'on 4.5.': pattern`\b(?:${WEEKDAY},?|on|on the|am) ${DAY}\.(?<month>[1-9])\.(?!\d)`,
+  'Tuesday 4': pattern`\b${WEEKDAY},? (?:(?:${MORNING}|${LATE_DAY}|prossimo) )?\(?(?:the )?${DAY}${NOT_A_COUNT}`,
+  'the 4th': pattern`\b(?:il |del |(?:del)?l'|giorno |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
+  tomorrow: pattern`\b(?<near>${NEAR_DAYS.join('|')})\b`,
+  'in 3 days': pattern`\b(?:in|tra|fra) (?<ahead>\d\d?|${NUMBER_WORD}) (?:days|giorni)\b`,
+  Tuesday: pattern`\b(?<weekday>${FULL_WEEKDAY})(?![a-z])`,
+  'Tue at 9': pattern`\b${WEEKDAY}(?=\.? (?:at |alle |ore |h ?)?\d)`,
+});
 
 const WEEKDAY_NAMES = WEEKDAYS.map((full, index) => exactly(`(?:${full}|${SHORT_WEEKDAYS[index]})`));
 const NEAR_DAY_NAMES = NEAR_DAYS.map(exactly);
+const LONE_MONTH = pattern`(?<!\b(?:was|were|drove|took|did|as|like|come(?= a)|stat[oaie])\b.{0,30})\b(?:in|ad?|this|next|\d\d?-\d\d?) (?<monthName>${MONTH})\b(?<=[a-z]{4}|in may)`;
 const IN_NEXT_WEEK = wordIn(NEXT_WEEK);
 const NOT_COMING = pattern`\b${PAST} §|§ (?:scors|passat)[oa]`;
 /** A day without a year that has just gone by is a slip or a past trip, not next year's. */
 const MAX_DAYS_AHEAD = 320;
 
-function weekdayOf(day: string): number {
+export function weekdayOf(day: string): number {
   return new Date(day).getUTCDay();
 }
 
@@ -98,7 +103,9 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
   if (day) {
     const date = calendarDay(match, today);
     const contradictsItself = date && weekdayName && weekdayOf(date) !== weekday;
-    return [{ start, end, form: (month ?? monthName) ? 'full' : 'day', value: contradictsItself ? null : date }];
+    const value = contradictsItself ? null : date;
+    if (month ?? monthName) return [{ start, end, form: 'full', value }];
+    return [{ start, end, form: 'day', value, day: Number(day), weekday: weekdayName ? weekday : undefined }];
   }
   const sentence = `${before(folded, match)}§${after(folded, match)}`;
   return NOT_COMING.test(sentence)
@@ -107,7 +114,15 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
 }
 
 export function datesIn(folded: string, today: string): DateMention[] {
-  return matchesOfAny(FORMS, folded)
-    .slice(0, MAX_MENTIONS)
-    .flatMap((match) => mentionOf(match, folded, today));
+  const matches = matchesOfAny(FORMS, folded);
+  // "We come in March, and land on the 9th."
+  const monthName = LONE_MONTH.exec(hide(folded, matches))?.groups?.monthName;
+  return matches.slice(0, MAX_MENTIONS).flatMap((match) => {
+    const { groups } = match;
+    const inThatMonth =
+      monthName && groups.day && !(groups.month ?? groups.monthName)
+        ? mentionOf({ ...match, groups: { ...groups, monthName } }, folded, today)
+        : [];
+    return inThatMonth[0]?.value ? inThatMonth : mentionOf(match, folded, today);
+  });
 }

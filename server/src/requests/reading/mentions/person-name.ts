@@ -2,16 +2,17 @@ import type { Found } from '../message/passage';
 import type { Author } from '../message/sections';
 import { anyOf, exactly, foldInPlace, matchesOf, pattern, wordIn, wordsOf } from '../patterns';
 import { WEEKDAYS } from '../vocabulary/calendar';
-import { GIVEN_NAME } from '../vocabulary/given-names';
+import { GIVEN_NAME, SURNAME_TOO } from '../vocabulary/given-names';
 import { FAREWELL } from '../vocabulary/mail';
 import { NUMBER_WORD } from '../vocabulary/numbers';
-import { ADULTS, ORGANISATION, PEOPLE, SURNAME_LINK, TITLE } from '../vocabulary/people';
+import { ADULTS, ORGANISATION, PEOPLE, SHORT_TITLE, SURNAME_LINK, TITLE } from '../vocabulary/people';
 import { AIRPORT, PLAIN_WORD, STREET } from '../vocabulary/places';
 
 const REACH = 80;
 const MAX_WORDS = 5;
-const TITLES = pattern`^(?:i\. ?a\. )?(?:${TITLE}(?:\. ?| )(?:(?:and|&|e) )?){0,3}`;
+const TITLES = pattern`^(?:i\. ?a\. )?(?:(?:${TITLE} |${SHORT_TITLE}\. ?)(?:(?:and|&|e) )?){0,3}`;
 const A_GIVEN_NAME = exactly(GIVEN_NAME);
+const A_SURNAME_TOO = exactly(SURNAME_TOO);
 const LINK = exactly(SURNAME_LINK);
 const NO_NAME = exactly(anyOf`${PLAIN_WORD}, ${TITLE}, ${WEEKDAYS.join('|')}`);
 /** Where a name is known to stand, "Will Price" is one. */
@@ -19,7 +20,7 @@ const NEVER_A_NAME = exactly(
   anyOf`${TITLE}, ${PEOPLE}, ${ADULTS}, ${NUMBER_WORD}, and, with, con, the, tel, cell, mob, via, tbc, tba, just, only, solo, same, yes`,
 );
 const NO_PERSON = wordIn(
-  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^(?:il|the), ^${FAREWELL}, ${AIRPORT}, airport, aeroporto, station, stazione`,
+  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^(?:il|the|san|santa), ^${FAREWELL}, ${AIRPORT}, freccia[a-z]{0,7}, trenitalia, airways, airlines, ryanair, easyjet, airport, aeroporto, station, stazione`,
 );
 
 function capitalised(name: string): string {
@@ -28,8 +29,12 @@ function capitalised(name: string): string {
 
 function givenNameFirst(name: string): string {
   const words = name.split(' ');
-  const isGiven = words.map((word) => A_GIVEN_NAME.test(foldInPlace(word)));
-  return isGiven.indexOf(true) === words.length - 1 ? [...words.slice(-1), ...words.slice(0, -1)].join(' ') : name;
+  const folded = words.map(foldInPlace);
+  const isLast = folded.findIndex((word) => A_GIVEN_NAME.test(word)) === words.length - 1;
+  const followsLink = LINK.test(folded.at(-2) ?? '');
+  return isLast && !followsLink && !A_SURNAME_TOO.test(folded.at(-1) ?? '')
+    ? [...words.slice(-1), ...words.slice(0, -1)].join(' ')
+    : name;
 }
 
 /** The name that starts at `from`, without its title. */
@@ -51,7 +56,9 @@ export function personNameAt(text: string, from: number, isKnownName = false): F
       (isKnownName && (folded.length > 2 || end === start) ? NEVER_A_NAME : NO_NAME).test(folded)
     )
       break;
-    end = start + word.end;
+    const isPossessive = folded.endsWith("'s");
+    end = start + word.end - (isPossessive ? "'s".length : 0);
+    if (isPossessive) break;
   }
   const name = text.slice(start, end);
   if (!/^\p{Lu}|^v[ao]n /u.test(name) || NO_PERSON.test(foldInPlace(name))) return undefined;
@@ -79,4 +86,8 @@ export function senderName({ name, email }: Author): string | undefined {
 
 export function isFullName(name: string | undefined): name is string {
   return name?.includes(' ') ?? false;
+}
+
+export function hasGivenName(name: string): boolean {
+  return wordsOf(name).some((word) => A_GIVEN_NAME.test(word));
 }

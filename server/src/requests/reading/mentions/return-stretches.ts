@@ -1,7 +1,7 @@
 import type { Found, Passage } from '../message/passage';
 import { matchesOf, pattern, type Span, wordIn } from '../patterns';
 import { RETURN, SECOND_LEG } from '../vocabulary/cues';
-import { after, before, cuesBefore, isWithin, sentenceAround } from './surroundings';
+import { after, before, cuesBefore, cuesIn, isWithin, paragraphAround, sentenceAround } from './surroundings';
 
 interface Moments {
   dates: Found<string | null>[];
@@ -11,13 +11,14 @@ interface Moments {
 const RETURN_WORD = wordIn(RETURN);
 const OPENER = pattern`\b${RETURN}(?![a-z])|(?<=\n[^a-z\n]{0,4})(?<secondLeg>${SECOND_LEG})(?=[^a-z\n]{0,4}(?:\n|\d|[a-z]{3,9} \d))`;
 const STARTS_LINE = /\n(?:[-•]|\d[.)])? ?$/;
-const REACH = 500;
+const CLAUSE_END = /,| e | and | con | with | poi | then /;
+/** Also said of a single trip that ends at home. */
+const TAKES_HOME = /^(?:riport|riaccompagn|(?:us|me|them) home|back|torn|rientrare)/;
 const MAX_OPENERS = 12;
 const MAX_HEADING = 30;
 
 function paragraphEnd(folded: string, from: number): number {
-  const gap = folded.slice(from, from + REACH).indexOf('\n\n');
-  return from + (gap < 0 ? REACH : gap);
+  return paragraphAround(folded, { start: from, end: from }).end;
 }
 
 function isHeading(folded: string, { start, end }: Span): boolean {
@@ -29,43 +30,52 @@ function isHeading(folded: string, { start, end }: Span): boolean {
   );
 }
 
+/** "Return date:" speaks for its own line alone, and "Return:" for the lines below it too. */
+function isReturnField({ fields }: Passage, line: Span): boolean {
+  return fields.some(
+    ({ label, labelText, start }) =>
+      label !== 'return' && RETURN_WORD.test(labelText) && line.start <= start && start <= line.end,
+  );
+}
+
+/** "To Pompeii and back" and "andata e ritorno" announce a return without describing it. */
+function onlyAnnounces(folded: string, opener: Span): boolean {
+  return (
+    /\b(?:and|andata e) $/.test(before(folded, opener)) &&
+    !/^ (?:again|after|afterwards|later|home|from|to|around|about|at|on|alle|ore|verso|il|dopo|previsto|per le|intorno|a (?:fine|mezzanotte))\b/.test(
+      after(folded, opener),
+    )
+  );
+}
+
+/** The opener's sentence, or only its clause when the sentence also tells of the first leg. */
+function startOfReturn(folded: string, opener: Span, { dates, times }: Moments): number {
+  const { start } = sentenceAround(folded, opener);
+  const clauseStart = opener.start - (before(folded, opener).split(CLAUSE_END).at(-1)?.length ?? 0);
+  const tellsFirstLeg =
+    [dates[0], times[0]].some((first) => first && first.end > start && first.start <= opener.start) ||
+    cuesIn(folded.slice(start, clauseStart)).includes('carry');
+  if (!tellsFirstLeg) return start;
+  return [...dates, ...times].some((moment) => moment.end <= clauseStart) ? clauseStart : opener.start;
+}
+
 /** From a word such as "return" or "rientro" to the end of its paragraph. */
-function announced({ folded, fields }: Passage, { dates, times }: Moments): Span[] {
+function announced(passage: Passage, { dates, times }: Moments): Span[] {
+  const { folded } = passage;
   const moments = [...dates, ...times];
+  const hasMoment = (span: Span): boolean => moments.some((moment) => isWithin(span, moment));
   return matchesOf(OPENER, folded)
     .slice(0, MAX_OPENERS)
+    .filter((opener) => moments.some((moment) => moment.end <= opener.start) && !onlyAnnounces(folded, opener))
     .flatMap((opener) => {
       const sentence = sentenceAround(folded, opener);
-      if (!moments.some((moment) => moment.end <= opener.start)) return [];
-      if (
-        fields.some(
-          (field) => field.label !== 'return' && RETURN_WORD.test(field.labelText) && isWithin(sentence, field),
-        )
-      )
-        return [];
-      // "To Pompeii and back" and "andata e ritorno" announce a return without describing it.
-      if (
-        /\b(?:and|andata e) $/.test(before(folded, opener)) &&
-        !/^ (?:again|from|to|around|at|on|alle|ore|verso|il) /.test(after(folded, opener))
-      )
-        return [];
-      const hasMoment = moments.some((moment) => isWithin(sentence, moment));
-      if (!hasMoment && !isHeading(folded, sentence)) return [];
+      if (isReturnField(passage, sentence) || !(hasMoment(sentence) || isHeading(folded, sentence))) return [];
 
-      const isOwnSentence = [dates[0], times[0]].every(
-        (first) => !first || first.end <= sentence.start || first.start > opener.start,
-      );
-      const clause =
-        before(folded, opener)
-          .split(/,| e | and | con | with | poi | then /)
-          .at(-1) ?? '';
-      const clauseStart = moments.some((moment) => moment.end <= opener.start - clause.length)
-        ? opener.start - clause.length
-        : opener.start;
       const stretch = {
-        start: isOwnSentence ? sentence.start : clauseStart,
-        end: paragraphEnd(folded, sentence.end + (hasMoment ? 0 : 2)),
+        start: startOfReturn(folded, opener, { dates, times }),
+        end: paragraphEnd(folded, sentence.end + (hasMoment(sentence) ? 0 : '\n\n'.length)),
       };
+      if (TAKES_HOME.test(opener.text) && !hasMoment(stretch)) return [];
       const hasOwnDay =
         dates.some((date) => isWithin(stretch, date)) && dates.some((date) => date.end <= stretch.start);
       return opener.groups.secondLeg && !hasOwnDay ? [] : [stretch];

@@ -2,7 +2,7 @@ import { rowsOf } from '../message/layout';
 import type { Line } from '../message/lines';
 import { fieldAt, type Found, type Passage, passageOf } from '../message/passage';
 import { anyOf, hide, matchesOf, pattern, type Span, wordIn } from '../patterns';
-import { DEADLINE, MONTH } from '../vocabulary/calendar';
+import { DEADLINE, LAST_TIME, MONTH, THIS_TIME } from '../vocabulary/calendar';
 import { CUES, TICKET } from '../vocabulary/cues';
 import { NUMBER_WORD } from '../vocabulary/numbers';
 import { STREET } from '../vocabulary/places';
@@ -10,7 +10,7 @@ import { type DateMention, datesIn } from './dates';
 import { flightsIn } from './flights';
 import { type PhoneMention, phonesIn } from './phones';
 import { returnStretches } from './return-stretches';
-import { before, isWithin } from './surroundings';
+import { after, before, isWithin } from './surroundings';
 import { type TimeMention, timesIn } from './times';
 
 /** A passage with everything in it that can be recognised by its shape. */
@@ -31,6 +31,15 @@ const ABOUT_A_CAR = wordIn(anyOf`${CUES.vehicle}, ${CUES.collect}, ${CUES.carry}
 const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
 const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
 const AFTER_DEADLINE = pattern`\b${DEADLINE}:? (?:(?:the|il|le|al|alle|a|ore|le ore|alle ore) |l')?$`;
+const RECOLLECTION = pattern`^ ?${LAST_TIME}\b(?!.{0,200}\b${THIS_TIME}\b)`;
+const DATE_TO_TIME = /^,? (?:(?:at|alle|ore|h|-) ){0,2}$/;
+
+/** A deadline, a memory or a form's own stamp. "Until Sunday, when we leave" is none of those. */
+function isAside(passage: Passage, moment: Span): boolean {
+  const lead = before(passage.folded, moment);
+  const isDeadline = AFTER_DEADLINE.test(lead) && !/^, (?:when|quando) /.test(after(passage.folded, moment));
+  return isDeadline || RECOLLECTION.test(lead) || fieldAt(passage, moment)?.label === 'unrelated';
+}
 
 export function scan(lines: Line[], writtenOn: string, country: string): Scan {
   const passage = passageOf(rowsOf(lines));
@@ -40,15 +49,16 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
     visible = hide(visible, mentions);
     return mentions;
   };
-  const isAboutTrip = (mention: Span): boolean =>
-    fieldAt(passage, mention)?.label !== 'unrelated' && !AFTER_DEADLINE.test(before(folded, mention));
+  const isAboutTrip = (mention: Span): boolean => !isAside(passage, mention);
 
   const phones = take(phonesIn(visible, country));
-  const dates = take(datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn)).filter(
-    (date) => isAboutTrip(date) && (date.value ?? writtenOn) >= writtenOn,
-  );
+  const allDates = take(datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn));
+  const dates = allDates.filter((date) => isAboutTrip(date) && (date.value ?? writtenOn) >= writtenOn);
+  const deadlines = allDates.filter((date) => !isAboutTrip(date));
+  const endsDeadline = (time: Span): boolean =>
+    deadlines.some(({ end }) => end < time.start && DATE_TO_TIME.test(folded.slice(end, time.start)));
   const flights = take(flightsIn(passage, visible));
-  const times = take(timesIn(visible, folded)).filter(isAboutTrip);
+  const times = take(timesIn(visible, folded)).filter((time) => isAboutTrip(time) && !endsDeadline(time));
   return {
     ...passage,
     visible,

@@ -1,9 +1,11 @@
 import { matchesOf, pattern, type Span } from '../patterns';
 import { type Cue, CUES } from '../vocabulary/cues';
-import { TITLE } from '../vocabulary/people';
+import { ABBREVIATION } from '../vocabulary/mail';
+import { SHORT_TITLE } from '../vocabulary/people';
 
 const REACH = 220;
-const SENTENCE_END = pattern`[\n!?;]|\.(?= |$)(?<!\b(?:${TITLE}|[a-z]|arr|dep|tel|cell|mob|st|no|nr|ns|rif|ref|ca|approx|loc|staz|sept?|oct|nov|dec|jan|feb|aug)\.)`;
+const PARAGRAPH_REACH = 500;
+const SENTENCE_END = pattern`[\n!?;]|\.(?= |$)(?<!\b(?:${SHORT_TITLE}|${ABBREVIATION})\.)`;
 const ANY_CUE = pattern`\b(?:${Object.entries(CUES)
   .map(([cue, words]) => `(?<${cue}>${words})`)
   .join('|')})(?![a-z])`;
@@ -25,13 +27,35 @@ export function sentenceAround(folded: string, span: Span): Span {
   return { start: span.start - before(folded, span).length, end: span.end + after(folded, span).length };
 }
 
+export function paragraphAround(folded: string, { start, end }: Span): Span {
+  const lead =
+    folded
+      .slice(Math.max(0, start - PARAGRAPH_REACH), start)
+      .split('\n\n')
+      .at(-1) ?? '';
+  const rest = folded
+    .slice(end, end + PARAGRAPH_REACH)
+    .split('\n\n', 1)
+    .join('');
+  return { start: start - lead.length, end: end + rest.length };
+}
+
 export function isWithin(outer: Span, { start }: Span): boolean {
   return outer.start <= start && start < outer.end;
 }
 
+/** The part of the sentence between the commas around the span. */
+export function clauseAround(folded: string, span: Span): Span {
+  const lead = before(folded, span).split(', ').at(-1) ?? '';
+  const rest = after(folded, span).split(', ', 1).join('');
+  return { start: span.start - lead.length, end: span.end + rest.length };
+}
+
+export function cuesIn(folded: string): Cue[] {
+  return matchesOf(ANY_CUE, folded).flatMap(({ groups }) => (Object.keys(CUES) as Cue[]).filter((cue) => groups[cue]));
+}
+
 /** The cues earlier in the sentence, nearest first. Those in closed brackets speak only of what is in there. */
 export function cuesBefore(folded: string, span: Span): Cue[] {
-  return matchesOf(ANY_CUE, before(folded, span).replace(/\([^()]{0,120}\)/g, ''))
-    .flatMap(({ groups }) => (Object.keys(CUES) as Cue[]).filter((cue) => groups[cue]))
-    .reverse();
+  return cuesIn(before(folded, span).replace(/\([^()]{0,120}\)/g, '')).reverse();
 }

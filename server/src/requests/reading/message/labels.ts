@@ -2,6 +2,7 @@ import { wordIn, wordsOf } from '../patterns';
 import { type Label, LABEL_FILLER, LABELS } from '../vocabulary/labels';
 
 const MAX_LENGTH = 45;
+const FORM_QUESTION = /^(?:where|what|how many|(?:da )?dove|quando|(?:in )?quanti|a che) .{1,40}\?$/i;
 const MEANINGS = Object.entries(LABELS).map(([label, words]) => ({ label: label as Label, words: wordIn(words) }));
 const LABEL_WORDS = new RegExp(wordIn(`(?:${[...Object.values(LABELS), LABEL_FILLER].join('|')})`), 'g');
 
@@ -14,7 +15,8 @@ function labelOf(text: string, strangeWordsAllowed: number): Label | undefined {
 
 /** A table's cell or a whole line that is only a label. */
 export function bareLabel(text: string): Label | undefined {
-  return labelOf(text.trim(), 0);
+  const label = text.trim();
+  return labelOf(label, FORM_QUESTION.test(label) ? 1 : 0);
 }
 
 export function labelBeforeColon(folded: string): Label | undefined {

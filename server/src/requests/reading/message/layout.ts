@@ -1,4 +1,5 @@
 import { matchesOf, type Span } from '../patterns';
+import type { Label } from '../vocabulary/labels';
 import { bareLabel, labelBeforeColon } from './labels';
 import type { Line, Piece } from './lines';
 import { preferred } from './passage';
@@ -9,6 +10,9 @@ export type Row = Piece[];
 /** Mail programs wrap prose at about 72 characters. */
 const WRAPPED = { from: 66, to: 82 };
 const TIMETABLE_ENTRY = /^(?:[a-z.]{1,10} )?\d\d?[:./]\d/;
+const OPENS_SENTENCE =
+  /^(?:Return|Back|Outbound|Pick[- ]?up|Drop|We|Please|Thanks?|Andata|Ritorno|Rientro|Partenza|Ritiro|Arrivo|Siamo|Grazie)\b/;
+const PAIRED: (Label | undefined)[] = ['dropoff', 'when', 'phone', 'flight'];
 const MAX_COLUMNS = 20;
 const MAX_HEADING = 45;
 const MAX_ROWS = 400;
@@ -44,7 +48,10 @@ function field(label: Piece, ...value: Piece[]): Row {
 
 function isHeaderRow(cells: Piece[]): boolean {
   const labels = cells.filter((cell) => bareLabel(cell.text)).length;
-  return labels >= 3 && labels > cells.filter((cell) => cell.text.trim()).length * 0.6;
+  const filled = cells.filter((cell) => cell.text.trim());
+  // In "Pickup | Airport" the second cell is a value.
+  const isPair = labels === 2 && filled.length === 2 && PAIRED.includes(bareLabel(filled[1]?.text ?? ''));
+  return isPair || (labels >= 3 && labels > filled.length * 0.6);
 }
 
 /** "Date | 4 May | Time | 10:00" and "Date: 4 May | Time: 10:00" are two fields each. */
@@ -66,6 +73,7 @@ function continues(previous: Line | undefined, line: Line): boolean {
     return false;
   if (labelBeforeColon(previous.folded) && !/^\p{Ll}/u.test(line.text)) return false;
   if (TIMETABLE_ENTRY.test(previous.folded) && TIMETABLE_ENTRY.test(line.folded)) return false;
+  if (OPENS_SENTENCE.test(line.text)) return false;
   const nextWord = line.folded.split(' ', 1).join('');
   return previous.text.length <= WRAPPED.to && previous.text.length + nextWord.length >= WRAPPED.from;
 }
@@ -89,7 +97,7 @@ export function rowsOf(allLines: Line[]): Row[] {
     const valueIndex = lines[index + 1]?.folded ? index + 1 : index + 2;
     const value = lines[valueIndex];
     const across = fieldsAcross(cells);
-    if (cells.length < 2 && line.folded) columns = [];
+    if (line.folded && (cells.length < 2 || (columns.length <= 3 && across))) columns = [];
 
     if (!line.folded) rows.push([]);
     else if (isHeaderRow(cells)) columns = cells.slice(0, MAX_COLUMNS).map((cell) => partOf(cell, 0, MAX_HEADING));

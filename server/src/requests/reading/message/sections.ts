@@ -49,7 +49,7 @@ export function authorFrom(text: string): Author {
   return { name: name && !name.includes('@') ? name.slice(0, 120) : null, email: emailIn(text) };
 }
 
-function headersOpening(lines: Line[]): Opening | undefined {
+function headersOpening(lines: Line[], expectsHistory: boolean): Opening | undefined {
   const mark = MARK.exec(lines[0]?.folded ?? '');
   const skipped = mark
     ? Math.max(
@@ -65,7 +65,8 @@ function headersOpening(lines: Line[]): Opening | undefined {
     return text?.slice(text.indexOf(':') + 1);
   });
   // A voucher also has From, To and Date, and a form From and Subject.
-  if (!mark && !(from && date && subject !== undefined)) return undefined;
+  const isMail = subject !== undefined || (expectsHistory && from?.includes('@'));
+  if (!mark && !(from && date && isMail)) return undefined;
   return {
     length: skipped + headers.length,
     from: from ?? '',
@@ -86,7 +87,10 @@ function attributionOpening(lines: Line[]): Opening | undefined {
   return undefined;
 }
 
-export function splitSections(whole: Section, isForward: boolean): Section[] {
+export function splitSections(
+  whole: Section,
+  { isForward, isReply }: Record<'isForward' | 'isReply', boolean>,
+): Section[] {
   const latest: Section = { ...whole, lines: [] };
   const sections = [latest];
   let current = latest;
@@ -94,7 +98,7 @@ export function splitSections(whole: Section, isForward: boolean): Section[] {
   for (const [index, line] of whole.lines.entries()) {
     if (index < skipUntil) continue;
     const ahead = whole.lines.slice(index, index + MAX_HEADERS + 2);
-    const opening = headersOpening(ahead) ?? attributionOpening(ahead);
+    const opening = headersOpening(ahead, isReply) ?? attributionOpening(ahead);
     if (opening) {
       const forwards = current.origin !== 'quoted' && (opening.isForward ?? (isForward && current === latest));
       const writtenOn = datesIn(foldInPlace(opening.date), current.writtenOn)[0]?.value ?? current.writtenOn;

@@ -28,8 +28,10 @@ function signs({ text, folded }: Line, [previous, gap]: Line[], name: string[]):
   if (bareLabel((gap?.folded ? gap : previous)?.text ?? '')) return false;
   if (isFullName(text) && personNameAt(text, 0)?.value === text && gap?.folded === '' && !bareLabel(text)) return true;
   const words = wordsOf(folded.split(/[|,·]| - /, 1).join(''));
+  const isMidSentence = /^\p{Ll}/u.test(text) && !name.includes(words[0] ?? '') && /[a-z]$/.test(gap?.folded ?? '');
   return (
     name.length > 1 &&
+    !isMidSentence &&
     words.length <= name.length + 1 &&
     !folded.includes(':') &&
     name.every((word) => words.includes(word))

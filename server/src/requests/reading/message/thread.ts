@@ -63,7 +63,8 @@ export function threadOf(message: Message, context: ReadingContext): Thread {
     writtenOn,
     lines: linesOf(message.body, heading.length),
   };
-  const sections = splitSections(whole, FORWARD.test(foldInPlace(subjectLine))).slice(0, MAX_SECTIONS);
+  const isForward = FORWARD.test(foldInPlace(subjectLine));
+  const sections = splitSections(whole, { isForward, isReply }).slice(0, MAX_SECTIONS);
   const all = sections.map((section) => partOf(section, context));
 
   const isCustomers = (part: Part): boolean => !isOwn(part.author, context.ownAddresses);

@@ -42,7 +42,7 @@ export const LATE_DAY = anyOf`afternoon, evening, tonight, dinner, pomeriggio, s
 export const NIGHT = anyOf`night, notte, stanotte`;
 export const NOON = anyOf`(?:12 )?noon, midday, mezzogiorno`;
 export const MIDNIGHT = anyOf`(?:12 )?midnight, mezzanotte`;
-export const BEFORE_HOUR = anyOf`alle ore, dalle ore, ore, alle, dalle, delle, (?:per|verso|entro|tra|fra) le, h, at, around, about, between`;
+export const BEFORE_HOUR = anyOf`alle ore, dalle ore, ore, alle, dalle, delle, (?:per|verso|entro|tra|fra) le, h, at, around, about, between, say, (?:diciamo|facciamo|direi) le, intorno le, kl, tipo`;
 
 export const MINUTE_WORDS: Record<string, number> = {
   'un quarto': 15,
@@ -59,13 +59,29 @@ export const MINUTE_WORDS: Record<string, number> = {
   quaranta: 40,
   quarantacinque: 45,
   cinquanta: 50,
+  venticinque: 25,
+  trentacinque: 35,
+  five: 5,
+  ten: 10,
+  fifteen: 15,
+  twenty: 20,
+  'twenty five': 25,
+  thirty: 30,
+  forty: 40,
+  'forty five': 45,
+  fifty: 50,
 };
 
 /** Directly before a date or time that is not the trip's. */
 export const DEADLINE = anyOf`
   (?<!ready |ship |outside |reaches )by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
   (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess)[oa],
-  (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:call|spoke|earlier|confirm|reply|know)`;
+  (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:(?<!lobby |crew )call|spoke|earlier|confirm|reply|know), (?:fattura|ordine|ordine di servizio|determina|delibera|contratto|offerta|preventivo|prot\.?|ricevuta|lettera|circolare) (?:(?:n|nr|num)[.°]? ?)?(?:[a-z]{0,4}[\d/-]{1,12} )?del, (?:e-?mail|message|letter|quote|quotation|invoice|call) of, last (?:year|time|month),?(?: on)?, (?:anno|mese) scorso,?, scorso (?:anno|mese),?, (?:ultima|altra|scorsa) volta,?`;
 export const UNSETTLED = anyOf`
   tbc, tbd, tba, to be (?:confirmed|advised|decided), da (?:definire|confermare|stabilire|comunicare), week of, settimana del, sometime, probably, maybe, perhaps, forse, probabilmente,
   not sure, (?:don't|do not) know, non (?:lo )?(?:so|sappiamo)`;
+export const OPEN_DAY = anyOf`
+  non (?:[a-z]{2,8} ){1,2}ancora (?:[a-z]{4,10} )?(?:il giorno|la data|quale giorno|che giorno), (?:giorno|data) (?:e )?(?:ancora )?da (?:fissare|definire|decidere|stabilire),
+  (?:haven't|have not|hasn't|not yet|don't|do not) (?:yet )?(?:decided|chosen|fixed|picked|settled|know) (?:on |yet )?(?:the|which|a|what) (?:exact )?(?:day|date)(?! (?:of|for) (?:the |our )?return)`;
+export const LAST_TIME = anyOf`last (?:time|year|month|week), l'(?:ultima|altra) volta, la (?:scorsa volta|volta scorsa), l'anno scorso`;
+export const THIS_TIME = anyOf`this (?:time|year), now, but, so, again, need, like, stavolta, questa volta, quest'anno, ora, ma, quindi, di nuovo, serve, vorre(?:i|mmo)`;

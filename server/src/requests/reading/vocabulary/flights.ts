@@ -2,7 +2,7 @@ import { anyOf } from '../patterns';
 
 /** Recognised without the word "flight" before them. Any other code needs it. */
 export const AIRLINE_CODE = anyOf`
-  a3, aa, ac, af, ai, am, ar, at, ay, az, b6, ba, br, bt, ca, ci, cx, cz, d8, de, dl, dy, ec, ei, ek, en, et, ew, ey, fb, fi, fr, fz, gf, hu, hv, ib, jl, ju, ke, kl, km, ku, la, lg, lh, lo, ls, lx, ly,
+  a3, aa, ac, af, ai, am, ar, at, ay, az, b6, ba, br, bt, ca, ci, cx, cz, d8, de, dl, dy, ei, ek, en, et, ew, ey, fb, fi, fr, fz, gf, hu, hv, ib, jl, ju, ke, kl, km, ku, la, lg, lh, lo, ls, lx, ly,
   me, ms, mu, nh, no, os, ou, oz, pc, qf, qr, rj, rk, ro, sk, sn, sq, sv, tg, tk, to, tp, ts, tu, u2, ua, ux, v7, vs, vy, w4, w6, wk, ws, wy, xz, ezy, eju, ezs, ryr, wzz`;
 
 export const NOT_AN_AIRLINE = anyOf`at, to, on, in, is, of, by, or, us, me, no, nr, am, pm, be, my, we, il, la, lo, le, al, da, di, de, ha, un, t\d, h\d, \dh, x\d, \dx, n\d`;

@@ -4,22 +4,23 @@ import { anyOf } from '../patterns';
 export const LABELS = {
   unrelated: anyOf`
     booked, accept, created, submitted, sent, received, issued, deadline, birth, billing, invoice, (?:order|booking|request|submission) date, duration, distance, price, rate, fare, amount, payment, status,
-    reference, ref, id, company, agency, vehicle, sign, luggage, bags?, suitcases, seats?, e ?mail, fax, privacy, subject, waiting, cancellation, driver, airline, origin, ship, type, ip, url,
+    reference, ref, id, company, agency, vehicle, sign, (?<!^(?:pax|passengers|passeggeri|persone) (?:and |e )?)(?:luggage|bags?|suitcases|bagagli|valigie), cost, costo, payout, compenso, consenso, seats?, e ?mail, fax, privacy, subject, waiting, cancellation, driver(?! (?:at|on site|arriv|meet|report|ready)), airline, flight origin, (?:arriving|flying|coming) from, ship, type, ip, url,
     inviat[oa], invio, ricevut[oa], scadenza, nascita, fatturazione, data (?:della |di )?(?:richiesta|ordine), durata, prezzo, tariffa, importo, pagamento, rif, pratica, azienda, societa, agenzia,
-    veicolo, mezzo, cartello, bagagli, valigie, seggiolin[oi], oggetto, orari, autista, provenienza, nave, tipo`,
+    veicolo, mezzo, cartello, seggiolin[oi], oggetto, orari, (?<!(?:ora|orario|arrivo|presentazione) )autista(?! sul), provenienza, nave, tipo`,
   phone: anyOf`phone, telephone, tel, mobile, mob, cell, whatsapp, contact (?:number|no), telefono, telefonico, cellulare, recapito`,
   when: anyOf`date, day, time, when, eta, data, giorno, ora, ore, orario, quando`,
   flight: anyOf`flight, flt, volo`,
   adults: anyOf`adults?, adulti`,
   children: anyOf`children, child, kids, infants?, bambini, neonati`,
-  booker: anyOf`booker, agent, requester, requested by, richiedente, prenotato`,
+  booker: anyOf`booker, agent, requester, requested by, richiedente, prenotato, arranger`,
   firstName: anyOf`first name, given name`,
   lastName: anyOf`^(?:last name|surname|family name|cognome)$`,
-  traveller: anyOf`passengers?, pax, guests?, travell?ers?, people, persons, party, lead, how many, of pass, speaker, relator[ei], partecipanti, trasportati, assistit[oa], paziente, patient, rider, passegger[oia], ospit[ei], persone, viaggiator[ei], quant[ie]`,
+  traveller: anyOf`passengers?, pax, guests?, travell?ers?, people, persons, party, lead, how many, of pass, speaker, relator[ei], partecipanti, trasportati, assistit[oa], paziente, patient, rider, passegger[oia], ospit[ei], persone, viaggiator[ei], quant[ie], crew, equipaggio, group size, headcount, number travell?ing`,
   name: anyOf`names?, clients?, customers?, contact, who, nome, nominativ[oi], client[ei], referente`,
-  dropoff: anyOf`drop ?off, drop, d ?o$, destination, going, take you, to, delivery, consegna, end(?:ing)? (?:address|location|point), destinazione, ^a$, a dove, andare, portiamo, (?:luogo|indirizzo|punto|localita) (?:di )?arrivo, rilascio`,
-  pickup: anyOf`pick(?:ed)? ?(?:you )?up, p ?u, from, collection, collect, reporting, meeting (?:place|point), start(?:ing)?, departure, partenza, ritiro, prelievo, presa, ritrovo, presentazione, incontro, origine, ^da$, da dove, prendert?[ei]`,
+  dropoff: anyOf`drop ?off, drop, d ?o$, destination, going, take you, to, delivery, consegna, end(?:ing)? (?:address|location|point), destinazione, ^a$, a dove, andare, portiamo, (?:luogo|indirizzo|punto|localita) (?:di )?arrivo, rilascio, ^end$, ^finish$, ^do(?= (?:address|location|point)), set ?down, dove (?:vai|andate|va), dirett[oi], discesa, scarico`,
+  pickup: anyOf`pick(?:ed)? ?(?:you )?up, p ?u, from, collection, collect, reporting, meeting (?:place|point), start(?:ing)?, departure, partenza, ritiro, prelievo, presa, ritrovo, presentazione, incontro, origine, ^da$, da dove, prendert?[ei], boarding (?:point|place), salita, ^carico$`,
   hub: anyOf`^(?:arrival )?(?:airport|station|port|aeroporto|stazione|porto)\b, ^(?:where|dove|address|indirizzo|luogo)$`,
+  origin: anyOf`origin`,
   arrival: anyOf`arrival, arrivo`,
   return: anyOf`return, ritorno, rientro`,
   note: anyOf`notes?, message, comments?, messaggio, richieste`,
@@ -29,6 +30,6 @@ export type Label = keyof typeof LABELS;
 /** The other words of a label. One without a colon is made of nothing else. */
 export const LABEL_FILLER = anyOf`
   of, and, the, your, full, number, no, nr, num, n, count, total, how many, location, address, place, point, airport, hotel, service, transfer, travel, trip, order, booking, where, what, which, should, shall, can, do, would, like, we, you, are, is, be, picked, preferred, reporting, final, s, need, us, requested, scheduled, estimated, local, journey, ride, size, details, dove, ti, vuoi, devi, veniamo, che, siete, previst[oa],
-  di, del, della, dei, e, il, tuo, numero, luogo, indirizzo, punto, servizio, viaggio, corsa, totale, cognome, aeroporto, in, carico`;
+  di, del, della, dei, e, il, tuo, numero, luogo, indirizzo, punto, servizio, viaggio, corsa, totale, cognome, aeroporto, in, carico, luggage, bags, bagagli, valigie`;
 
 export const NO_VALUE = anyOf`n/?a, n\.?d\.?, none, no, yes, si, nessun[oa], (?:as|see|same|come|vedi|stess[oa]|a disposizione)\b.{0,60}`;

@@ -6,21 +6,26 @@ export const FORWARD_MARK = anyOf`forwarded message, messaggio inoltrato`;
 export const ORIGINAL_MARK = anyOf`original message, messaggio originale`;
 export const WROTE = anyOf`wrote, ha scritto, a ecrit, schrieb`;
 
-export const FROM_HEADER = anyOf`from, da, von, de`;
-export const DATE_HEADER = anyOf`date, sent, data, inviato, gesendet`;
-export const SUBJECT_HEADER = anyOf`subject, oggetto, ogg, betreff, objet`;
-export const OTHER_HEADER = anyOf`to, a, an, cc, reply-to, rispondi a, importance, priorita`;
+export const FROM_HEADER = anyOf`from, da, von, de, mittente`;
+export const DATE_HEADER = anyOf`date, sent, data, inviato, gesendet, datum, envoye, enviado, fecha`;
+export const SUBJECT_HEADER = anyOf`subject, oggetto, ogg, betreff, objet, asunto`;
+export const OTHER_HEADER = anyOf`to, a, an, cc, reply-to, rispondi a, importance, priorita, destinatario, ccn, bcc, rispondi-a, organization, organizzazione, para, pour`;
 
 export const GREETING = anyOf`dear, hi, hello, attn, gentile, gent\.m[oa], egregio, egr, car[oa], ciao, buongiorno, buonasera, salve`;
 export const FAREWELL = anyOf`
   (?:(?:kind|best|warm|warmest|with) ){0,2}regards, best(?: wishes)?, (?:yours )?(?:sincerely|faithfully), cheers, greetings, warmly, br, rgds,
-  (?:(?:cordiali|distinti|cari|con i migliori) )?saluti, cordialmente, cordialita, un (?:caro |cordiale )?saluto, buon lavoro, buona (?:giornata|serata), a presto, baci`;
+  (?:(?:cordiali|distinti|cari|con i migliori) )?saluti, cordialmente, cordialita, un (?:caro |cordiale )?saluto, buon lavoro, buona (?:giornata|serata), a presto, baci, brgds, con osservanza, ossequi, all the best, yours(?: truly)?, un abbraccio`;
 export const THANKS = anyOf`(?:many |with )?thanks(?: a lot| a mil| so much| again| in advance)?, thank you(?: so much| very much| in advance)?, grazie(?: mille| in anticipo)?, ringrazio`;
 export const FOOTER = anyOf`
   sent from (?:my|outlook|mail|yahoo), get outlook, inviato da(?:l mio)? (?:iphone|ipad|outlook|smartphone|galaxy|libero|yahoo|posta), this (?:e-?mail|message) (?:and any|is confidential|is intended|may contain|was sent from),
   confidentiality, disclaimer, registered (?:office|in), sede legale, ai sensi d[a-z]{1,4}, le informazioni contenute, questo messaggio (?:e riservato|e i suoi|e confidenziale|contiene)`;
 
-export const MACHINE_SENDER = anyOf`no[-_.]?reply, do[-_.]?not[-_.]?reply, wordpress, mailer, notifications?, forms?, form-submission, submissions?, www-data`;
+/** A full stop after one of these doesn't end the sentence. */
+export const ABBREVIATION = anyOf`
+  [a-z], arr, dep, tel, cell, mob, ph, st, no, nr, ns, vs, rif, ref, ca, approx, incl, kl, loc, fraz, staz, apt, flt,
+  jan, feb, apr, jun, jul, aug, sept?, oct, nov, dec, gen, mag, lug, sett, ott, dic`;
+
+export const MACHINE_SENDER = anyOf`no[-_.]?reply, do[-_.]?not[-_.]?reply, wordpress, mailer, notifications?, forms?, form-submission, submissions?, www-data, automated`;
 export const BOUNCE_SENDER = anyOf`mailer-daemon, postmaster`;
 
 export const ITALIAN = anyOf`il, di, da, per, che, con, un, una, alle, ore, sono, siamo, non, mi, ci, vi, e, grazie, buongiorno, buonasera, ciao, salve, saluti, domani, nome, telefono, data, volo, passeggeri, persone, partenza, richiesta`;

@@ -1,7 +1,9 @@
 const ENGLISH =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen'.split(' ');
 const ITALIAN =
-  'uno due tre quattro cinque sei sette otto nove dieci undici dodici tredici quattordici quindici sedici'.split(' ');
+  'uno due tre quattro cinque sei sette otto nove dieci undici dodici tredici quattordici quindici sedici diciassette diciotto diciannove venti ventuno ventidue ventitre'.split(
+    ' ',
+  );
 
 const VALUES = new Map([
   ...[ENGLISH, ITALIAN].flatMap((words) => words.map((word, index) => [word, index + 1] as const)),

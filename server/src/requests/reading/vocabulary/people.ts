@@ -1,16 +1,29 @@
 import { anyOf } from '../patterns';
 
-export const TITLE = anyOf`
-  mrs, mr, ms, miss, dr\.ssa, dr, sir, lady, professor(?:e|essa)?, prof\.ssa, prof, sig\.ra, sig\.na, sig\.ri, sigg, sig, signor[aei]?,
-  dott\.ssa, dottor(?:e|essa)?, dott, ingegnere?, ing, avvocato, avv, arch, geom, rag, maestro, (?<=l')on, captain, capt, cpt, don, suor, mme, herr, frau, fam, famiglia`;
+export const SHORT_TITLE = anyOf`
+  mrs, mr, ms, dr\.ssa, dr, prof\.ssa, prof, sig\.ra, sig\.na, sig\.ri, sigg, sig, dott\.ssa, dott, ing, avv, arch, geom, rag, cav, comm, mons, m°, (?<=l')on, capt, cpt, rev, mme, fam`;
+/** A full stop after one of these ends the sentence. */
+export const SPELLED_TITLE = anyOf`
+  miss, sir, lady, lord, dame, professor(?:e|essa)?, signor[aei]?, signorina, dottor(?:e|essa)?, ingegnere?, avvocato, architetto, maestro, monsignor, captain, don, suor, madame, monsieur, herr, frau, famiglia`;
+export const TITLE = anyOf`${SPELLED_TITLE}, ${SHORT_TITLE}`;
+
+/** Any trade, known by its ending: "our senior photographer", "il nostro importatore". */
+export const OCCUPATION = anyOf`
+  (?:our|my|(?<=for )the) (?:[a-z]{3,12} )??[a-z]{3,12}(?:er|or|ist|ant|ian|ess),
+  (?:nostr[oa]|(?<=per )(?:il|la|lo)) [a-z]{2,12}(?:ista|ore|rice|ante|ente)`;
 
 /** Introduces the person who travels. */
 export const TRAVELLER = anyOf`
   guests?, clients?, customers?, passengers?, travell?ers?, pax, colleague, boss, ceo, cfo, director, president, manager, speaker, artist, buyer, mother, father, mum, mom, dad, son, daughter, name of, under, sign(?: saying| for| reading)?, cartello(?: con scritto)?, contact, referente, cognome, surname, nome, name, si chiama, regista, bride, groom, leader, capogruppo, author, autore, autrice, scrittore, scrittrice, giornalista, giocatore, cantante, tecnico, titolare, engineer, chairman, friend, amic[oa], sposa, nominativo, notaio, attrice, attore, onorevole, wife, husband, sister, brother, moglie, marito, sorella, fratello,
-  ospit[ei], client[ei], passegger[oaie], collega, direttore, direttrice, presidente, delegato, relatore, relatrice, artista, consulente, madre, padre, mamma, papa, figli[oa], zi[oa], nonn[oa], a nome(?: di)?, a bordo`;
+  ospit[ei], client[ei], passegger[oaie], collega, direttore, direttrice, presidente, delegato, relatore, relatrice, artista, consulente, madre, padre, mamma, papa, figli[oa], zi[oa], nonn[oa], a nome(?: di)?, a bordo, lead, patient, paziente, sposo, suocer[oa], nipote, aunt, uncle, niece, nephew, grand(?:mother|father|son|daughter), (?:famiglia|gruppo) di, family of, (?:headed|led) by, guidat[oaie] da, ministro, sottosegretario, senatore, sindaco, assessore, rettore, vescovo, ambasciatore, amministratore, minister, ambassador, senator, mayor, bishop, judge, capo ?squadra`;
 
 /** Follows the name of the person who travels. */
-export const TRAVELS = anyOf`(?:who |che )?(?:will|needs|is (?:visiting|due|in|arriving|landing|flying|coming|travell?ing|staying)|arrives|arriving|landing|in arrivo|lands|flies|arriv(?:a|era)|atterr(?:a|era)|part(?:e|ira)|deve|ha bisogno)`;
+export const TRAVELS = anyOf`(?:who |che )?(?:will|needs|is (?:visiting|due|in|arriving|landing|flying|coming|travell?ing|staying)|arrives|arriving|landing|in arrivo|lands|flies|arriv(?:a|era)|atterr(?:a|era)|part(?:e|ira)|gets in|would like|has to|leaves|departs|sbarca|giunge|dovra|necessita|deve|ha bisogno)`;
+
+/** Introduces someone who drives, is visited, pays or gave advice. */
+export const NOT_TRAVELLING = anyOf`
+  driver, autista, studio, (?<!(?:guidat|compost)[oaie] )da(?:l|lla|ll)?, (?:meeting|appointment|spoke|spoken|agreed) with, (?:appuntamento|visita|incontro|parlato|accordi) con,
+  to see, attention of, attenzione d(?:i|el|ella), (?:recommended|requested|approved|authori[sz]ed) by, (?:invoice|bill) to`;
 
 export const SELF = anyOf`my name is, name is, name's, i am, i'm, this is, it's, mi chiamo, sono`;
 
@@ -22,16 +35,21 @@ export const ORGANISATION = anyOf`
   bookings?, prenotazioni, reservations?, info, team, staff, support, services?, servizi, partners?, group, events?, eventi, weddings?, website, sito, web, wordpress, forms?, noreply, reply, ncc, limo, transfers?,
   advisor, redazione, rental, autoservizi, autonoleggio, noleggio, taxi, apartments?, agriturismo, universita, istituto, clinica, assistenza, operations, ops, produzione, productions?, logistica, congressi, affiliates?, dmc, company, dispatch, manager, assistant, assistente, director, responsabile, srl, spa, snc, sas, ltd, llc, llp, inc, gmbh, fondazione, associazione, club, sent, inviato`;
 
-export const PEOPLE = anyOf`pax, ppl, people, persons?, passengers?, guests, travell?ers, clients, colleagues, friends, ladies, wom[ae]ns?, executives, managers, delegates, crew, students, engineers, visitors, [a-z]{3,10}(?:ists|isti), musicians, partners, buyers?, doctors, directors, teachers,  docenti, medici, dipendenti, atleti, invitati, girls, guys, lads, golfers, tecnici, signor[ei], turisti, studenti, person[ae], pers, passegger[oaie], ospiti, clienti, colleghi, amic(?:i|he), ragazz[ei], dirigenti, relatori, partecipanti`;
+export const PEOPLE = anyOf`pax, ppl, people, persons?, passengers?, guests, travell?ers, clients, colleagues, friends, ladies, wom[ae]ns?, executives, managers, delegates, crew, students, engineers, visitors, [a-z]{3,10}(?:ists|isti), musicians, partners, buyers?, doctors, directors, teachers,  docenti, medici, dipendenti, atleti, invitati, girls, guys, lads, golfers, tecnici, signor[ei], turisti, studenti, person[ae], pers, passegger[oaie], ospiti, clienti, colleghi, amic(?:i|he), ragazz[ei], dirigenti, relatori, partecipanti, speakers, lawyers, professors, nurses, players, pilots, members, gentlemen, men, seniors, pilgrims, attendees, participants, viaggiatori, avvocati, ingegneri, professori, consiglieri, suore, anziani, operai, giocatori, delegati, americans, germans, american[ie], tedesch[ie], inglesi, francesi, giapponesi, cinesi, stranieri, svizzeri`;
 export const ADULTS = anyOf`adults?, adult[oia], adt, adl`;
-export const CHILDREN = anyOf`child, childrens?, kids?, infants?, bab(?:y|ies), toddlers?, teens?, teenagers?, chd, inf, bambin[oaie], bimb[oaie], neonat[oaie], ragazz[oaie], figli`;
-export const EQUIPMENT = anyOf`seats?, car seats?, boosters?, bags?, (?:suit)?cases?, luggages?, pieces?, large, big, small, hours?, minutes?, days?, nights?, years?, valig[a-z]{1,2}, bagagli, trolley, ore, minuti, giorni, anni, posti`;
-export const PARTNER = anyOf`wife, husband, partner, girlfriend, boyfriend, colleague, friend, assistant, aide, cousin, aunt, niece, nephew, nuora, genero, nipote, cognat[oa], cugin[oa], zi[oa], mamma, papa, fidanzat[oa], fiancee?, spouse, mum, mom, dad, mother, father, sister, brother, son, daughter, moglie, marito, signora, consorte, compagn[oa], soci[oa], collega, amic[oa], assistente, madre, padre, sorella, fratello, figli[oa], badante, accompagnatore`;
-export const COMPANIONS = anyOf`${PEOPLE}, ${CHILDREN}, assistants, others, staff, assistenti, collaboratori, accompagnatori`;
-export const WE_ARE = anyOf`(?:siamo|saremo|saremmo|viaggiamo)(?: [a-z]{4,8})?(?: in)?, (?:sono|saranno|viaggiano|andar[a-z]{1,2}|andiamo|partiamo|arriviamo) in, we are, we're, we(?: will|'ll) be, they are, (?:party|group|family) of, (?:gruppo|famiglia) di`;
+export const CHILDREN = anyOf`child, childrens?, kids?, infants?, bab(?:y|ies), toddlers?, teens?, teenagers?, chd, inf, bambin[oaie], bimb[oaie], neonat[oaie], ragazz[oaie], figli, childs, grand(?:child|children|kids?|sons?|daughters?), sons, daughters, boys?, little ones?, minors?, newborns?, chld, figlie, nipot(?:i|in[oaie]), ragazzin[oaie], minor[ei], lattant[ei]`;
+export const EQUIPMENT = anyOf`seats?, car seats?, boosters?, bags?, (?:suit)?cases?, luggages?, pieces?, large, big, small, hours?, minutes?, days?, nights?, years?, valig[a-z]{1,2}, bagagli, trolley, ore, minuti, giorni, anni, posti, valises?, baggages?, backpacks?, carry-ons?, strollers?, prams?, pushchairs?, bugg(?:y|ies), wheelchairs?, dogs?, cats?, bikes?, skis, lot, bagaglio, bors(?:[ae]|on[ei]), zain[oi], passeggin[oi], seggiolin[oi], carrozzin[ae], can[ei], cagnolin[oi], gatt[oi], bici, biciclett[ae], bicycles?, sci, sacch[ei], sacca, scatol[a-z]{1,3}, pacchi, colli, boxes, sets?, golf, cellos?, guitars?, instruments?, strumenti, stops?, soste, tappe, cars, vans, transfers, drivers, scooters?`;
+export const PARTNER = anyOf`wife, husband, partner, girlfriend, boyfriend, colleague, friend, assistant, aide, cousin, aunt, niece, nephew, nuora, genero, nipote, cognat[oa], cugin[oa], zi[oa], mamma, papa, fidanzat[oa], fiancee?, spouse, mum, mom, dad, mother, father, sister, brother, son, daughter, moglie, marito, signora, consorte, compagn[oa], soci[oa], collega, amic[oa], assistente, madre, padre, sorella, fratello, figli[oa], badante, accompagnatore, editor, agent, publicist, interpreter, secretary, pa, carer, nurse, companion, bodyguard, associate, co-?worker, boss, uncle, grand(?:mother|father|son|daughter), interprete, segretari[oa], collaborat(?:ore|rice), accompagnatrice, infermier[ae], suocer[oa], nonn[oa], addett[oa] stampa, (?<=(?:his|her|my|su[oa]|mi[oa]) )[a-z]{3,10}ista?`;
+export const ESCORT = anyOf`guide, escort, leader, coach, teacher, nanny, manager, guida, maestr[oa], allenatore, insegnante, capogruppo, tata, autore`;
+/** Any trade in the plural, known by its ending. */
+export const TRADESPEOPLE = String.raw`(?!${EQUIPMENT}\b)[a-z]{3,12}(?:andi|[at]tori|itori|trici|ieri|anti|ulenti|ians|ants|tors|[hknrg]ers)`;
+export const COMPANIONS = anyOf`${PEOPLE}, ${CHILDREN}, assistants, others, staff, assistenti, collaboratori, accompagnatori, sisters, brothers, cousins, nieces, nephews, aunts, mates, co-?workers, associates, relatives, sorelle, fratelli, cugin[ie], soci, parenti, familiari, troupe, mums, moms, mothers, dads, grandparents, mamme, nonni, insegnanti, companions`;
+export const WE_ARE = anyOf`(?:siamo|saremo|saremmo|viaggiamo)(?: [a-z]{4,8})?(?: in)?, (?:sono|saranno|viaggiano|andar[a-z]{1,2}|andiamo|partiamo|arriviamo) in, we are, we're, we(?: will|'ll) be, they are, (?:party|group|family|delegation|team|crew) of, (?:gruppo|famiglia|delegazione|comitiva|squadra) di, tavolo da`;
 export const TOTAL = anyOf`total(?: of)?, in all, altogether, totale, in tutto, tot`;
-export const ALONE = anyOf`alone, (?:just|only) (?:me|myself|him|her), me only, by (?:my|him|her)self, on (?:my|his|her) own, travell?ing solo, da sol[oa], sol[oa] (?:io|lui|lei|per me), io sol[oa], (?:vengo|viaggio|viaggia|sono|saro) sol[oa], unic[oa] passegger[oa]`;
+export const ALONE = anyOf`alone, (?:just|only) (?:me|myself|him|her), me only, by (?:my|him|her)self, on (?:my|his|her) own, travell?ing solo, da sol[oa], sol[oa] (?:io|lui|lei|per me), io sol[oa], (?:vengo|viaggio|viaggia|sono|saro) sol[oa], unic[oa] passegger[oa], passegger[oa] unic[oa], (?:sole|only|single) passenger, unaccompanied`;
 export const CAPACITY = anyOf`max, maximum, up to, massimo, fino a`;
 
 /** Before digits that are no phone to call. */
-export const NOT_A_PHONE = anyOf`fax, f, iva, p\.i, vat, c\.f, cf, iban, rea, ref, reference, rif, order, ordine, po, pratica, booking, prenotazione, invoice, fattura, codice, code, id, ticket, cig, commessa`;
+export const NOT_A_PHONE = anyOf`fax, f, iva, p\.i, vat, c\.f, cf, iban, rea, ref, reference, rif, order, ordine, po, pratica, booking, prenotazione, invoice, fattura, codice, code, id, ticket, cig, commessa, (?:hk|dk|ss|kk|tk) ?\d`;
+/** Whose number reaches neither the passenger nor the writer. */
+export const THIRD_PARTY = anyOf`host, landlord, landlady, caretaker, support, help(?:line| desk|(?=:)), customer (?:service|care), call cent(?:er|re), assistenza, servizio clienti, custode, numero verde`;

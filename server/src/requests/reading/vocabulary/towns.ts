@@ -10,3 +10,6 @@ export const TOWN = anyOf`
   menaggio, merano, mestre, milazzo, monopoli, montalcino, montecatini, montepulciano, orvieto, ostia, ostuni, otranto, peschiera, piombino, polignano, pompei, pompeii, portofino, positano, pozzuoli, praiano,
   rapallo, ravello, rho, riccione, sanremo, sestriere, sirmione, sorrento, stresa, taormina, tivoli, trastevere, tremezzo, tropea, varenna, vaticano, viareggio,
   florence, genoa, milan, naples, padua, rome, turin, vatican, venice`;
+
+/** Starts the names of many towns, as well as meaning a kind of place. */
+export const TOWN_PREFIX = anyOf`borgo, cascina, castello, marina, porto, riva, terme`;

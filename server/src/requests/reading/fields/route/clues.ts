@@ -14,7 +14,7 @@ export interface Clue extends PlaceMention {
   /** The passenger lands or gets off there. */
   isArrival: boolean;
   /** Its side of "from A to B", "A > B" or "A - B". */
-  side?: 'start' | 'end';
+  side: 'start' | 'end' | undefined;
 }
 
 /** Nothing but a date, a time or a flight stands between two places and the word that links them. */
@@ -31,6 +31,8 @@ function isPair(from: Clue, to: Clue, visible: string): boolean {
   if (between.endsWith('for ') && !to.isCertain && !to.isTown) return false;
 
   const isAdjacent = ONLY_A_LINK.test(between);
+  // "From Via Po 2, in time for the Mass" gives the reason, and not the place.
+  if (!isAdjacent && !to.isCertain && /\b(?:the|il|la) $/.test(between)) return false;
   if (from.lead === 'from') return to.lead !== 'dash' && (to.isCertain || isAdjacent || to.lead !== 'at');
   const isDestination = from.lead === 'to' && !/\bfor $/.test(from.wordsBefore);
   if (!isAdjacent || isDestination || to.lead === 'at' || (to.lead === 'cue' && to.cue !== 'carry')) return false;
@@ -44,6 +46,7 @@ export function cluesFrom(places: PlaceMention[], visible: string): Clue[] {
     const isCarriers = subject === 'arrive' || subject === 'carrier';
     return {
       ...place,
+      side: undefined,
       cue: place.cues[0],
       wordsBefore: before(visible, place),
       wordsAfter: after(visible, place),

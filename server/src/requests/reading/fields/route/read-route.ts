@@ -13,11 +13,12 @@ export function readRoute(source: Scan): Route {
   const told = toldRoute(source, places);
   if (source.isTicket) return { pickup: told.pickup, dropoff: undefined };
 
-  const [from, to, arrival, hub] = (['pickup', 'dropoff', 'arrival', 'hub'] as const).map((label) =>
+  const [from, to, arrival, hub, origin] = (['pickup', 'dropoff', 'arrival', 'hub', 'origin'] as const).map((label) =>
     labelledPlace(source, label, places),
   );
   // "Airport" and "Arrivo" are whichever end of the trip the other labels leave open.
   const openEnd = hub ?? arrival;
-  const pickup = firstBesides(to, [from, to ? openEnd : undefined, told.pickup]);
+  // "Origin" comes last, since it may be where the flight starts.
+  const pickup = firstBesides(to, to ? [from, openEnd, told.pickup, origin] : [from, told.pickup]);
   return { pickup, dropoff: firstBesides(pickup, [to, from ? openEnd : undefined, told.dropoff]) };
 }

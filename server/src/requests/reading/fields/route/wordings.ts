@@ -6,11 +6,19 @@ import { type Clue, follows, isForCar, isLedBy, isLodging } from './clues';
 export type Wordings = Record<string, (place: Clue) => boolean>;
 
 const NAMED_AS_START = pattern`^\)?,? (?:${TO} (?:${ARTICLE} ?)?(?:${HUB}|${PREMISES})|pick[- ]?up)\b`;
+const CARRIES_SOMEONE = pattern`\b(?:take|taking|bring|drive|(?:ri)?(?:port|accompagn)[a-z]{1,5}) (?:${ARTICLE} ?)?$`;
+const NAMES_HOME = /\b(?:abitazione|indirizzo|address)\b.{0,6}$/;
+const DRIVER_WAITS_THERE =
+  /^,? (?:where (?:you|(?:the|your) driver) (?:[a-z]{2,6} ){0,2}(?:meet|collect|pick|find)|dove (?:l'autista |il vostro autista )?(?:ci|mi|li) (?:[a-z]{3,10} ){0,2}(?:prend|trov|prelev))(?!.{0,40}\b(?:again|later|after))/;
 const AFTER_A_TIME = /§[ ,-]{1,3}$/;
 const SOON_AFTER_A_TIME = /§[ ,-]{1,3}(?:[a-z']{1,6} ?){0,2}$/;
 
 function isLanding(place: Clue): boolean {
   return place.isArrival && place.isHub && place.side !== 'end';
+}
+
+function isCode(place: Clue): boolean {
+  return /^[A-Z]{1,4}\b/.test(place.value);
 }
 
 function isFullName(place: Clue): boolean {
@@ -25,11 +33,19 @@ export function pickupWordings(places: Clue[], fliesIn: boolean): Wordings {
   return {
     'collect us at Via Po 2': (place) =>
       isLedBy(place, 'from', 'at', 'cue') && follows(place, 'collect') && place.isCertain && place.side !== 'end',
+    'collect him at his home address, Via Po 2': (place) =>
+      isLodging(place) && place.cues[1] === 'collect' && place.isAddress && NAMES_HOME.test(place.wordsBefore),
+    'Piazzale Roma, where the driver meets us': (place) => DRIVER_WAITS_THERE.test(place.wordsAfter),
     'from Via Po 2 to Asti': (place) =>
       place.side === 'start' && (place.isCertain ? !(landsAtHub && place.isCarriers) : !landsAtHub && !givesHome),
     'partenza in Via Po 2': (place) =>
       isLedBy(place, 'from', 'at', 'cue') && follows(place, 'leave') && place.isAddress,
     'we land at Linate': isLanding,
+    'collect us at 9, Hotel Aurora': (place) =>
+      isLedBy(place, undefined, 'dash') &&
+      follows(place, 'collect') &&
+      place.isAddress &&
+      AFTER_A_TIME.test(place.wordsBefore),
     'from Via Po 2': (place) => isLedBy(place, 'from') && isForCar(place),
     'come to Via Po 2': (place) =>
       place.isAddress &&
@@ -37,9 +53,9 @@ export function pickupWordings(places: Clue[], fliesIn: boolean): Wordings {
     'a car at Via Po 2': (place) => isLedBy(place, 'at', 'cue') && follows(place, 'vehicle') && place.isCertain,
 
     'we are staying at Villa Flora': (place) => isLocal && isLodging(place) && isFullName(place),
-    'collect us in Asti': (place) => isLedBy(place, 'from', 'at') && follows(place, 'collect') && place.side !== 'end',
     'pickup outside, Via Po 2': (place) =>
       isLedBy(place, undefined, 'dash') && follows(place, 'collect') && place.isCertain && place.side !== 'end',
+    'collect us in Asti': (place) => isLedBy(place, 'from', 'at') && follows(place, 'collect') && place.side !== 'end',
     'leaving from Asti': (place) =>
       !fliesIn &&
       !place.isCarriers &&
@@ -66,7 +82,10 @@ export function pickupWordings(places: Clue[], fliesIn: boolean): Wordings {
 export function dropoffWordings(pickups: Clue[], fliesIn: boolean): Wordings {
   const hasStart = pickups.length > 0;
   const hasArrived = fliesIn || pickups.some((place) => place.isHub || place.isArrival);
-  const isCarriedTo = (place: Clue): boolean => isLedBy(place, 'to', 'at', 'cue') && follows(place, 'carry');
+  const isCarriedTo = (place: Clue): boolean =>
+    isLedBy(place, 'to', 'at', 'cue') &&
+    follows(place, 'carry') &&
+    (place.isCertain || !CARRIES_SOMEONE.test(place.wordsBefore));
   const forSomeone = hasStart ? /\bfor $/ : /\b(?:for|per) $/;
   return {
     'from Asti to Via Po 2': (place) => place.side === 'end' && place.isCertain,
@@ -97,7 +116,7 @@ export function dropoffWordings(pickups: Clue[], fliesIn: boolean): Wordings {
       !place.isCarriers &&
       (isLedBy(place, 'to')
         ? place.isTown && (hasStart || follows(place, 'vehicle'))
-        : hasStart && isLedBy(place, 'dash') && (place.isTown || follows(place, 'vehicle'))),
+        : hasStart && isLedBy(place, 'dash') && (place.isTown || (follows(place, 'vehicle') && !isCode(place)))),
     'volo AZ123 per Asti, once landed': (place) =>
       pickups.some((start) => start.isHub) && isLedBy(place, 'to') && place.isTown && !place.isArrival,
     'Linate, as usual': (place) =>

@@ -1,0 +1,28 @@
+import { isFullName, personNameAt } from '../../mentions/person-name';
+import type { Answer, Passage } from '../../message/passage';
+import { matchesOf, pattern, type Span, wordsOf } from '../../patterns';
+import { FAREWELL, THANKS } from '../../vocabulary/mail';
+import { SELF } from '../../vocabulary/people';
+import { namesAfter } from './introduced-names';
+
+const SELF_INTRODUCTION = pattern`\b${SELF} (?:il |la |l')?`;
+const CLOSING = pattern`\b(?:${THANKS}|${FAREWELL})[,.!]{0,3} (?:- )?`;
+const ENDS_SIGNATURE = /^(?:\.?$|\n|,| [-|·+(/]| \d{2,5}[ ./-]?\d{2,8}[ ./-]?\d{2}| tel| cell)/;
+
+/** The writer's name as they give it in the text, where the given name comes first more surely than in a header. */
+export function readOwnName(source: Passage, headerName: string | undefined, isSignature: boolean): Answer<string> {
+  const signsOff = ({ end }: Span): boolean => ENDS_SIGNATURE.test(source.folded.slice(end, end + 16));
+  const lines = matchesOf(/[^\n]+/, source.text);
+  const signed = (isSignature ? lines.slice(0, 2) : lines.slice(1).slice(-4))
+    .flatMap((line) => personNameAt(source.text, line.start) ?? [])
+    .filter(signsOff);
+  const introduced = namesAfter(SELF_INTRODUCTION, source);
+  const afterClosing = namesAfter(CLOSING, source).filter(signsOff);
+
+  const known = wordsOf(headerName ?? '');
+  // With no header to go by, what stands below the first name of a signature is a role or a firm.
+  const signedByWriter = signed.filter(({ value }) => known.length > 0 || value.startsWith(signed[0]?.value ?? ''));
+  return [...introduced, ...signedByWriter, ...afterClosing].find(
+    ({ value }) => isFullName(value) && known.every((word) => wordsOf(value).includes(word)),
+  );
+}

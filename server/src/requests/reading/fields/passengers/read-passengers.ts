@@ -1,0 +1,112 @@
+import { onFirstLeg, type Scan } from '../../mentions/scan';
+import { after, isWithin } from '../../mentions/surroundings';
+import { agreed, type Answer, fieldAt, fieldsLabelled, type Found, preferred } from '../../message/passage';
+import { pattern } from '../../patterns';
+import { VEHICLE } from '../../vocabulary/cues';
+import type { Label } from '../../vocabulary/labels';
+import { numberFrom } from '../../vocabulary/numbers';
+import {
+  ADULTS,
+  ALONE,
+  COMPANIONS,
+  EQUIPMENT,
+  PEOPLE,
+  TITLE,
+  TOTAL,
+  TRADESPEOPLE,
+  WE_ARE,
+} from '../../vocabulary/people';
+import { wholeParties, withAdditions } from './additions';
+import { COUNT, type Count, countsOf, NOTHING_ELSE, sum } from './counts';
+import { A_PARTNER, CHILD_COUNT, couplesIn, listedNames, smallParty } from './party';
+
+const LEADING_COUNT = pattern`^(?:n\.? ?|x ?)?${COUNT}(?![\d.)]|[-/]\d| ?\+)`;
+const TOTAL_BEFORE = pattern`\b${TOTAL}[ .:]{1,2}${COUNT} ?${PEOPLE}\b`;
+const TOTAL_AFTER = pattern`${COUNT} (?:${PEOPLE} |of (?:us|them) )?(?:in )?${TOTAL}\b`;
+const CONCLUSION = pattern`\b(?:so|quindi|that's|that makes|making) (?:in |that's )?${COUNT}(?: ${PEOPLE}| of (?:us|them))?(?=[.,)](?!\d)|\n|$)`;
+const SELF_INCLUDED = pattern`(?:\b(?:so|quindi|in) ${COUNT} (?:with|con) me\b)`;
+const ALL_INCLUDED = pattern`${COUNT}(?: ${PEOPLE}| of us)?,? \(?(?:(?:including|counting|compres[oa]|inclus[oa]) (?:me|myself|lui|lei|him|her)|me (?:included|compres[oa]|inclus[oa]))\b`;
+const PEOPLE_COUNT = pattern`${COUNT} ?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostri|ns) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
+const COUNT_AFTER_WORD = pattern`\b(?:pax|passengers|passeggeri|persone)[ :.nx]{1,4}${COUNT}${NOTHING_ELSE}`;
+const VEHICLE_FOR = pattern`\b${VEHICLE} (?:for|per|x) (?!una? )${COUNT}${NOTHING_ELSE}`;
+const TIMES_NAME = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){1,3} x ?${COUNT}${NOTHING_ELSE}`;
+const ADULT_COUNT = pattern`${COUNT} ?${ADULTS}\b`;
+const COUPLE_COUNT = pattern`${COUNT} (?:couples|coppie)\b(?! (?:and|e|con|with|plus|piu) \S{1,8} ${COMPANIONS})`;
+const GROUP = pattern`\b${WE_ARE} (?!una? )${COUNT}${NOTHING_ELSE}`;
+const SELF_AND_OTHERS = pattern`\b(?:me|myself|io|lui|lei|him|her) (?:plus|piu|\+|and|e) ?(?:i |le |altr[ie] |my )?(?:miei? )?(?!una? )${COUNT}${NOTHING_ELSE}`;
+const OTHERS_AND_SELF = pattern`${COUNT} (?:${COMPANIONS} (?:and (?:i|me|myself)|ed io)|(?!${EQUIPMENT} )[a-z]{3,12} (?:\+|plus|piu) (?:me|myself))\b(?!(?<!\bmy .{5,35}) (?:need|would|will|have|am))`;
+const PLUS_OTHERS = pattern`(?<=[a-z] )\+ ?${COUNT}${NOTHING_ELSE}`;
+const WITH_OTHERS = pattern`(?:\b(?:with|con|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi |le sue |n\. ?)?${COUNT} (?:[a-z]{3,10} |of (?:the|his|her) )?(?!pax|person|people|passe)(?:${COMPANIONS}|${TRADESPEOPLE})\b`;
+const ONE = pattern`\b${ALONE}\b(?! (?:and|e|ed|plus) (?:${A_PARTNER}|\S{1,8} ${COMPANIONS}))`;
+const LISTED_PERSON = pattern`(?<=\n|: )(?<count>\d)[.)] ${TITLE}\b`;
+const BOTH_OF_US = pattern`\b(?:noi|us) ${COUNT}${NOTHING_ELSE}(?=[.,]| e | and |$)`;
+
+function labelledCounts(source: Scan, label: Label): Count[] {
+  return onFirstLeg(source, fieldsLabelled(source, label)).flatMap(({ start, end }) => {
+    const value = source.visible.slice(start, end);
+    const count = LEADING_COUNT.exec(value)?.groups?.count;
+    const countsAdultsOnly = label === 'traveller' && ADULT_COUNT.exec(value)?.index === 0;
+    return count && !countsAdultsOnly ? [{ start, end, value: numberFrom(count) }] : [];
+  });
+}
+
+function labelledFamily(source: Scan): Count[] {
+  const adults = labelledCounts(source, 'adults');
+  return adults.length === 1 ? sum([...adults, ...labelledCounts(source, 'children')]) : [];
+}
+
+function adultsAndChildren(source: Scan): Found<number | null>[] {
+  const [adults, ...others] = countsOf(source, ADULT_COUNT);
+  if (!adults || others.length > 0) return [];
+  const party = withAdditions(source, adults);
+  return party.value === adults.value ? sum([adults, ...countsOf(source, CHILD_COUNT)]) : [party];
+}
+
+function nameAndOthers(source: Scan): Count[] {
+  return countsOf(source, PLUS_OTHERS, 1).filter(
+    (count) =>
+      /^(?:[,)]|$| [-(])/.test(after(source.visible, count)) ||
+      ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? ''),
+  );
+}
+
+/** Ways of giving the party's size, each under an example. They run from the plainest to the loosest. */
+function wordings(source: Scan): Record<string, Found<number | null>[]> {
+  const counts = (regex: RegExp, implied = 0): Count[] => countsOf(source, regex, implied);
+  const people = counts(PEOPLE_COUNT);
+  const children = counts(CHILD_COUNT);
+  const couples = couplesIn(source);
+  const groups = wholeParties(source, people);
+  const isFamily = couples.length === 1 && people.length === 0 && children.length > 0;
+  const onePlus = (others: RegExp): Count[] => (couples.length === 0 ? counts(others, 1) : []);
+  return {
+    'Passengers: 3': labelledCounts(source, 'traveller'),
+    'Adults: 2, Children: 1': labelledFamily(source),
+    '3 in all': [...counts(TOTAL_BEFORE), ...counts(TOTAL_AFTER)],
+    'so 3 of us': counts(CONCLUSION),
+    '3 counting me': [...counts(SELF_INCLUDED), ...counts(ALL_INCLUDED)],
+    '2 adults and a child': adultsAndChildren(source),
+    'we are 3': wholeParties(source, counts(GROUP)),
+    '2 managers and 3 guests': people.length > 1 && groups.length === 1 ? groups : [],
+    'Mr Lee + 2': nameAndOthers(source),
+    'with my wife and 2 kids': isFamily ? sum([...couples, ...children]) : [],
+    'me plus 2': onePlus(SELF_AND_OTHERS),
+    'my 2 sisters and I': onePlus(OTHERS_AND_SELF),
+    'with 2 colleagues': onePlus(WITH_OTHERS).filter((others) => people.every((count) => isWithin(others, count))),
+    '3 people': groups,
+    'noi due': wholeParties(source, counts(BOTH_OF_US)),
+    'pax 3': counts(COUNT_AFTER_WORD),
+    'two couples': counts(COUPLE_COUNT).map((count) => ({ ...count, value: count.value * 2 })),
+    'a van for 6': counts(VEHICLE_FOR),
+    'Mr Lee x 2': counts(TIMES_NAME),
+    '1. Mr Lee 2. Mrs Lee': counts(LISTED_PERSON).slice(-1),
+    'Passengers: Ann Lee, Tom Lee': listedNames(source),
+    'just me': counts(ONE),
+    'my wife and I': smallParty(source),
+  };
+}
+
+export function readPassengers(source: Scan): Answer<number> {
+  const answer = agreed(preferred(...Object.values(wordings(source))));
+  return answer?.value === 0 ? null : answer;
+}

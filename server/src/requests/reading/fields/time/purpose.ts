@@ -1,0 +1,113 @@
+import type { Scan } from '../../mentions/scan';
+import { after, before, cuesBefore, cuesIn, sentenceAround } from '../../mentions/surroundings';
+import type { TimeMention } from '../../mentions/times';
+import { fieldAt } from '../../message/passage';
+import { anyOf, exactly, pattern } from '../../patterns';
+import { LATE_DAY, MORNING } from '../../vocabulary/calendar';
+import { type Cue, CUES } from '../../vocabulary/cues';
+import { HUB, PLAIN_WORD } from '../../vocabulary/places';
+import { TOWN } from '../../vocabulary/towns';
+
+/** What a time is for. `carrier` is a flight's or a train's, with no word on whether it comes or goes. */
+export type Purpose = 'pickup' | 'unstated' | 'arrival' | 'carrier' | 'other';
+
+const NAMED_AFTER = pattern`^ (?:(?:flight|train|ferry)(?! ?[:§]| is| no| number)|(?<pickup>pick[- ]?up)|meeting|appointment|departure)\b`;
+const CARRIER_ABOVE = pattern`\b${CUES.carrier}\b[^\n]{0,60}\n[^\n]{0,25}$`;
+const BY_CARRIER = /^ (?:con il|col|on|with) (?:§|volo|treno|flight)/;
+const OPENS_ENTRY = /^[-•§ ,]{0,30}(?:(?:ore|h\.?|at) ?)?$/;
+const THING_AT = /(?:^ ?|\()(?:(?:the|our|my|il|la|lo|i|le) |l')?(?<thing>[a-z]{4,20}) (?:(?:is|e|at|alle|ore) ){0,3}$/;
+const NO_THING = exactly(
+  anyOf`${PLAIN_WORD}, ${TOWN}, ${HUB}, ${MORNING}, ${LATE_DAY}, orario, dalle, magari, meglio, approx, [a-z]{3,15}(?:ly|mente)`,
+);
+const ONCE_OVER = /\b(?:al termine|alla fine|at the end of|when .{3,30} (?:ends|finishes))\b\D{0,60}$/;
+/** "For the 9.05" is a train or a flight. */
+const NAMES_A_SERVICE = /\b(?:for|on|catch|catching|take|taking|get|getting) the $/;
+const THEREFORE = /§,? (?:so|quindi|percio|per cui) (?<reasoning>[a-z' ]{0,25})$/;
+const UNTIL = /^ ?(?:-|to|alle(?: ore)?|a) ?$/;
+const SHORTEST_HIRE_HOURS = 2;
+
+function isAfterFlight({ folded, flights }: Scan, time: TimeMention): boolean {
+  const { start } = sentenceAround(folded, time);
+  return flights.some((flight) => flight.start >= start && flight.end <= time.start);
+}
+
+/** The 19 of "dalle 7.30 alle 19". A shorter span is a vague pickup time. */
+function endsHire(source: Scan, time: TimeMention): boolean {
+  const start = source.times.findLast((other) => other.end <= time.start);
+  if (!start || !UNTIL.test(source.folded.slice(start.end, time.start))) return false;
+  const isCarriers = cuesBefore(source.folded, start)[0] === 'carrier' || isAfterFlight(source, start);
+  return !isCarriers && Math.abs(parseInt(time.value) - parseInt(start.value)) >= SHORTEST_HIRE_HOURS;
+}
+
+/** A ticket lists its stops as "10:14 Firenze", "13:13 Napoli". */
+function endsTimetable({ isTicket, times, folded }: Scan, time: TimeMention): boolean {
+  const stops = isTicket ? times.filter(({ start }) => folded[start - 1] === '\n') : [];
+  return stops.length === 2 && stops[1]?.start === time.start;
+}
+
+/** "Curtain 8pm": a clause that gives the time of a thing unknown to the vocabulary. */
+function isOfSomethingElse({ visible }: Scan, time: TimeMention): boolean {
+  const thing = THING_AT.exec(before(visible, time))?.groups?.thing;
+  return thing !== undefined && !NO_THING.test(thing) && /^(?:$|\))/.test(after(visible, time));
+}
+
+/** "The flight is at 6.30, so I think 4.45 will do." */
+function isConclusion({ visible }: Scan, time: TimeMention): boolean {
+  const reasoning = THEREFORE.exec(before(visible, time))?.groups?.reasoning;
+  return reasoning !== undefined && cuesIn(reasoning).length === 0 && !/\b(?:there|li|la)\b/.test(reasoning);
+}
+
+/** In a programme the time comes first and its purpose second: "08:20 Departure from…". */
+function purposeOfEntry({ visible }: Scan, time: TimeMention): Purpose | undefined {
+  if (!OPENS_ENTRY.test(before(visible, time))) return undefined;
+  const [cue] = cuesIn(/^[ :,-]{1,3}[a-z-]{2,20}(?: up)?/.exec(after(visible, time))?.[0] ?? '');
+  const purposes: Partial<Record<Cue, Purpose>> = { leave: 'unstated', arrive: 'arrival', event: 'other' };
+  return cue && purposes[cue];
+}
+
+/** "Leaves at 11" may be said of the car, or of a plane or a train. `earlier` are the cues before the verb. */
+function purposeOfDeparture(source: Scan, time: TimeMention, earlier: Cue[]): Purpose {
+  const sentence = sentenceAround(source.folded, time);
+  const followsTime = source.times.some((other) => other.start >= sentence.start && other.end < time.start);
+  // The flight has had its time: "il volo è alle 11, partiamo alle 8".
+  if (followsTime && earlier.includes('carrier') && !earlier.includes('arrive')) return 'unstated';
+
+  const subject = earlier.find((cue) => cue !== 'leave');
+  const above = source.folded.slice(Math.max(0, time.start - 100), time.start);
+  const isCarriers =
+    subject === 'carrier' ||
+    isAfterFlight(source, time) ||
+    BY_CARRIER.test(after(source.visible, time)) ||
+    (!subject && !fieldAt(source, time) && CARRIER_ABOVE.test(above));
+  return isCarriers ? 'other' : 'unstated';
+}
+
+export function purposeOf(source: Scan, time: TimeMention): Purpose {
+  if (time.isLanding || endsTimetable(source, time)) return 'arrival';
+  if (endsHire(source, time)) return 'other';
+  const ofEntry = purposeOfEntry(source, time);
+  if (ofEntry) return ofEntry;
+  const named = NAMED_AFTER.exec(after(source.visible, time));
+  if (named) return named.groups?.pickup ? 'pickup' : 'other';
+  if (isConclusion(source, time)) return 'pickup';
+  if (NAMES_A_SERVICE.test(before(source.folded, time))) return 'other';
+
+  const [nearest, ...earlier] = cuesBefore(source.folded, time).filter((cue) => cue !== 'stay');
+  switch (nearest) {
+    case 'collect':
+      return 'pickup';
+    case 'arrive':
+      return 'arrival';
+    case 'event':
+      return earlier.includes('collect') && ONCE_OVER.test(before(source.folded, time)) ? 'pickup' : 'other';
+    case 'carrier':
+      return earlier[0] === 'arrive' ? 'arrival' : 'carrier';
+    case 'leave':
+      return purposeOfDeparture(source, time, earlier);
+    case 'vehicle':
+      return earlier.length === 0 && isAfterFlight(source, time) ? 'carrier' : 'pickup';
+    default:
+      if (isAfterFlight(source, time)) return 'carrier';
+      return isOfSomethingElse(source, time) ? 'other' : 'unstated';
+  }
+}

@@ -1,0 +1,76 @@
+import { isAddress, isHub } from '../../mentions/places';
+import type { Scan } from '../../mentions/scan';
+import { before, clauseAround, cuesBefore, isWithin, sentenceAround } from '../../mentions/surroundings';
+import type { TimeMention } from '../../mentions/times';
+import { agreed, type Answer, fieldAt, type Found, preferred } from '../../message/passage';
+import { foldInPlace, pattern, type Span, wordIn } from '../../patterns';
+import { CUES, ENDING, RETURN } from '../../vocabulary/cues';
+import { FLYING } from '../../vocabulary/flights';
+import { isInDoubt } from '../doubt';
+import { settledBy } from './half-day';
+import { type Purpose, purposeOf } from './purpose';
+
+/** Where a leg starts and ends, as far as that is known. */
+export interface Ends {
+  from: string | undefined;
+  to: string | undefined;
+}
+
+const ARRIVING = wordIn(CUES.arrive);
+const RETURNING = wordIn(`(?<!and |andata e )${RETURN}`);
+const FLIES = wordIn(FLYING);
+const WANTED_EARLIER = pattern`\b${CUES.collect} [^\n.]{0,25}\b(?:hours?|or[ae]) (?:before|earlier|prima)\b`;
+const ENDS_AT = pattern`\b${ENDING}\b.{0,25}$`;
+/** "At 4" is 16:00 as likely as 04:00, unless there is a plane to catch. */
+const FIRST_PLAUSIBLE = { toHub: '03:30', elsewhere: '06:00' };
+
+function arrivesAt(place: string | undefined, { folded }: Scan, time: TimeMention): boolean {
+  return place !== undefined && (before(folded, time).split(ARRIVING).at(-1)?.includes(foldInPlace(place)) ?? false);
+}
+
+/** The start of what the trip is for: a flight, a train, a dinner. */
+function isAppointment({ folded }: Scan, time: TimeMention): boolean {
+  const subject = cuesBefore(folded, time).find((cue) => cue !== 'leave' && cue !== 'stay');
+  return (subject === 'carrier' || subject === 'event') && !ENDS_AT.test(before(folded, time));
+}
+
+/** Of several times with one purpose, those said closest to the rest of the trip. */
+function closestToTrip<Time extends Span>(source: Scan, times: Time[], from: string | undefined): Time[] {
+  const { text, folded, dates } = source;
+  // Below a form's own time come those of later trips, and the time at which it was sent.
+  const field = times.map((time) => fieldAt(source, time)).find(Boolean);
+  if (field) return times.filter((time) => isWithin(field, time));
+
+  const namesStart = ({ start, end }: Span): boolean => from !== undefined && text.slice(start, end).includes(from);
+  const hasDate = (sentence: Span): boolean => dates.some((date) => isWithin(sentence, date));
+  return preferred(
+    times.filter((time) => namesStart(clauseAround(folded, time))),
+    times.filter((time) => namesStart(sentenceAround(folded, time))),
+    times.filter((time) => RETURNING.test(before(folded, time))),
+    times.filter((time) => hasDate(sentenceAround(folded, time))),
+    times,
+  );
+}
+
+/** When the car is wanted. At an airport or a station that is the arrival, unless another time is given. */
+export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends): Answer<string> {
+  const endsAtHub = isHub(to ?? '');
+  const isAboutFlying = source.flights.length > 0 || FLIES.test(source.folded);
+  const startsAtHub = isHub(from ?? '') || (!endsAtHub && !isAddress(from ?? '') && isAboutFlying);
+  const firstPlausible = endsAtHub ? FIRST_PLAUSIBLE.toHub : FIRST_PLAUSIBLE.elsewhere;
+  const appointments = startsAtHub ? [] : times.filter((time) => isAppointment(source, time));
+
+  const judged = times.map((written): Found<string | null> & { purpose: Purpose } => {
+    const time = settledBy(appointments, written);
+    const isUnsure = isInDoubt(source, time) || (time.isBare && time.value < firstPlausible);
+    const purpose = purposeOf(source, time);
+    const arrivesElsewhere = purpose === 'arrival' && !startsAtHub && !arrivesAt(from, source, time);
+    return { ...time, purpose: arrivesElsewhere ? 'other' : purpose, value: isUnsure ? null : time.value };
+  });
+  const purposes: Purpose[] = source.isTicket ? ['arrival'] : ['pickup', 'arrival', 'unstated'];
+  if (startsAtHub && !endsAtHub && !source.isTicket) purposes.push('carrier');
+  const candidates = preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)));
+  // In "it's at 9, come an hour before", the only time given is not the car's.
+  if (candidates[0]?.purpose === 'unstated' && WANTED_EARLIER.test(source.folded)) return null;
+  return agreed(closestToTrip(source, candidates, from));
+}

@@ -1,0 +1,68 @@
+import { anyOf, exactly, matchesOf, pattern } from '../patterns';
+import { WEEKDAYS } from '../vocabulary/calendar';
+import { CUES } from '../vocabulary/cues';
+import { TITLE } from '../vocabulary/people';
+import { AT, KNOWN_HUB, NAME_LINK, PLAIN_WORD, PREMISES, STREET, TO, VENUE } from '../vocabulary/places';
+import { TOWN } from '../vocabulary/towns';
+
+export interface Word {
+  folded: string;
+  end: number;
+  isCapitalised: boolean;
+  /** A word on no list is a `name` when it has a capital letter, and `unknown` when it hasn't. */
+  kind: 'street' | 'venue' | 'hub' | 'name' | 'number' | 'link' | 'plain' | 'unknown';
+  /** The text from this word on. */
+  rest: string;
+}
+
+const REACH = 160;
+const WORD = new RegExp(anyOf`
+  (?:d/o|p/u|c/o|a/r)\b,
+  (?:${STREET}|${VENUE}|${KNOWN_HUB})(?![a-z']),
+  (?:st|ss|[a-z])\.(?= ?[a-z]),
+  (?:d|l|de|un|[a-z]{1,2}ll)',
+  \d{1,5}(?:/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?,
+  [a-zß-ž][a-zß-ž\d]{0,30}(?:['-][a-z]{1,20}){0,3}'?,
+  [^ ]`);
+const TRIP_WORD = anyOf`${CUES.collect}, ${CUES.carry}, ${CUES.arrive}, ${CUES.leave}, ${CUES.carrier}, ${CUES.stay}`;
+const PLAIN = anyOf`${PLAIN_WORD}, ${TITLE}, ${WEEKDAYS.join('|')}, ${TRIP_WORD}, (?!casa|studio)${PREMISES}, [^a-zß-ž].{0,15}`;
+const KINDS = [
+  ['street', exactly(STREET)],
+  ['venue', exactly(VENUE)],
+  ['hub', exactly(anyOf`${KNOWN_HUB}, t[1-5]`)],
+  ['name', exactly(TOWN)],
+  ['link', exactly(NAME_LINK)],
+  ['number', /^\d{1,5}(?:\/?[a-z]|\/\d{1,3})?$/],
+  ['plain', exactly(PLAIN)],
+] as const;
+const AFTER_STREET = pattern`^${STREET} (?:${NAME_LINK} ?)?$`;
+const AFTER_LODGING = /^(?:(?:hotel|resort|villa|ristorante|agriturismo) ){1,2}$/;
+const WRITTEN_AS_NAME = /^\p{Lu}(?:\p{Ll}{3}|\p{Ll}{1,2} \p{Lu})/u;
+const PREPOSITION = exactly(anyOf`${TO}, ${AT}`);
+const ABOUT_LODGING = exactly(anyOf`${TRIP_WORD}, ${CUES.vehicle}, booking, reservation, lobby`);
+
+/** "Via Natale Battaglia" and "Resort Is Morus" are named with words that are plain anywhere else. */
+function opensName(wordsBefore: string, folded: string, written: string): boolean {
+  if (!WRITTEN_AS_NAME.test(written) || PREPOSITION.test(folded)) return false;
+  return AFTER_STREET.test(wordsBefore) || (AFTER_LODGING.test(wordsBefore) && !ABOUT_LODGING.test(folded));
+}
+
+/** The words from `from` on, as far as a place's name could reach. */
+export function wordsFrom(text: string, visible: string, from: number): Word[] {
+  const stretch = visible.slice(from, from + REACH);
+  return matchesOf(WORD, stretch).map(({ text: folded, start, end }) => {
+    const written = text.slice(from + start, from + end + 2);
+    const isCapitalised = /^\p{Lu}/u.test(written);
+    const listed = KINDS.find(([, words]) => words.test(folded))?.[0];
+    const isName =
+      !listed ||
+      (listed === 'street' && stretch.endsWith('hotel ', start)) ||
+      (listed === 'plain' && opensName(stretch.slice(0, start), folded, written));
+    const kind = isCapitalised && isName ? 'name' : (listed ?? 'unknown');
+    return { folded, end: from + end, isCapitalised, kind, rest: stretch.slice(start) };
+  });
+}
+
+export function isAmong(word: Word | undefined, ...kinds: Word['kind'][]): boolean {
+  return word !== undefined && kinds.includes(word.kind);
+}

@@ -11,7 +11,6 @@ import {
 } from '@berlina/domain/accounts/company';
 import { MINUTE_MS } from '@berlina/domain/core/time';
 
-import { findLetterheadLogo } from '../billing/documents/print';
 import { sql } from '../core/database';
 import { sendDownload } from '../core/downloads';
 import type { Parts, Server } from '../core/parts';
@@ -19,7 +18,7 @@ import { doWork } from '../core/work';
 import { countAttempt, limits } from './attempts';
 import { editCompany, findCompany } from './company';
 import { companyArchive } from './export-company';
-import { saveLogo } from './logo';
+import { saveLogo, findLogoDataUrl } from './logo';
 import { checkOwnPassword } from './passwords';
 import { regionsIn } from './regions';
 
@@ -37,7 +36,7 @@ export function companyRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...getLogo,
-    handler: async ({ caller }) => ({ dataUrl: (await findLetterheadLogo(db, caller)) ?? null }),
+    handler: async ({ caller }) => ({ dataUrl: (await findLogoDataUrl(db, caller)) ?? null }),
   });
 
   server.route({

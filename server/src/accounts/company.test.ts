@@ -29,7 +29,7 @@ await seedIfEmpty(berlina);
 
 const asPng = (bytes: Buffer) => ({ raw: new Blob([bytes], { type: 'image/png' }) });
 
-/** How many rows the company has in each table that has any. */
+/** How many rows the company has in each table, leaving out those with none. */
 async function rowCounts(companyId: string) {
   const tables = await db.all<{ name: string }>(sql`
     select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'company_id'`);

@@ -3,6 +3,7 @@ import { PNG } from 'pngjs';
 
 import { Problem } from '@berlina/domain/core/problem';
 
+import type { Caller } from '../core/access';
 import { type Db, sql } from '../core/database';
 import { pictureTypeOf } from '../core/pictures';
 
@@ -27,4 +28,13 @@ export async function saveLogo(db: Db, companyId: string, body: unknown): Promis
     insert into company_logos (company_id, media_type, bytes)
     values (${companyId}, ${mediaType}, ${mediaType === 'image/png' ? soundPng(bytes) : bytes})
     on conflict (company_id) do update set media_type = excluded.media_type, bytes = excluded.bytes`);
+}
+
+export function findLogo(db: Db, companyId: string): Promise<{ mediaType: string; bytes: Buffer } | undefined> {
+  return db.first(sql`select media_type, bytes from company_logos where company_id = ${companyId}`);
+}
+
+export async function findLogoDataUrl(db: Db, { companyId }: Caller): Promise<string | undefined> {
+  const logo = await findLogo(db, companyId);
+  return logo && `data:${logo.mediaType};base64,${logo.bytes.toString('base64')}`;
 }

@@ -12,7 +12,7 @@ import { languageFrom } from '@berlina/domain/core/language';
 
 import { announce } from '../core/live';
 import type { Parts, Server } from '../core/parts';
-import { doWork } from '../core/work';
+import { acknowledge } from '../core/work';
 import { companyRoutes } from './company-routes';
 import { checkOwnPassword, setPassword } from './passwords';
 import { mailResetCode, resetPasswordWith } from './reset-password';
@@ -60,8 +60,9 @@ function ownAccountRoutes(server: Server, parts: Parts): void {
     ...changePassword,
     handler: async (request) => {
       await checkOwnPassword(parts, request);
-      await doWork(parts, request.caller, (work) => setPassword(work, request.body.newPassword, request.sessionToken));
-      return {};
+      return acknowledge(parts, request.caller, (work) =>
+        setPassword(work, request.body.newPassword, request.sessionToken),
+      );
     },
   });
 
@@ -69,8 +70,7 @@ function ownAccountRoutes(server: Server, parts: Parts): void {
     ...deleteAccount,
     handler: async (request) => {
       await checkOwnPassword(parts, request);
-      await doWork(parts, request.caller, (work) => eraseMember(work, request.caller.memberId));
-      return {};
+      return acknowledge(parts, request.caller, (work) => eraseMember(work, request.caller.memberId));
     },
   });
 }

@@ -9,23 +9,13 @@ import {
 } from '@berlina/domain/accounts/invites';
 import { disableMember, enableMember, listUpcomingJobs, updateMember } from '@berlina/domain/accounts/team';
 
-import type { Caller } from '../core/access';
 import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
-import { doWork, type Work } from '../core/work';
+import { acknowledge, doWork } from '../core/work';
 import { findInvited, invite, inviteAgain, joinByInvite, shareableLink, withdrawInvite } from './invites';
 import { findMembers } from './sql';
 import { editMember, removeAccess, restoreAccess } from './team';
 import { findUpcomingJobs } from './upcoming-jobs';
-
-async function acknowledge(
-  parts: Parts,
-  caller: Caller,
-  change: (work: Work) => Promise<void>,
-): Promise<Record<string, never>> {
-  await doWork(parts, caller, change);
-  return {};
-}
 
 export function teamRoutes(server: Server, parts: Parts): void {
   const { db } = parts;

@@ -15,7 +15,7 @@ import { languageFrom } from '@berlina/domain/core/language';
 import { sendDownload } from '../core/downloads';
 import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
-import { doWork } from '../core/work';
+import { acknowledge, doWork } from '../core/work';
 import { findBalances, findYearRevenue } from './balances';
 import { accountantArchive } from './export/archive';
 import { draftClientPeriod, findMonthEnd } from './invoices/month-end';
@@ -69,10 +69,7 @@ export function billingRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...draftPeriod,
-    handler: async ({ caller, body }) => {
-      await doWork(parts, caller, (work) => draftClientPeriod(work, body));
-      return {};
-    },
+    handler: ({ caller, body }) => acknowledge(parts, caller, (work) => draftClientPeriod(work, body)),
   });
 
   server.route({

@@ -17,3 +17,13 @@ export function doWork<Result>(
 ): Promise<Result> {
   return db.transaction((tx) => operation({ tx, caller, settings }));
 }
+
+/** `doWork` for a route that has nothing to answer. */
+export async function acknowledge(
+  parts: Parts,
+  caller: Caller,
+  operation: (work: Work) => Promise<void>,
+): Promise<Record<string, never>> {
+  await doWork(parts, caller, operation);
+  return {};
+}

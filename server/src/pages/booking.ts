@@ -14,6 +14,7 @@ import { words } from '../requests/booking-page/words';
 import { perVisitorAndCompany } from '../requests/intake-routes';
 import { findAddressee, storeRequest } from '../requests/store-request';
 import { sendPage } from './layout';
+import { findLogo } from '../accounts/logo';
 
 const visit = z.object({
   params: z.object({
@@ -77,10 +78,9 @@ function addBookingRoutes(server: Server, { db, settings }: Parts): void {
 
   server.get('/book/:slug/logo', async (request, reply) => {
     const { company } = await findPage(db, request);
-    const { mediaType, bytes } = await db.one<{ mediaType: string; bytes: Buffer }>(
-      sql`select media_type, bytes from company_logos where company_id = ${company.id}`,
-    );
-    return reply.type(mediaType).header('cache-control', 'no-cache').send(bytes);
+    const logo = await findLogo(db, company.id);
+    if (!logo) throw new Problem('not_found');
+    return reply.type(logo.mediaType).header('cache-control', 'no-cache').send(logo.bytes);
   });
 }
 

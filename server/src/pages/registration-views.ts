@@ -2,15 +2,15 @@ import type { FastifyReply } from 'fastify';
 
 import { type Html, html } from '@berlina/domain/core/html';
 import { type Language, languageChoices } from '@berlina/domain/core/language';
-import { describeProblem, isProblemCode, type Problem } from '@berlina/domain/core/problem';
+import { describeProblem, type Problem } from '@berlina/domain/core/problem';
 
 import { regionsIn } from '../accounts/regions';
 import type { Registration } from '../accounts/register';
-import { pageField, sendPage } from './layout';
+import { sendPage } from './layout';
 import { registrationWords } from './registration-words';
+import { fieldError, notice, pageField, type PageField, refusalNotice } from './forms';
 
 type FieldName = keyof typeof registrationWords.en.labels;
-type FieldSettings = Partial<Parameters<typeof pageField>[0]>;
 
 export interface Visit {
   reply: FastifyReply;
@@ -23,13 +23,6 @@ function send({ reply, language, problem }: Visit, title: string, lead: string, 
   return sendPage(reply, { language, brand: 'Berlina', title, lead, body });
 }
 
-function errorOf({ problem, language }: Visit, field: string): string | undefined {
-  const code = problem?.fields?.[field];
-  return code && describeProblem(isProblemCode(code) ? code : 'invalid', language);
-}
-
-const notice = (message?: string): Html => html`${message && html`<p class="notice" role="alert">${message}</p>`}`;
-
 const signInButton = (language: Language): Html =>
   html`<a class="button" href="/sign-in">${registrationWords[language].signIn}</a>`;
 
@@ -39,12 +32,12 @@ export function sendForm(visit: Visit, values: Partial<Record<FieldName, string>
   const { countries, timeZones, currencies } = regionsIn(language);
   const otherLanguage = languageChoices.find(({ value }) => value !== language);
 
-  const field = (name: FieldName, settings?: FieldSettings): Html =>
+  const field = (name: FieldName, settings?: Partial<PageField>): Html =>
     pageField({
       name,
       label: say.labels[name],
       value: values[name],
-      error: errorOf(visit, name),
+      error: fieldError(problem, name, language),
       required: true,
       ...settings,
     });
@@ -54,7 +47,7 @@ export function sendForm(visit: Visit, values: Partial<Record<FieldName, string>
     });
 
   const body = html`<form method="post" action="/register?lang=${language}">
-      ${notice(problem ? describeProblem(problem.fields ? 'invalid_fields' : problem.code, language) : news)}
+      ${problem ? refusalNotice(problem, language) : notice(news)}
       <section>
         <h2>${say.company}</h2>
         ${field('name', { autocomplete: 'organization' })} ${field('address', { autocomplete: 'street-address' })}
@@ -87,7 +80,7 @@ export function sendCodeForm(
 ): FastifyReply {
   const { language, problem } = visit;
   const say = registrationWords[language];
-  const error = errorOf(visit, 'code');
+  const error = fieldError(problem, 'code', language);
 
   const body = html`<form method="post" action="/register/confirm?lang=${language}">
       ${problem && !error && notice(describeProblem(problem.code, language))}

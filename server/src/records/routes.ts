@@ -13,24 +13,22 @@ import {
   settleExpenses,
 } from '@berlina/domain/records/endpoints';
 
-import type { Caller } from '../core/access';
 import { sql } from '../core/database';
 import { sendDownload } from '../core/downloads';
 import { wholeList } from '../core/paging';
 import type { Parts, Server } from '../core/parts';
-import { doWork, type Work } from '../core/work';
+import { acknowledge, doWork } from '../core/work';
 import { findExpenses, findMonthExpenses } from '../driving/expenses';
 import { findOfficeJob } from '../jobs/views';
 import { closeFromOffice, correctFacts, reopen } from './correct-facts';
 import { decideHeldReport, findHeldReports } from './held-reports';
-import { findMonthlyReport, reportAsCsv } from './monthly-report';
+import { findMonthlyReport } from './monthly-report';
 import { editExpense, markSettled } from './office-expenses';
+import { reportAsCsv } from './report-csv';
 
 /** The office's side of what drivers record. */
 export function recordRoutes(server: Server, parts: Parts): void {
   const { db } = parts;
-  const carryOut = (caller: Caller, operation: (work: Work) => Promise<void>): Promise<Record<string, never>> =>
-    doWork(parts, caller, operation).then(() => ({}));
 
   server.route({
     ...getJobRecord,
@@ -63,19 +61,19 @@ export function recordRoutes(server: Server, parts: Parts): void {
   server.route({
     ...enterExpense,
     handler: ({ caller, body }) =>
-      carryOut(caller, (work) => editExpense(work, { kind: 'addExpense', ...body }, body.jobId)),
+      acknowledge(parts, caller, (work) => editExpense(work, { kind: 'addExpense', ...body }, body.jobId)),
   });
 
   server.route({
     ...correctExpense,
     handler: ({ caller, params, body }) =>
-      carryOut(caller, (work) => editExpense(work, { kind: 'changeExpense', expenseId: params.id, ...body })),
+      acknowledge(parts, caller, (work) => editExpense(work, { kind: 'changeExpense', expenseId: params.id, ...body })),
   });
 
   server.route({
     ...deleteExpense,
     handler: ({ caller, params }) =>
-      carryOut(caller, (work) => editExpense(work, { kind: 'removeExpense', expenseId: params.id })),
+      acknowledge(parts, caller, (work) => editExpense(work, { kind: 'removeExpense', expenseId: params.id })),
   });
 
   server.route({
@@ -85,7 +83,7 @@ export function recordRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...settleExpenses,
-    handler: ({ caller, body }) => carryOut(caller, (work) => markSettled(work, body)),
+    handler: ({ caller, body }) => acknowledge(parts, caller, (work) => markSettled(work, body)),
   });
 
   server.route({

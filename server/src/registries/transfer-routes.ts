@@ -47,11 +47,8 @@ export function transferRoutes(server: Server, { db }: Parts): void {
     server.route({
       ...calls.preview,
       handler: async (request) => {
-        const {
-          caller: { companyId, company },
-          query,
-          headers,
-        } = request;
+        const { caller, query, headers } = request;
+        const { companyId, company } = caller;
         const bytes = await uploadIn(request);
         return inItsTurn(async () => {
           const layout = layOut(await readFile(bytes, registry), registry, query);
@@ -64,10 +61,8 @@ export function transferRoutes(server: Server, { db }: Parts): void {
     server.route({
       ...calls.confirm,
       handler: async (request) => {
-        const {
-          caller: { companyId, company },
-          query,
-        } = request;
+        const { caller, query } = request;
+        const { companyId, company } = caller;
         const bytes = await uploadIn(request);
         return inItsTurn(async () =>
           runImport(

@@ -58,7 +58,7 @@ function exactValue(field: Highlight['field'], value: string, country: string): 
   }
 }
 
-/** What to list for a post from a company's own form. Whatever isn't exact is read as any message would be. */
+/** What to list for a post from a company's own form. Whatever isn't exact is read like a message. */
 export function formArrival(posted: unknown, addressee: Addressee): Arrival {
   const fields = postedFields(posted);
   if (fields.length === 0) throw new Problem('malformed');

@@ -5,7 +5,8 @@ import { type Sql, sql } from '../../core/database';
 import type { Work } from '../../core/work';
 import { queueMail } from '../../mail/queue-mail';
 import type { Paper } from './paper';
-import { findLetterheadLogo, printPaper } from './print';
+import { printPaper } from './print';
+import { findLogoDataUrl } from '../../accounts/logo';
 
 /** A `mail` column that says how the mail with this id fared. */
 export function lastMailing(mailId: Sql): Sql {
@@ -19,7 +20,7 @@ export function lastMailing(mailId: Sql): Sql {
 export async function mailPaper({ tx, caller, settings }: Work, paper: Paper, to: string | null): Promise<string> {
   if (!to) throw new Problem('recipient_needed', { field: 'to' });
   const { kind, title, buyer, words } = paper;
-  const content = await printPaper(paper, await findLetterheadLogo(tx, caller));
+  const content = await printPaper(paper, await findLogoDataUrl(tx, caller));
 
   return queueMail(tx, settings, {
     companyId: caller.companyId,

@@ -1,15 +1,5 @@
-import { createRequire } from 'node:module';
 import anyAscii from 'any-ascii';
-import type { ContentText, TFontFamilyTypes } from 'pdfmake/interfaces';
-
-const { resolve } = createRequire(import.meta.url);
-
-function family(folder: string, name: string): TFontFamilyTypes {
-  const file = (weight: string): string => resolve(`@expo-google-fonts/${folder}/${weight}/${name}_${weight}.ttf`);
-  return { normal: file('400Regular'), bold: file('500Medium') };
-}
-
-export const fonts = { Outfit: family('outfit', 'Outfit'), Noto: family('noto-sans', 'NotoSans') };
+import type { ContentText } from 'pdfmake/interfaces';
 
 const IN_OUTFIT = /^[\s -~¡-¬®-ćĊ-ēĖ-ěĞ-ģİıĹ-ľŁ-ňŐ-śŞ-šŤťŪ-žȘ-ț–—‘’“”•…€™←→−]*$/u;
 const IN_NEITHER = /[^\n -~¡-\u052f\u1e00-\u2027€™←→−]+/gu;

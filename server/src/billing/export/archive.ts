@@ -5,13 +5,14 @@ import { pdfFileName, xmlFileName } from '@berlina/domain/billing/titles';
 
 import { streamZip, type ZipFiles } from '../../core/zip';
 import { invoicePaper } from '../documents/invoice-paper';
-import { findLetterheadLogo, printPaper } from '../documents/print';
+import { printPaper } from '../documents/print';
 import { fatturaPaOf } from '../fatturapa/file';
 import { type Books, invoicesIn } from './rows';
 import { spreadsheetsOf } from './sheets';
+import { findLogoDataUrl } from '../../accounts/logo';
 
 export async function* invoiceFilesOf(books: Books): ZipFiles {
-  const logo = await findLetterheadLogo(books.db, books.caller);
+  const logo = await findLogoDataUrl(books.db, books.caller);
   for await (const invoice of invoicesIn(books)) {
     yield [`PDF/${pdfFileName(String(invoice.number))}`, await printPaper(invoicePaper(invoice, books.caller), logo)];
     if (usesFatturaPa(invoice.seller) && invoice.missingDetails.length === 0) {

@@ -16,7 +16,7 @@ import { xmlFileName } from '@berlina/domain/billing/titles';
 
 import { sendDownload } from '../../core/downloads';
 import type { Parts, Server } from '../../core/parts';
-import { doWork } from '../../core/work';
+import { acknowledge, doWork } from '../../core/work';
 import { invoicePaper } from '../documents/invoice-paper';
 import { sendPdf } from '../documents/print';
 import { fatturaPaOf } from '../fatturapa/file';
@@ -44,10 +44,7 @@ export function invoiceRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...deleteDraft,
-    handler: async ({ caller, params }) => {
-      await doWork(parts, caller, (work) => discardDraft(work, params.id));
-      return {};
-    },
+    handler: ({ caller, params }) => acknowledge(parts, caller, (work) => discardDraft(work, params.id)),
   });
 
   server.route({

@@ -11,7 +11,7 @@ import {
 } from '@berlina/domain/billing/quotes';
 
 import type { Parts, Server } from '../../core/parts';
-import { doWork } from '../../core/work';
+import { acknowledge, doWork } from '../../core/work';
 import { sendPdf } from '../documents/print';
 import { quotePaper } from '../documents/quote-paper';
 import { addQuote, editQuote, recordAnswer, removeQuote, sendQuote, turnIntoJob } from './changes';
@@ -34,10 +34,7 @@ export function quoteRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...deleteQuote,
-    handler: async ({ caller, params }) => {
-      await doWork(parts, caller, (work) => removeQuote(work, params.id));
-      return {};
-    },
+    handler: ({ caller, params }) => acknowledge(parts, caller, (work) => removeQuote(work, params.id)),
   });
 
   server.route({

@@ -6,7 +6,7 @@ import { joinAddress } from '@berlina/domain/registries/address';
 import type { StoredValues } from '../sql';
 import { type ImportRecord, UNIQUE_FIELDS } from './records';
 
-// Keeps matching linear when thousands share a name. Their phone, e-mail or address still finds each.
+// Keeps matching linear when thousands share a name. Their phone, email or address still finds each.
 const MOST_UNDER_ONE_KEY = 20;
 const NO_ADDRESS = { street: null, postcode: null, town: null, province: null };
 

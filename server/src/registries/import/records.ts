@@ -48,7 +48,7 @@ function gather({ cells }: TableRow, { columns }: Layout): { cells: Cells; isCom
   const filled = (...fields: ColumnField[]): string[] => fields.flatMap((field) => under[field] ?? []).filter(Boolean);
   const gathered: Cells = Object.fromEntries(Object.entries(under).map(([field, all]) => [field, all.filter(Boolean)]));
 
-  // Outlook has a business, a home and another address. All parts come from the first that has any.
+  // Outlook has a business, a home and another address. All parts come from the first that isn't empty.
   const address = Math.min(
     ...ADDRESS_PARTS.map((part) => under[part]?.findIndex(Boolean) ?? -1).filter((at) => at >= 0),
   );

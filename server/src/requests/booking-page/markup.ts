@@ -2,12 +2,12 @@ import type { Company } from '@berlina/domain/accounts/schemas';
 import { type Html, html } from '@berlina/domain/core/html';
 import type { Language } from '@berlina/domain/core/language';
 import { formatPhone } from '@berlina/domain/core/phone';
-import { describeProblem, isProblemCode, type Problem } from '@berlina/domain/core/problem';
+import type { Problem } from '@berlina/domain/core/problem';
 import { type RequestField, requestLabels } from '@berlina/domain/requests/labels';
 
-import { pageField } from '../../pages/layout';
 import { HONEYPOT, inputOf, REQUIRED_FIELDS, type TypedBooking } from './read-booking';
 import { words } from './words';
+import { fieldError, type PageField, pageField, refusalNotice } from '../../pages/forms';
 
 /** One company's page, in one language. */
 export interface BookingPage {
@@ -33,23 +33,20 @@ export function bookingForm(page: BookingPage, typed: TypedBooking, problem?: Pr
   const say = words[language];
   const labels = requestLabels[language];
 
-  const field = (name: RequestField, more?: Partial<Parameters<typeof pageField>[0]>): Html => {
-    const code = problem?.fields?.[name];
-    return pageField({
+  const field = (name: RequestField, more?: Partial<PageField>): Html =>
+    pageField({
       name: inputOf(name),
       label: labels[name],
       value: typed[inputOf(name)],
       required: REQUIRED_FIELDS.includes(name),
-      error: code && describeProblem(isProblemCode(code) ? code : 'invalid', language),
+      error: fieldError(problem, name, language),
       ...more,
     });
-  };
   const optionalField: typeof field = (name, more) =>
     field(name, { label: `${labels[name]} (${say.optional})`, ...more });
-  const notice = problem && describeProblem(problem.fields ? 'invalid_fields' : problem.code, language);
 
   return html`<form method="post" action="/book/${company.slug}?lang=${language}">
-      ${notice && html`<p class="notice" role="alert">${notice}</p>`}
+      ${problem && refusalNotice(problem, language)}
       <section>
         <h2>${say.trip}</h2>
         ${field('pickup')} ${field('dropoff')}

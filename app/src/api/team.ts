@@ -12,6 +12,14 @@ export function useMembers(): Query<TeamMember[]> {
   return useReply(listMembers, {}, { select: ({ items }) => items });
 }
 
+/** Whoever can be put on a job, drivers first. */
+export function useAssignableMembers(): TeamMember[] {
+  const { data: members = [] } = useMembers();
+  return members
+    .filter(({ status }) => status !== 'disabled')
+    .sort((a, b) => Number(b.role === 'driver') - Number(a.role === 'driver'));
+}
+
 export function useInvitation(token: string): Query<Invitation> {
   const { api } = useServices();
   // The token travels in the body, which `useReply` leaves out of its key.

@@ -6,7 +6,7 @@ import { createAbsence, updateAbsence } from '@berlina/domain/planning/endpoints
 
 import { useWrite } from '@/api/hooks';
 import { useFleet } from '@/api/planning';
-import { useMembers } from '@/api/team';
+import { useAssignableMembers } from '@/api/team';
 import { type Choice, ChoiceSheet } from '@/components/common/choice-sheet';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormSheet } from '@/components/forms/form-frames';
@@ -29,7 +29,7 @@ interface Props {
 export function AbsenceSheet({ absence, onSaved, onClose }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const { data: members = [] } = useMembers();
+  const members = useAssignableMembers();
   const { data: fleet = [] } = useFleet();
   const create = useWrite(createAbsence);
   const update = useWrite(updateAbsence);
@@ -49,10 +49,7 @@ export function AbsenceSheet({ absence, onSaved, onClose }: Props): ReactElement
   const subjectId = driverId ?? vehicleId;
 
   const choices: Choice<string>[] = [
-    ...members
-      .filter(({ status }) => status !== 'disabled')
-      .sort((a, b) => Number(b.role === 'driver') - Number(a.role === 'driver'))
-      .map(({ id, name }) => ({ value: id, label: name, icon: 'account-outline' as const })),
+    ...members.map(({ id, name }) => ({ value: id, label: name, icon: 'account-outline' as const })),
     ...fleet.map(({ id, plate, model }) => ({ value: id, label: plate, detail: model, icon: 'car-outline' as const })),
   ];
 

@@ -9,7 +9,6 @@ import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { Fact, Facts } from '@/components/common/facts';
 import { Ruled } from '@/components/common/layout';
-import { Loaded } from '@/components/common/loaded';
 import { Screen } from '@/components/common/screen';
 import { Text } from '@/components/common/text';
 import { RouteRail } from '@/components/jobs/route-rail';
@@ -24,6 +23,7 @@ import { JobUnavailable } from '../driver/job-parts/job-unavailable';
 import { LastUpdate } from '../driver/job-parts/last-update';
 import { sheetContent, type SheetFact } from './job-sheet-content';
 import { jobSheetPage } from './job-sheet-page';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 function SheetFacts({ facts }: { facts: SheetFact[] }): ReactElement {
   return (
@@ -75,11 +75,7 @@ function OfficeJobSheet({ jobId }: { jobId: string }): ReactElement {
   const t = useTranslate();
   const job = useOfficeJob(jobId);
   if (job.data) return <JobSheet job={job.data} />;
-  return (
-    <Screen title={t('jobSheet.title')}>
-      <Loaded query={job}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t('jobSheet.title')} query={job} />;
 }
 
 export function JobSheetScreen({ route: { params } }: ScreenProps<'JobSheet'>): ReactElement {

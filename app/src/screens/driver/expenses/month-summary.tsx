@@ -6,13 +6,13 @@ import { expenseType } from '@berlina/domain/jobs/schemas';
 import { Card, HeroCard } from '@/components/common/card';
 import { Chip } from '@/components/common/chip';
 import { Fact, Facts } from '@/components/common/facts';
-import { Row, Rule, Stack } from '@/components/common/layout';
+import { Row, Rule } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
-import { Text } from '@/components/common/text';
 import { useDriverState } from '@/hooks/use-my-jobs';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyExpense } from '@/offline/driver-view';
+import { HeroFigure } from '@/components/common/hero-figure';
 
 export function MonthSummary({ expenses }: { expenses: MyExpense[] }): ReactElement {
   const t = useTranslate();
@@ -25,14 +25,7 @@ export function MonthSummary({ expenses }: { expenses: MyExpense[] }): ReactElem
     <>
       <HeroCard>
         <Row gap="sm" spread wrap>
-          <Stack gap="none">
-            <Text variant="small" colour="gold">
-              {t('expenses.monthTotal')}
-            </Text>
-            <Text variant="display" figures maxFontSizeMultiplier={1.2}>
-              {money(totalOf(expenses))}
-            </Text>
-          </Stack>
+          <HeroFigure label={t('expenses.monthTotal')} value={money(totalOf(expenses))} />
           {unsentCount > 0 && (
             <Chip
               tone="neutral"

@@ -10,7 +10,6 @@ import { Initials } from '@/components/common/icon-circle';
 import { Ruled, Stack } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
 import { useDevice } from '@/hooks/use-services';
-import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyJob } from '@/offline/driver-view';
 
@@ -48,18 +47,4 @@ export function PassengerList({ job }: { job: MyJob }): ReactElement {
       </Ruled>
     </Card>
   );
-}
-
-export function CallOfficeButton(): ReactElement | null {
-  const t = useTranslate();
-  const { otherApps } = useDevice();
-  const { phone } = useSignedIn().company;
-  return phone ? (
-    <Button
-      look="surface"
-      icon="phone-outline"
-      label={t('myJobs.callOffice')}
-      onPress={() => otherApps.open(`tel:${phone}`)}
-    />
-  ) : null;
 }

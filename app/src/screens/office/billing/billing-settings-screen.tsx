@@ -28,7 +28,7 @@ import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { ExemptionField } from './parts/exemption-field';
-import { Pending } from './parts/pending';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 function SettingsForm({ settings }: { settings: BillingSettings }): ReactElement {
   const t = useTranslate();
@@ -110,5 +110,5 @@ export function BillingSettingsScreen(): ReactElement {
       </Screen>
     );
   }
-  return query.data ? <SettingsForm settings={query.data} /> : <Pending title={title} query={query} />;
+  return query.data ? <SettingsForm settings={query.data} /> : <PendingScreen title={title} query={query} />;
 }

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { isOpen } from '@berlina/domain/jobs/status';
 
 import { useEntry } from '@/api/registries';
-import { useMembers } from '@/api/team';
+import { useAssignableMembers } from '@/api/team';
 import { Card } from '@/components/common/card';
 import { Segmented } from '@/components/common/segmented';
 import { AmountField } from '@/components/forms/number-fields';
@@ -17,18 +17,15 @@ import type { JobFieldsProps } from './use-job-editor';
 
 function OwnCrewFields({ editor, job }: JobFieldsProps): ReactElement {
   const t = useTranslate();
-  const { data: members = [] } = useMembers();
+  const members = useAssignableMembers();
   const { data: vehicle } = useEntry('vehicles', useWatch({ control: editor.form.control, name: 'vehicleId' }) ?? null);
 
-  const choices = members
-    .filter(({ status }) => status !== 'disabled')
-    .sort((a, b) => Number(b.role === 'driver') - Number(a.role === 'driver'))
-    .map(({ id, name, role, status }) => ({
-      value: id,
-      label: name,
-      icon: role === 'driver' ? ('steering' as const) : ('account-outline' as const),
-      detail: status === 'invited' ? t('editor.invited') : null,
-    }));
+  const choices = members.map(({ id, name, role, status }) => ({
+    value: id,
+    label: name,
+    icon: role === 'driver' ? ('steering' as const) : ('account-outline' as const),
+    detail: status === 'invited' ? t('editor.invited') : null,
+  }));
   // The job's own driver shows before the team has loaded, and stays after being disabled.
   if (job?.driverId && !choices.some(({ value }) => value === job.driverId)) {
     choices.unshift({ value: job.driverId, label: job.driverName ?? '', icon: 'steering', detail: null });

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { Query } from '@/api/hooks';
-import { Loaded } from '@/components/common/loaded';
-import { Screen } from '@/components/common/screen';
 import { useTranslate } from '@/hooks/use-translate';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 /** Stands in for a job that is loading or can't be had. */
 export function MissingJob({ query }: { query: Query<unknown> }): ReactElement {
-  return (
-    <Screen title={useTranslate()('editor.job')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={useTranslate()('editor.job')} query={query} />;
 }

@@ -13,6 +13,7 @@ import { useDevice } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { useEntryActions } from './use-entry-actions';
+import { CallButton } from '@/components/common/call-button';
 
 function WaysToReach({ entry }: { entry: EntryValues }): ReactElement | null {
   const t = useTranslate();
@@ -36,13 +37,7 @@ function WaysToReach({ entry }: { entry: EntryValues }): ReactElement | null {
             label={t('entry.message', { name })}
             onPress={() => otherApps.open(`sms:${phone}`)}
           />
-          <Button
-            round
-            look="success"
-            icon="phone-outline"
-            label={t('common.call', { name })}
-            onPress={() => otherApps.open(`tel:${phone}`)}
-          />
+          <CallButton name={name} phone={phone} />
         </Row>
       ) : null}
       {email ? (

@@ -5,7 +5,6 @@ import { type Entry, type EntryValues, type RegistryName, titleOf } from '@berli
 
 import { useEntry } from '@/api/registries';
 import { Button } from '@/components/common/button';
-import { Loaded } from '@/components/common/loaded';
 import { showToast } from '@/components/common/overlays';
 import { Screen } from '@/components/common/screen';
 import { EntryForm } from '@/components/registries/entry-form';
@@ -17,6 +16,7 @@ import type { ScreenProps, StackParams } from '@/navigation/routes';
 import { EntryDetail } from './entry-detail';
 import { registryIn } from './registry-param';
 import { useEntryActions } from './use-entry-actions';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>): ReactElement {
   const t = useTranslate();
@@ -85,9 +85,5 @@ export function EditEntryScreen({ route: { params } }: ScreenProps<'EditEntry'>)
   const entry = useEntry(registry, params.id);
 
   if (entry.data) return <EntryFormScreen registry={registry} values={entry.data} onSaved={goBack} />;
-  return (
-    <Screen title={t(`registries.${registry}.edit`)}>
-      <Loaded query={entry}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t(`registries.${registry}.edit`)} query={entry} />;
 }

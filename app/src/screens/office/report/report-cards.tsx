@@ -8,15 +8,15 @@ import { Button } from '@/components/common/button';
 import { Card, HeroCard } from '@/components/common/card';
 import { Detail, Details, Fact, Facts } from '@/components/common/facts';
 import { IconCircle, Initials } from '@/components/common/icon-circle';
-import { Rule, Stack } from '@/components/common/layout';
+import { Rule } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
-import { Text } from '@/components/common/text';
 import { expenseIcons } from '@/components/jobs/expense-icons';
 import { useTimeWords } from '@/hooks/use-clock';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { SettleSheet } from './settle-sheet';
+import { HeroFigure } from '@/components/common/hero-figure';
 
 const MOST_BARS = 6;
 
@@ -32,14 +32,7 @@ export function ReportTotals({ rows }: { rows: ReportRow[] }): ReactElement {
 
   return (
     <HeroCard>
-      <Stack gap="none">
-        <Text variant="small" colour="gold">
-          {t('report.driven')}
-        </Text>
-        <Text variant="display" figures maxFontSizeMultiplier={1.2}>
-          {formats.km(sumOf('km'))}
-        </Text>
-      </Stack>
+      <HeroFigure label={t('report.driven')} value={formats.km(sumOf('km'))} />
       <BarChart bars={bars.slice(0, MOST_BARS)} />
       <Rule />
       <Facts>

@@ -14,9 +14,7 @@ import { formatPhone } from '@berlina/domain/core/phone';
 
 import { useReply, useWrite } from '@/api/hooks';
 import { Card } from '@/components/common/card';
-import { Loaded } from '@/components/common/loaded';
 import { askFirst, showToast } from '@/components/common/overlays';
-import { Screen } from '@/components/common/screen';
 import { SectionTitle } from '@/components/common/section-title';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormScreen } from '@/components/forms/form-frames';
@@ -29,6 +27,7 @@ import { useTranslate } from '@/hooks/use-translate';
 import { SettingsGroup } from '../settings-group';
 import { CompanyData } from './company-data';
 import { LogoCard } from './logo-card';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 /** Changes that reach what is already stored. */
 function consequencesOf(form: CompanyForm, before: CompanySettings): ('timeZone' | 'currency' | 'tracking')[] {
@@ -105,9 +104,5 @@ export function CompanyScreen(): ReactElement {
   const regions = useReply(listRegions, { query: { language } }, { staleTime: Infinity });
   if (company.data && regions.data) return <CompanyEditor company={company.data} regions={regions.data} />;
 
-  return (
-    <Screen title={t('settings.links.Company.title')}>
-      <Loaded<unknown> query={company.data ? regions : company}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t('settings.links.Company.title')} query={company.data ? regions : company} />;
 }

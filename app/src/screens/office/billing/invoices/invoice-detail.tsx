@@ -24,9 +24,11 @@ import { DeleteButton } from '../parts/delete-button';
 import { DocumentHero } from '../parts/document-cards';
 import type { DetailProps } from '../parts/document-list';
 import { LinesCard } from '../parts/lines';
-import { gridAction, MailBanner, MailButton, PdfButtons } from '../parts/sending';
+import { MailBanner, MailButton } from '../parts/sending';
 import { InvoiceChip } from './invoice-card';
 import { Corrections, hasNextStep, InvoiceNextStep } from './invoice-steps';
+import { gridAction } from '../parts/button-looks';
+import { PdfButtons } from '../parts/pdf-buttons';
 
 function Notices({ invoice }: { invoice: Invoice }): ReactElement {
   const t = useTranslate();

@@ -10,8 +10,8 @@ import { useEntry } from '@/api/registries';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { Pending } from '../parts/pending';
 import { InvoiceFormScreen } from './invoice-form';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 function newForm(clientId: string, jobs: BillableJob[], settings: BillingSettings): InvoiceForm {
   return {
@@ -35,10 +35,10 @@ export function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEditor'>): Re
   const settings = useReply(getBillingSettings, {});
   const client = useEntry('clients', clientId);
 
-  if (!jobs.data) return <Pending title={title} query={jobs} />;
-  if (!settings.data) return <Pending title={title} query={settings} />;
-  if (!client.data) return <Pending title={title} query={client} />;
-  if (draftId && !draft.data) return <Pending title={title} query={draft} />;
+  if (!jobs.data) return <PendingScreen title={title} query={jobs} />;
+  if (!settings.data) return <PendingScreen title={title} query={settings} />;
+  if (!client.data) return <PendingScreen title={title} query={client} />;
+  if (draftId && !draft.data) return <PendingScreen title={title} query={draft} />;
 
   const { items } = jobs.data;
   const firstTicked = items.filter(({ id, amountCents }) => (paidJobId ? id === paidJobId : amountCents !== null));

@@ -9,9 +9,7 @@ import { Button } from '@/components/common/button';
 import { FormSheet } from '@/components/forms/form-frames';
 import { TextField } from '@/components/forms/text-field';
 import { useEditor } from '@/components/forms/use-editor';
-import type { NamedFile } from '@/device/files';
 import { useTimeWords } from '@/hooks/use-clock';
-import { useDevice } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
 
 const recipient = z.object({ to: email });
@@ -21,15 +19,6 @@ const mailLooks = {
   sent: { tone: 'success', icon: 'email-check-outline' },
   failed: { tone: 'danger', icon: 'email-alert-outline' },
 } as const;
-
-/** The look of lesser buttons in a row that wraps. */
-export const sideAction = { grow: true, writes: true, look: 'surface', style: { flexBasis: 'auto' } } as const;
-
-/** The same in equal columns, as under a document's top card. */
-export const gridAction = { ...sideAction, style: { flexBasis: 136 } } as const;
-
-/** The look of a document's next step. */
-export const mainAction = { tall: true, grow: true, writes: true, look: 'gold' } as const;
 
 export function MailBanner({ mail }: { mail: Mailing | null }): ReactElement | null {
   const t = useTranslate();
@@ -61,27 +50,6 @@ export function MailButton({ to, send, ...button }: MailProps & Partial<Componen
     <>
       <Button icon="email-outline" label={t('billing.mail.button')} {...button} onPress={() => setOpen(true)} />
       {isOpen && <MailSheet to={to} send={send} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
-
-export function PdfButtons({ fetchPdf }: { fetchPdf: () => Promise<NamedFile> }): ReactElement {
-  const t = useTranslate();
-  const { viewPdf, share } = useDevice().documents;
-  return (
-    <>
-      <Button
-        {...gridAction}
-        icon="file-eye-outline"
-        label={t('billing.viewPdf')}
-        onPress={() => fetchPdf().then(viewPdf)}
-      />
-      <Button
-        {...gridAction}
-        icon="share-variant-outline"
-        label={t('billing.share')}
-        onPress={() => fetchPdf().then(share)}
-      />
     </>
   );
 }

@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { JobFormScreen } from '../../job/job-form';
 import { useJobEditor } from '../../job/use-job-editor';
-import { Pending } from '../parts/pending';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
   const t = useTranslate();
@@ -65,5 +65,9 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
 export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): ReactElement {
   const t = useTranslate();
   const query = useReply(getQuote, { params: { id: route.params.quoteId } });
-  return query.data ? <QuotedJobForm quote={query.data} /> : <Pending title={t('quotes.convert')} query={query} />;
+  return query.data ? (
+    <QuotedJobForm quote={query.data} />
+  ) : (
+    <PendingScreen title={t('quotes.convert')} query={query} />
+  );
 }

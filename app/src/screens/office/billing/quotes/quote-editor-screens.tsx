@@ -12,8 +12,8 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { Pending } from '../parts/pending';
 import { QuoteFormScreen } from './quote-form';
+import { PendingScreen } from '@/components/common/pending-screen';
 
 export function NewQuoteScreen({ route }: ScreenProps<'NewQuote'>): ReactElement {
   const title = useTranslate()('quotes.new');
@@ -23,8 +23,8 @@ export function NewQuoteScreen({ route }: ScreenProps<'NewQuote'>): ReactElement
   const { clientId, requestId = '' } = route.params ?? {};
   const settings = useReply(getBillingSettings, {});
   const request = useReply(getRequest, { params: { id: requestId } }, { enabled: Boolean(requestId) });
-  if (!settings.data) return <Pending title={title} query={settings} />;
-  if (requestId && !request.data) return <Pending title={title} query={request} />;
+  if (!settings.data) return <PendingScreen title={title} query={settings} />;
+  if (requestId && !request.data) return <PendingScreen title={title} query={request} />;
 
   const asked = request.data?.parsed;
   const values = {
@@ -57,7 +57,7 @@ export function EditQuoteScreen({ route }: ScreenProps<'EditQuote'>): ReactEleme
   const update = useWrite(updateQuote);
   const params = { id: route.params.quoteId };
   const query = useReply(getQuote, { params });
-  if (!query.data) return <Pending title={title} query={query} />;
+  if (!query.data) return <PendingScreen title={title} query={query} />;
 
   const values = quoteForm.parse(query.data);
   return (

@@ -18,8 +18,8 @@ import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { PriceSheet } from '../parts/price-sheet';
-import { sideAction } from '../parts/sending';
 import { TakingsRow } from './takings-row';
+import { sideAction } from '../parts/button-looks';
 
 function UnsettledCard({ job, onPrice }: { job: TakingsJob; onPrice: () => void }): ReactElement {
   const t = useTranslate();

@@ -14,6 +14,7 @@ import { useWide } from '@/hooks/use-wide';
 
 import { navigatorFor } from './role-navigator';
 import { Sidebar } from './sidebar';
+import { useLinking } from './use-linking';
 import { useNotificationTaps } from './use-notification-taps';
 
 const Stack = createNativeStackNavigator();
@@ -43,18 +44,19 @@ function Shell({ state, children }: PropsWithChildren<{ state: NavigationState }
 }
 
 export function RootNavigator(): ReactElement {
-  const { config } = useServices();
   const palette = usePalette();
   const signedIn = useWhoIsSignedIn();
   const [isDriving] = usePreference('driving');
   const role = signedIn?.member.role;
   const { screens, links } = useMemo(() => navigatorFor(role, isDriving), [role, isDriving]);
+  const { container, linking } = useLinking(links, signedIn !== null);
 
   return (
     <SignedInContext value={signedIn}>
       <NavigationContainer
         theme={useMemo(() => navigationTheme(palette), [palette])}
-        linking={{ prefixes: ['berlina://', config.serverUrl], config: links }}
+        ref={container}
+        linking={linking}
         documentTitle={{ formatter: () => (signedIn ? `${signedIn.company.name} · Berlina` : 'Berlina') }}
       >
         <Stack.Navigator

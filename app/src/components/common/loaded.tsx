@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isProblem } from '@berlina/domain/core/problem';
+import { isProblem, Problem } from '@berlina/domain/core/problem';
 
 import type { Query } from '@/api/hooks';
 import { radius } from '@/constants/layout';
@@ -46,6 +46,10 @@ export function Loaded<Data>({
   if (data !== undefined && !isProblem(error, 'not_found', 'access_denied')) return children(data);
   if (!isOnline || isProblem(error, 'unreachable')) {
     return <EmptyState icon="cloud-off-outline" message={t('common.offline.notKept')} action={retry} />;
+  }
+  // A link that was cut short holds a malformed id. Trying again mends neither.
+  if (isProblem(error, 'not_found', 'malformed')) {
+    return <EmptyState icon="magnify" message={explain(new Problem('not_found'))} />;
   }
   return error ? <EmptyState icon="alert-circle-outline" message={explain(error)} action={retry} /> : <Skeleton />;
 }

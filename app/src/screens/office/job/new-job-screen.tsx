@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { day } from '@berlina/domain/core/fields';
 import { copyOf, returnTripOf } from '@berlina/domain/jobs/copies';
 import { createJob } from '@berlina/domain/jobs/endpoints';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
@@ -36,7 +37,8 @@ function NewJobForm({ title, values }: { title: string; values: JobValues }): Re
 export function NewJobScreen({ route }: ScreenProps<'NewJob'>): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const { date = today, clientId, passengerId, driverId, vehicleId, supplierId } = route.params ?? {};
+  const date = day.safeParse(route.params?.date).data ?? today;
+  const { clientId, passengerId, driverId, vehicleId, supplierId } = route.params ?? {};
   const values = { date, clientId, driverId, vehicleId, supplierId, passengerIds: passengerId ? [passengerId] : [] };
   return <NewJobForm title={t('editor.newJob')} values={values} />;
 }

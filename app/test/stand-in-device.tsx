@@ -49,6 +49,7 @@ export function createStandInDevice() {
     newId: () => crypto.randomUUID(),
     tapFeedback: jest.fn(),
     keepAwake: jest.fn(() => jest.fn()),
+    browserTab: null,
     ClockPicker: ({ title, onPick, onClose }) => (
       <TextInput aria-label={title} onChangeText={(clock) => [onPick(clock), onClose()]} />
     ),

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 
-import type { Device, Network, OtherApps } from '@/device/device';
+import type { BrowserTab, Device, Network, OtherApps } from '@/device/device';
 import { createSocketGateway } from '@/device/socket-gateway';
 
 import { locationTracker, notifier } from './background';
@@ -33,6 +33,18 @@ const otherApps: OtherApps = {
   openSystemSettings: null,
 };
 
+const browserTab: BrowserTab = {
+  rememberFocus: () => {
+    const focused = document.activeElement as HTMLElement | null;
+    return () => focused?.focus({ preventScroll: true });
+  },
+  askBeforeClosing: () => {
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  },
+};
+
 function keepAwake(): () => void {
   const lock = navigator.wakeLock?.request('screen').catch(() => undefined);
   return () => void lock?.then((held) => held?.release());
@@ -55,6 +67,7 @@ export function createBrowserDevice(serverUrl: string): Device {
     newId: () => uuid(),
     tapFeedback: () => undefined,
     keepAwake,
+    browserTab,
     ClockPicker: ClockSheet,
     Camera: null,
     RouteMap: null,

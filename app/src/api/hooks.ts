@@ -28,6 +28,7 @@ export function atHand<Data>(data: Data): Query<Data> {
 
 export interface PagedQuery<Item> extends Query<Item[]> {
   loadMore: () => void;
+  isOfEarlierSearch: boolean;
 }
 
 export type Write<E extends Endpoint> = UseMutationResult<ReplyOf<E>, Error, InputOf<E>>;
@@ -48,7 +49,7 @@ type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : n
 /** A list that follows `nextCursor`. The last results stay on screen while a new search loads. */
 export function usePagedReply<E extends Endpoint>(endpoint: E, input: InputOf<E>): PagedQuery<ItemOf<E>> {
   const { api } = useServices();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey: [...cacheKeyOf(endpoint, input), 'pages'],
     queryFn: ({ pageParam: cursor }) =>
       api.call(endpoint, { ...input, query: { ...(input.query as object), cursor } }) as Promise<Page<ItemOf<E>>>,
@@ -57,7 +58,13 @@ export function usePagedReply<E extends Endpoint>(endpoint: E, input: InputOf<E>
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  return { data: items, error, refetch, loadMore: () => hasNextPage && void fetchNextPage({ cancelRefetch: false }) };
+  return {
+    data: items,
+    error,
+    refetch,
+    isOfEarlierSearch: isPlaceholderData,
+    loadMore: () => hasNextPage && void fetchNextPage({ cancelRefetch: false }),
+  };
 }
 
 /** A write. Once it succeeds, whatever shows the endpoint's topics is fetched again. */

@@ -39,7 +39,7 @@ export function useEntries<Name extends RegistryName>(
   const { q = '', clientId } = query;
   const data = searchKept(kept, q).filter((entry) => !clientId || ('clientId' in entry && entry.clientId === clientId));
   const mayMislead = data.length === 0 || kept.length === KEPT_ENTRIES;
-  return isOnline && mayMislead ? fetched : { ...fetched, data };
+  return isOnline && mayMislead ? fetched : { ...fetched, data, isOfEarlierSearch: false };
 }
 
 export function useEntry<Name extends RegistryName>(registry: Name, id: string | null): Query<EntryOf[Name]> {

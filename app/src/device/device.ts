@@ -29,6 +29,13 @@ export interface OtherApps {
   openSystemSettings: (() => Promise<void>) | null;
 }
 
+export interface BrowserTab {
+  /** Gives a way to put the keyboard back where it is now. */
+  rememberFocus: () => () => void;
+  /** Asks before the tab is closed or reloaded, until the returned function is called. */
+  askBeforeClosing: () => () => void;
+}
+
 /** All that differs between a phone and a browser. An entry point hands one to `createApp`. */
 export interface Device {
   storage: KeyValueStore;
@@ -46,6 +53,8 @@ export interface Device {
   tapFeedback: () => void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake: () => () => void;
+  /** Null on a phone. */
+  browserTab: BrowserTab | null;
   ClockPicker: ComponentType<ClockPickerProps>;
   /** Null where choosing a photo already offers the camera. */
   Camera: ComponentType<CameraProps> | null;

@@ -9,7 +9,7 @@ import { CardList } from './card-list';
 import { EmptyState } from './empty-state';
 import { Icon, type IconName } from './icon';
 import { ListRow } from './list-row';
-import { SearchBox } from './search-box';
+import { ChoiceSearchBox } from './search-box';
 import type { Option } from './segmented';
 import { Sheet } from './sheet';
 
@@ -33,23 +33,21 @@ export function ChoiceSheet<Value>({ title, choices, value, onChoose, onClose }:
   const t = useTranslate();
   const [search, setSearch] = useState('');
 
-  const renderChoice = (choice: Choice<Value>): ReactElement => {
-    const choose = (): void => {
-      onClose();
-      onChoose(choice.value);
-    };
-    return (
-      <ListRow
-        key={String(choice.value)}
-        icon={choice.icon}
-        title={choice.label}
-        detail={choice.detail}
-        onPress={choose}
-      >
-        {choice.value === value && <Icon name="check" colour="gold" />}
-      </ListRow>
-    );
+  const choose = (choice: Choice<Value>): void => {
+    onClose();
+    onChoose(choice.value);
   };
+  const renderChoice = (choice: Choice<Value>): ReactElement => (
+    <ListRow
+      key={String(choice.value)}
+      icon={choice.icon}
+      title={choice.label}
+      detail={choice.detail}
+      onPress={() => choose(choice)}
+    >
+      {choice.value === value && <Icon name="check" colour="gold" />}
+    </ListRow>
+  );
 
   if (choices.length < SEARCHABLE_FROM) {
     return (
@@ -62,7 +60,7 @@ export function ChoiceSheet<Value>({ title, choices, value, onChoose, onClose }:
   const matches = choices.filter(({ label, detail }) => fold(`${label} ${detail ?? ''}`).includes(fold(search.trim())));
   return (
     <Sheet title={title} onClose={onClose} fixed>
-      <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
+      <ChoiceSearchBox value={search} onChange={setSearch} onEnter={() => search && matches[0] && choose(matches[0])} />
       <CardList
         query={atHand(matches.map((choice) => ({ ...choice, id: String(choice.value) })))}
         renderItem={renderChoice}

@@ -1,10 +1,19 @@
-import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use, useEffect } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { radius, space } from '@/constants/layout';
 import { PaletteContext, useAppPalette } from '@/hooks/use-palette';
+import { useDevice } from '@/hooks/use-services';
 import { useWide } from '@/hooks/use-wide';
 
 import { Rise } from './rise';
@@ -28,8 +37,16 @@ function OverModal({ children }: PropsWithChildren): ReactElement {
   return <FullWindowOverlay>{children}</FullWindowOverlay>;
 }
 
+/** In a browser, Modal loses track of what opened it when a field inside takes the focus at once. */
+function useReturnOfFocus(): void {
+  const { browserTab } = useDevice();
+  const [returnFocus] = useState(() => browserTab?.rememberFocus());
+  useEffect(() => returnFocus, [returnFocus]);
+}
+
 /** The frame of sheets and questions: at the foot of a phone, centred on a wide screen. Back and Escape close it. */
 export function Panel({ label, onClose, tall, above, children }: Props): ReactElement {
+  useReturnOfFocus();
   // Not the colours of the card that opened it.
   const palette = useAppPalette();
   const insets = useSafeAreaInsets();

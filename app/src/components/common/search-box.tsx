@@ -5,6 +5,7 @@ import { height, radius, space } from '@/constants/layout';
 import { typeface } from '@/constants/typography';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslate } from '@/hooks/use-translate';
+import { useWide } from '@/hooks/use-wide';
 
 import { Button } from './button';
 import { Icon } from './icon';
@@ -14,9 +15,10 @@ interface Props {
   value: string;
   onChange: (value: string) => void;
   autoFocus?: boolean;
+  onEnter?: () => void;
 }
 
-export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactElement {
+export function SearchBox({ label, value, onChange, autoFocus, onEnter }: Props): ReactElement {
   const t = useTranslate();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
@@ -44,6 +46,8 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactEl
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        onSubmitEditing={onEnter}
+        blurOnSubmit={!onEnter}
         style={[styles.input, { color: palette.ink }]}
       />
       {value !== '' && (
@@ -57,6 +61,13 @@ export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactEl
       )}
     </View>
   );
+}
+
+/** Heads a sheet of choices. At a desk one types and presses Enter; on a phone that key only puts the keyboard away. */
+export function ChoiceSearchBox({ onEnter, ...typing }: Pick<Props, 'value' | 'onChange' | 'onEnter'>): ReactElement {
+  const t = useTranslate();
+  const isWide = useWide();
+  return <SearchBox {...typing} label={t('common.search')} autoFocus={isWide} onEnter={isWide ? onEnter : undefined} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { askFirst } from '@/components/common/overlays';
+import { useDevice } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
 
 /** Gives a way to leave that first asks about unsaved changes. */
@@ -18,9 +20,11 @@ export function useGuardedExit(hasUnsavedChanges: boolean): (leave: () => void) 
   };
 }
 
-/** Asks before Back, a swipe or the sidebar drops a screen's unsaved changes. */
+/** Asks before Back, a swipe, the sidebar or a reload drops a screen's unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
+  const { browserTab } = useDevice();
   const exit = useGuardedExit(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data }) => exit(() => navigation.dispatch(data.action)));
+  useEffect(() => (hasUnsavedChanges ? browserTab?.askBeforeClosing() : undefined), [hasUnsavedChanges, browserTab]);
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 
 import type { EntryOf, RegistryName } from '@berlina/domain/registries/schemas';
 
@@ -6,9 +6,8 @@ import { useEntries } from '@/api/registries';
 import { CardList } from '@/components/common/card-list';
 import { EmptyState } from '@/components/common/empty-state';
 import { Stack } from '@/components/common/layout';
-import { SearchBox } from '@/components/common/search-box';
+import { ChoiceSearchBox } from '@/components/common/search-box';
 import { useTranslate } from '@/hooks/use-translate';
-import { useWide } from '@/hooks/use-wide';
 
 import { EntryRow, registryIcons } from './entry-row';
 import { KeptEntriesNote } from './kept-entries-note';
@@ -35,13 +34,27 @@ export function EntrySearch<Name extends RegistryName>({
   const t = useTranslate();
   const q = useDeferredValue(typed.trim());
   const found = useEntries(registry, { q, firstOfClientId });
+  const entries = found.data?.filter(({ id }) => id !== otherThanId);
+
+  // Enter takes the best match, and waits for it when it is quicker than the search.
+  const [entered, setEntered] = useState<{ q: string } | null>(null);
+  const isAnswered = entered?.q === q && entries !== undefined && !found.isOfEarlierSearch;
+  const pickBest = useEffectEvent(() => q && entries?.[0] && onPick(entries[0]));
+  useEffect(() => {
+    if (isAnswered) pickBest();
+  }, [entered, isAnswered]);
+
+  const type = (text: string): void => {
+    setEntered(null);
+    onType(text);
+  };
 
   return (
     <>
-      <SearchBox label={t('common.search')} value={typed} onChange={onType} autoFocus={useWide()} />
+      <ChoiceSearchBox value={typed} onChange={type} onEnter={() => setEntered({ q: typed.trim() })} />
       <KeptEntriesNote registry={registry} />
       <CardList
-        query={{ ...found, data: found.data?.filter(({ id }) => id !== otherThanId) }}
+        query={{ ...found, data: entries }}
         topOn={q}
         renderItem={(entry) => (
           <Stack gap="xs">

@@ -50,6 +50,7 @@ export function createPhoneDevice({ serverUrl, hasGoogleMapsKey }: BuildSettings
     newId,
     tapFeedback: () => void Haptics.selectionAsync().catch(ignore),
     keepAwake,
+    browserTab: null,
     ClockPicker: isIos ? ClockWheel : ClockDialog,
     Camera: ReceiptCamera,
     // Without a key, drawing a map ends the app on Android.

@@ -2,8 +2,7 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 
 export const requestSources = inBothLanguages({
   en: {
-    title: 'Request sources',
-    link: 'Mailbox and website',
+    title: 'Mailbox and website',
     mailbox: {
       title: 'Mailbox',
       pitch:
@@ -44,8 +43,7 @@ export const requestSources = inBothLanguages({
     },
   },
   it: {
-    title: 'Fonti delle richieste',
-    link: 'Posta e sito web',
+    title: 'Posta e sito web',
     mailbox: {
       title: 'Casella di posta',
       pitch:

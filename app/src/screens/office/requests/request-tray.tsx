@@ -33,7 +33,7 @@ function EmptyTray({ tray }: { tray: Tray }): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
   const canConnect = useSignedIn().member.role === 'owner' && tray === 'pending';
-  const connect = { label: t('requestSources.link'), onPress: () => navigation.navigate('RequestSources') };
+  const connect = { label: t('requestSources.title'), onPress: () => navigation.navigate('RequestSources') };
   return (
     <EmptyState icon="inbox-outline" message={t(`requests.empty.${tray}`)} action={canConnect ? connect : undefined} />
   );

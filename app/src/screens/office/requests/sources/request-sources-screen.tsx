@@ -43,7 +43,8 @@ function Copyable({ text, label, children }: { text: string; label: string; chil
 function BookingPageCard({ url }: { url: string }): ReactElement {
   const t = useTranslate();
   const { otherApps } = useDevice();
-  const embedCode = `<iframe src="${url}" title="${t('requestSources.page.frameTitle')}" style="width:100%; height:1400px; border:0"></iframe>`;
+  // In a frame taller than the screen, the answer to a booking would appear above what the customer sees.
+  const embedCode = `<iframe src="${url}" title="${t('requestSources.page.frameTitle')}" style="width:100%; height:85vh; border:0"></iframe>`;
   return (
     <Card>
       <ListRow icon="web" title={t('requestSources.page.title')} />

@@ -138,6 +138,12 @@ describe('search', async () => {
   });
 });
 
+test('a driver who is gone no longer ticks off a first step', async () => {
+  const company = await berlina.newCompany();
+  await berlina.db.run(sql`update members set status = 'disabled' where id = ${company.driver.id}`);
+  expect((await company.owner.call(getFirstSteps)).done.driver).toBe(false);
+});
+
 test('the first steps tick themselves off, and can be hidden', async () => {
   const company = await berlina.newCompany();
   expect(await company.owner.call(getFirstSteps)).toEqual({

@@ -20,7 +20,7 @@ export function findFirstSteps(db: Db, companyId: string): Promise<FirstSteps> {
   return db.one(sql`
     select c.first_steps_hidden as hidden, json_build_object(
       'vehicle', exists (select from vehicles where company_id = ${companyId}),
-      'driver', exists (select from members where company_id = ${companyId} and role = 'driver'),
+      'driver', exists (select from members where company_id = ${companyId} and role = 'driver' and status <> 'disabled'),
       'clients', exists (select from clients where company_id = ${companyId}),
       'job', exists (select from jobs where company_id = ${companyId}),
       'requests', exists (select from mailboxes where company_id = ${companyId})

@@ -33,16 +33,17 @@ const typedLine = lineForm
 
 interface SheetProps {
   line: Line | undefined;
+  suggestion?: string;
   onDone: (line: Line) => void;
   onClose: () => void;
 }
 
-function LineSheet({ line, onDone, onClose }: SheetProps): ReactElement {
+function LineSheet({ line, suggestion = '', onDone, onClose }: SheetProps): ReactElement {
   const t = useTranslate();
   const editor = useEditor({
     schema: typedLine,
     values: {
-      description: line?.description ?? '',
+      description: line?.description ?? suggestion,
       qty: Math.round((line?.qty ?? 1) * 100),
       unitPriceCents: line && Math.abs(line.unitPriceCents),
       isDiscount: (line?.unitPriceCents ?? 0) < 0,
@@ -55,7 +56,7 @@ function LineSheet({ line, onDone, onClose }: SheetProps): ReactElement {
     <FormSheet worksOffline title={title} submitLabel={t('common.done')} editor={editor} onClose={onClose}>
       <TextField editor={editor} name="description" label={t('billing.line.description')} autoFocus={!line} />
       <FieldRow>
-        <AmountField editor={editor} name="qty" unit="×" label={t('billing.line.qty')} />
+        <AmountField editor={editor} name="qty" unit="" label={t('billing.line.qty')} />
         <AmountField editor={editor} name="unitPriceCents" label={t('billing.priceBeforeVat')} />
       </FieldRow>
       <ToggleField editor={editor} name="isDiscount" label={t('billing.line.discount')} />
@@ -63,8 +64,10 @@ function LineSheet({ line, onDone, onClose }: SheetProps): ReactElement {
   );
 }
 
+type Props<Typed extends FieldValues> = Omit<FieldProps<Typed>, 'label'> & { firstDescription?: string };
+
 /** Holds a list of lines, each typed in a sheet. */
-export function LinesField<Typed extends FieldValues>(props: Omit<FieldProps<Typed>, 'label'>): ReactElement {
+export function LinesField<Typed extends FieldValues>({ firstDescription, ...props }: Props<Typed>): ReactElement {
   const t = useTranslate();
   const { value, choose, box } = usePickerField<Typed, Line[]>({ ...props, label: t('billing.line.add') });
   const [edited, setEdited] = useState<number | null>(null);
@@ -92,7 +95,12 @@ export function LinesField<Typed extends FieldValues>(props: Omit<FieldProps<Typ
         <Button look="tinted" icon="plus" label={box.label} onPress={() => setEdited(lines.length)} />
       )}
       {edited !== null && (
-        <LineSheet line={lines[edited]} onDone={(line) => replace(edited, line)} onClose={() => setEdited(null)} />
+        <LineSheet
+          line={lines[edited]}
+          suggestion={edited === 0 ? firstDescription : undefined}
+          onDone={(line) => replace(edited, line)}
+          onClose={() => setEdited(null)}
+        />
       )}
     </>
   );

@@ -35,6 +35,7 @@ export function QuoteFormScreen({ title, request, ...options }: Props): ReactEle
   const editor = useEditor({ schema: quoteForm, ...options });
   const { control, setValue } = editor.form;
   const [clientId, lines, rate] = useWatch({ control, name: ['clientId', 'lines', 'vatBasisPoints'] });
+  const route = useWatch({ control, name: ['pickupAddress', 'dropoffAddress'] });
   const priced = { lines: lines as Line[], vatBasisPoints: typedRate(rate) };
   useNewerVersion(editor.problem, options.values.version, (version) => setValue('version', version));
 
@@ -52,7 +53,7 @@ export function QuoteFormScreen({ title, request, ...options }: Props): ReactEle
       </Card>
       <SectionTitle title={t('quotes.lines')} />
       <Card>
-        <LinesField editor={editor} name="lines" />
+        <LinesField editor={editor} name="lines" firstDescription={route.filter(Boolean).join(' - ')} />
       </Card>
       <HeroCard>
         <TotalRows totals={{ ...priced, ...quoteTotals(priced) }} />

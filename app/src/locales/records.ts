@@ -3,6 +3,7 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 export const record = inBothLanguages({
   en: {
     title: 'As driven',
+    noFigures: 'No times or kilometres were recorded.',
     correct: 'Correct the figures',
     closeHint: 'Fill in what you know. The rest can be added later.',
     day: 'Day',
@@ -32,6 +33,7 @@ export const record = inBothLanguages({
   },
   it: {
     title: 'Consuntivo',
+    noFigures: 'Nessun orario o chilometraggio registrato.',
     correct: 'Correggi i dati',
     closeHint: 'Inserisci ciò che sai. Il resto si può aggiungere dopo.',
     day: 'Giorno',

@@ -29,6 +29,10 @@ export function showToast(toast: Toast): void {
   overlays.setState({ toast });
 }
 
+export function hideFailure(): void {
+  if (overlays.getState().toast?.isFailure) overlays.setState({ toast: null });
+}
+
 /** Asks before something that can't be undone. */
 export function askFirst(question: Question): Promise<boolean> {
   overlays.getState().question?.answer(false);

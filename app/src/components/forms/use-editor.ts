@@ -6,7 +6,7 @@ import type { z } from 'zod';
 
 import { Problem } from '@berlina/domain/core/problem';
 
-import { showToast } from '@/components/common/overlays';
+import { hideFailure, showToast } from '@/components/common/overlays';
 import { useExplain } from '@/hooks/use-translate';
 
 interface EditorOptions<Typed extends FieldValues, Checked, Saved> {
@@ -74,6 +74,7 @@ export function useEditor<Typed extends FieldValues, Checked, Saved>(
     if (isSubmitting.current) return;
     isSubmitting.current = true;
     setProblem(null);
+    hideFailure();
     const pointOut = (errors: object): unknown =>
       Object.keys(errors).some((name) => inputs.has(name)) || report(new Problem('invalid_fields'));
     await form.handleSubmit(saveChecked, pointOut)().catch(report);

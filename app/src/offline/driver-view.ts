@@ -3,6 +3,7 @@ import type { Crossing } from '@berlina/domain/driving/crossing';
 import { withProgress } from '@berlina/domain/driving/progress';
 import type { DriverExpense, DriverSnapshot, PartContent } from '@berlina/domain/driving/snapshot';
 import type { DriverJob } from '@berlina/domain/jobs/schemas';
+import { isOpen } from '@berlina/domain/jobs/status';
 
 import { expenseIdOf, isUnsent, type OutboxEntry } from './outbox';
 
@@ -38,6 +39,12 @@ export interface DriverView {
   odometers: Record<string, number>;
 }
 
+/** The job being driven. An earlier one may have been left running, or reopened by the office. */
+export function runningJob(jobs: MyJob[]): MyJob | undefined {
+  const startOf = ({ startedAt, pickupAt }: MyJob): number => Date.parse(startedAt ?? pickupAt);
+  return jobs.filter(({ status }) => status === 'started').sort((a, b) => startOf(b) - startOf(a))[0];
+}
+
 /** What the driver sees: the snapshot with their own actions applied, by the rules that the server will apply. */
 export function viewOf(snapshot: StoredSnapshot | null, entries: OutboxEntry[], driverId: string): DriverView {
   const jobs = new Map<string, MyJob>();
@@ -45,8 +52,17 @@ export function viewOf(snapshot: StoredSnapshot | null, entries: OutboxEntry[], 
   const odometers = { ...snapshot?.odometers };
 
   function addJob(job: DriverJob, crossing: Crossing | null): void {
-    const isWithOffice = Boolean(snapshot?.held.some(({ jobId }) => jobId === job.id));
-    jobs.set(job.id, { ...job, crossing, isWithOffice, hasNewVehicle: Boolean(snapshot?.newVehicle.includes(job.id)) });
+    const held = snapshot?.held.filter(({ jobId }) => jobId === job.id) ?? [];
+    const close = held.findLast((action) => action.kind === 'close');
+    // A finished run that waits for review must not be offered again, on any device.
+    const steps = close && isOpen(job.status) ? held.filter(isProgress) : [];
+    if (close?.vehicleId) odometers[close.vehicleId] = Math.max(odometers[close.vehicleId] ?? 0, close.endKm);
+    jobs.set(job.id, {
+      ...steps.reduce((sofar, step) => withProgress(sofar, step, step.at), job),
+      crossing,
+      isWithOffice: held.length > 0,
+      hasNewVehicle: Boolean(snapshot?.newVehicle.includes(job.id)),
+    });
   }
 
   function applyProgress(action: ProgressAction): void {
@@ -83,7 +99,8 @@ export function viewOf(snapshot: StoredSnapshot | null, entries: OutboxEntry[], 
   const withRefusedStart = new Set<string>();
   for (const entry of entries) {
     const { action, state, photo } = entry;
-    if (state === 'refused' && action.kind === 'start') withRefusedStart.add(action.jobId);
+    if (state === 'refused' && action.kind === 'start' && jobs.get(action.jobId)?.status !== 'started')
+      withRefusedStart.add(action.jobId);
     if (state === 'refused') continue;
 
     if (state !== 'absorbed' && !isProgress(action)) applyExpense(action, entry);

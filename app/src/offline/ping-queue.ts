@@ -1,4 +1,5 @@
 import { MAX_PINGS_PER_CALL, type Ping, PING_INTERVAL_MS, sendLocations } from '@berlina/domain/driving/endpoints';
+import type { ReplyOf } from '@berlina/domain/core/endpoint';
 import { isProblem } from '@berlina/domain/core/problem';
 
 import type { DriverParts } from './driver-store';
@@ -22,7 +23,7 @@ export interface PingQueue extends Lane {
 
 export function createPingQueue(
   { api, storage, device, memberId }: DriverParts,
-  onUnreadAlert: (id: string) => Promise<void>,
+  onReply: (reply: ReplyOf<typeof sendLocations>) => Promise<void>,
 ): PingQueue {
   const read = async (): Promise<StoredPings> =>
     (await storage.unsent.read<StoredPings>(KEY)) ?? { last: null, waiting: [] };
@@ -42,7 +43,7 @@ export function createPingQueue(
       await storage.unsent.write(KEY, { last, waiting: waiting.filter(({ at }) => !sent.has(at)) });
     });
     if (pings.length === MAX_PINGS_PER_CALL) void lane.run();
-    if (reply?.unreadAlertId) await onUnreadAlert(reply.unreadAlertId);
+    if (reply) await onReply(reply);
   });
 
   return {

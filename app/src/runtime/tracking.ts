@@ -1,7 +1,7 @@
 import type { AlertInbox } from '@/offline/alert-inbox';
 import type { DriverParts } from '@/offline/driver-store';
 import type { DriverSync } from '@/offline/driver-sync';
-import type { MyJob } from '@/offline/driver-view';
+import { type MyJob, runningJob } from '@/offline/driver-view';
 import { createPingQueue } from '@/offline/ping-queue';
 import { translators } from '@/locales/translator';
 
@@ -24,16 +24,16 @@ export function startTracking(
   driver: DriverSync,
   inbox: AlertInbox,
 ): Tracking {
-  const pings = createPingQueue(parts, async (unreadId) => {
-    const isKnown = inbox.getState().alerts?.some(({ id }) => id === unreadId);
-    if (!isKnown) await Promise.all([inbox.sync(), driver.refresh()]);
+  const pings = createPingQueue(parts, async ({ unreadAlertId, isJobOver }) => {
+    const hasNewAlert = unreadAlertId && !inbox.getState().alerts?.some(({ id }) => id === unreadAlertId);
+    if (hasNewAlert || isJobOver) await Promise.all([inbox.sync(), driver.refresh()]);
   });
   let isOn: boolean | undefined;
 
   function trackedJob(): MyJob | undefined {
     const { membership } = session.getState();
     const isAllowed = membership?.member.id === parts.memberId && membership.company.trackingEnabled;
-    return isAllowed ? driver.store.getState().jobs.find(isTracked) : undefined;
+    return isAllowed ? runningJob(driver.store.getState().jobs.filter(isTracked)) : undefined;
   }
 
   // One at a time, or a quick Start and Close could end with the tracker on.

@@ -17,7 +17,7 @@ function contradictsOfficeClose(job: OfficeJob, action: DriverAction): boolean {
   if (action.kind !== 'close') return false;
   const isKnownPayment = paid && paymentMethod === (action.paymentMethod ?? paymentMethod);
   const paidWhatWasInvoiced = Boolean(invoiceId && action.paid && !isKnownPayment);
-  return paidWhatWasInvoiced || action.endKm !== (endKm ?? action.endKm);
+  return paidWhatWasInvoiced || action.endKm !== (endKm ?? Math.max(action.endKm, startKm ?? 0));
 }
 
 /** Whether the office changed the job under the driver, so that a person must choose between the two versions. */

@@ -1,3 +1,4 @@
+import type { ReplyOf } from '@berlina/domain/core/endpoint';
 import { getLastPosition, type Ping, sendLocations } from '@berlina/domain/driving/endpoints';
 
 import type { Caller } from '../core/access';
@@ -24,13 +25,18 @@ export function positionRoutes(server: Server, { db }: Parts): void {
   server.route({
     ...sendLocations,
     handler: async ({ caller, body }) => {
-      if (caller.company.trackingEnabled) await storePings(db, caller, 'pings' in body ? body.pings : [body]);
+      const pings = 'pings' in body ? body.pings : [body];
+      if (caller.company.trackingEnabled) await storePings(db, caller, pings);
       // A phone in the background has no socket, so this reply is how it learns that a job has changed.
-      const unread = await db.first<{ id: string }>(sql`
-        select id from notifications
-        where company_id = ${caller.companyId} and member_id = ${caller.memberId} and read_at is null
-        order by sent_at desc limit 1`);
-      return { unreadAlertId: unread?.id ?? null };
+      return db.one<ReplyOf<typeof sendLocations>>(sql`
+        select (
+          select id from notifications
+          where company_id = ${caller.companyId} and member_id = ${caller.memberId} and read_at is null
+          order by sent_at desc limit 1
+        ) as unread_alert_id, not exists (
+          select from jobs where company_id = ${caller.companyId} and id = ${pings.at(-1)?.jobId ?? null}
+            and driver_id = ${caller.memberId} and status not in ('closed', 'cancelled')
+        ) as is_job_over`);
     },
   });
 

@@ -1,6 +1,6 @@
-import { Problem } from '@berlina/domain/core/problem';
+import { isProblem, Problem } from '@berlina/domain/core/problem';
 import { DAY_MS, MINUTE_MS } from '@berlina/domain/core/time';
-import { type ActionReceipt, type DriverAction, isProgress } from '@berlina/domain/driving/actions';
+import { type ActionReceipt, type DriverAction, type ExpenseAction, isProgress } from '@berlina/domain/driving/actions';
 import { checkProgress } from '@berlina/domain/driving/progress';
 
 import { sql } from '../core/database';
@@ -31,11 +31,19 @@ function findBackground(
       (select outcome from driver_actions where ${theirs} and id = ${actionId}) as earlier_outcome,
       exists (select from driver_actions where ${theirs} and review = 'pending') as has_held_action,
       exists (select from driver_actions where ${theirs} and action->>'kind' = 'start') as has_started,
-      exists (select from job_history where ${theirs} and id = (
+      exists (select from driver_actions where ${theirs} and action->>'kind' = 'close')
+      and exists (select from job_history where ${theirs} and id = (
         select max(id) from job_history
         where company_id = ${companyId} and job_id = ${jobId} and changes @> '[{"field": "status", "to": "closed"}]'
         group by job_id
       )) as closed_it_themselves`);
+}
+
+async function storeExpense(work: Work, action: ExpenseAction): Promise<void> {
+  await applyExpense(work, action, work.caller.memberId).catch((error: unknown) => {
+    const wasRemovedAlready = action.kind === 'removeExpense' && isProblem(error, 'not_found');
+    if (!wasRemovedAlready) throw error;
+  });
 }
 
 /** Applies or holds an action, once however often it comes. A refusal stores nothing, so it can be tried again. */
@@ -59,7 +67,7 @@ export async function receiveAction(work: Work, sent: DriverAction): Promise<Act
       ${outcome === 'held' ? 'pending' : null})`);
 
   // A review keeps the expenses whichever way it goes, so they are stored at once and their receipts can follow.
-  if (!isProgress(action)) await applyExpense(work, action, caller.memberId);
+  if (!isProgress(action)) await storeExpense(work, action);
   else if (outcome === 'applied') await applyProgress(work, job, action);
 
   if (outcome === 'held' && !background.hasHeldAction) await insertHistory(tx, caller, jobId, 'reportHeld', []);

@@ -21,6 +21,14 @@ function withEdits({ caller }: Work, job: OfficeJob, edits: FactEdits): OfficeJo
   return edited;
 }
 
+/** If the vehicle's reading came from this job, the corrected one replaces it even when its time is earlier. */
+export async function correctOdometer({ tx, caller }: Work, before: OfficeJob, after: OfficeJob): Promise<void> {
+  await tx.run(sql`
+    update vehicles set odometer_at = null
+    where company_id = ${caller.companyId} and id = ${before.vehicleId} and odometer_km = ${before.endKm ?? before.startKm}`);
+  await noteOdometer(tx, caller.companyId, after);
+}
+
 async function storeFacts(work: Work, before: OfficeJob, after: OfficeJob, kind: HistoryKind): Promise<OfficeJob> {
   const { tx, caller } = work;
   checkKilometres(after.startKm, after.endKm);
@@ -28,12 +36,7 @@ async function storeFacts(work: Work, before: OfficeJob, after: OfficeJob, kind:
   if (Date.parse(after.startedAt ?? '') - Date.parse(after.closedAt ?? '') >= MINUTE_MS)
     throw new Problem('ends_before_start', { field: 'closedAt' });
   await writeFacts(tx, caller.companyId, after);
-
-  // If the vehicle's reading came from this job, the corrected one replaces it even when its time is earlier.
-  await tx.run(sql`
-    update vehicles set odometer_at = null
-    where company_id = ${caller.companyId} and id = ${before.vehicleId} and odometer_km = ${before.endKm ?? before.startKm}`);
-  await noteOdometer(tx, caller.companyId, after);
+  await correctOdometer(work, before, after);
   return recordJobChange(work, after.id, kind, before);
 }
 

@@ -8,29 +8,40 @@ import type { HeldReport } from '@berlina/domain/records/schemas';
 import { type Db, sql } from '../core/database';
 import { announce } from '../core/live';
 import type { Work } from '../core/work';
-import { noteOdometer } from '../driving/apply-progress';
 import { recordJobChange } from '../jobs/record-change';
 import { writeFacts } from '../jobs/sql';
 import { mailChangeToSuppliers } from '../jobs/supplier-mail';
 import { lockJob } from '../jobs/views';
+import { correctOdometer } from './correct-facts';
 
 const NOT_DRIVEN = { startKm: null, startedAt: null, arrivedAt: null, boardedAt: null, endKm: null, closedAt: null };
 
-/** The job as the driver's last run tells it. It keeps whatever an invoice depends on. */
-function asDriven(job: OfficeJob, reported: DriverAction[]): OfficeJob {
-  const steps = reported.filter(isProgress);
-  const lastRun = steps.slice(
-    Math.max(
-      0,
-      steps.findLastIndex(({ kind }) => kind === 'start'),
-    ),
-  );
-  const driven = lastRun.reduce<OfficeJob>((sofar, step) => withProgress(sofar, step, step.at), {
-    ...job,
-    ...NOT_DRIVEN,
-  });
-  driven.receivedCents = lastRun.findLast((step) => step.kind === 'close')?.receivedCents ?? job.receivedCents;
+type HeldRow = Omit<HeldReport, 'facts'> & { earlier: DriverAction[] | null };
 
+/** The job with the held steps added to its own start, which the office may have corrected, or else to the driver's. */
+function withLastRun(job: OfficeJob, { driverId, vehicleId, actions, earlier }: HeldRow): OfficeJob {
+  const held = actions.filter(isProgress);
+  const close = held.findLast((step) => step.kind === 'close');
+  const isStart = ({ kind }: DriverAction): boolean => kind === 'start';
+  const fitsClose = ({ startKm }: OfficeJob): boolean => startKm !== null && startKm <= (close?.endKm ?? Infinity);
+  const goesOn = job.driverId === driverId && job.vehicleId === vehicleId && fitsClose(job) && !held.some(isStart);
+
+  // An earlier Close was either reopened or discarded.
+  const steps = goesOn ? held : [...(earlier ?? []).filter(isProgress).filter(({ kind }) => kind !== 'close'), ...held];
+  const begun: OfficeJob = { ...job, ...(!goesOn && NOT_DRIVEN), status: 'started' };
+  const driven = steps
+    .slice(Math.max(0, steps.findLastIndex(isStart)))
+    .reduce((sofar, step) => withProgress(sofar, step, step.at), begun);
+  return {
+    ...driven,
+    startKm: driven.endKm === null || fitsClose(driven) ? driven.startKm : null,
+    receivedCents: close?.receivedCents ?? job.receivedCents,
+  };
+}
+
+/** The job if the report is accepted. It keeps whatever an invoice depends on. */
+function asDriven(job: OfficeJob, report: HeldRow): OfficeJob {
+  const driven = withLastRun(job, report);
   if (driven.status !== 'closed' && (job.status === 'closed' || job.invoiceId)) {
     const endKm = (job.endKm ?? 0) >= (driven.startKm ?? 0) ? job.endKm : null;
     Object.assign(driven, { status: job.status, closedAt: job.closedAt, endKm });
@@ -40,20 +51,22 @@ function asDriven(job: OfficeJob, reported: DriverAction[]): OfficeJob {
 
 export async function findHeldReports(db: Db, companyId: string, job: OfficeJob): Promise<HeldReport[]> {
   if (!job.needsReview) return [];
-  const rows = await db.all<Omit<HeldReport, 'facts'> & { reported: DriverAction[] }>(sql`
-    select m.id as driver_id, m.name as driver_name, v.id as vehicle_id, v.plate as vehicle_plate, a.actions, a.reported
+  const rows = await db.all<HeldRow>(sql`
+    select m.id as driver_id, m.name as driver_name, v.id as vehicle_id, v.plate as vehicle_plate, a.actions, a.earlier
     from (
-      select member_id, jsonb_agg(action order by position) as reported,
+      select member_id, jsonb_agg(action order by position) filter (where review is distinct from 'pending') as earlier,
+        (array_agg(action->>'vehicleId' order by action->>'kind' like '%Expense', position desc)
+          filter (where review = 'pending'))[1]::uuid as vehicle_id,
         jsonb_agg(action order by position) filter (where review = 'pending') as actions
       from driver_actions where company_id = ${companyId} and job_id = ${job.id}
       group by member_id having bool_or(review = 'pending')
     ) a
     join members m on m.id = a.member_id
-    left join vehicles v on v.company_id = ${companyId} and v.id = coalesce((a.actions -> -1 ->> 'vehicleId')::uuid, ${job.vehicleId})
+    left join vehicles v on v.company_id = ${companyId} and v.id = coalesce(a.vehicle_id, ${job.vehicleId})
     order by m.name`);
-  return rows.map(({ reported, ...report }) => ({
+  return rows.map((report) => ({
     ...report,
-    facts: report.actions.some(isProgress) ? asDriven(job, reported) : null,
+    facts: report.actions.some(isProgress) ? asDriven(job, report) : null,
   }));
 }
 
@@ -83,7 +96,7 @@ export async function decideHeldReport(
         cancellation_fee_cents = case when invoice_id is not null then cancellation_fee_cents end
       where company_id = ${companyId} and id = ${id}`);
     await writeFacts(tx, companyId, driven);
-    await noteOdometer(tx, companyId, driven);
+    await correctOdometer(work, before, driven);
   }
 
   await announce(tx, { companyId, memberId: driverId, topics: ['jobs'] });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { addExpense, closeJob, startJob } from '@berlina/domain/driving/endpoints';
+import { shiftDay } from '@berlina/domain/core/time';
+import { addExpense, closeJob, reportArrival, sendLocations, startJob } from '@berlina/domain/driving/endpoints';
 import { cancelJob, getJob, listJobHistory } from '@berlina/domain/jobs/endpoints';
 import {
   closeForDriver,
@@ -107,4 +108,53 @@ test('the monthly report adds up a driver’s and a vehicle’s work, and settli
   });
   await owner.call(settleExpenses, { body: { driverId: driver.id, month, owedCents: 4550 } });
   expect(await rows('driver')).toMatchObject([{ totalCents: 5290, owedCents: 0 }]);
+});
+
+test('accepting a held Close keeps the start that the office corrected, and sets the odometer', async () => {
+  const { job, today, owner, office, report, review } = await startedJob();
+  await office(closeForDriver, { startKm: 1000, endKm: 1900, closedAt: `${shiftDay(today, 2)}T12:00` });
+  await report(closeJob, { endKm: 1090 });
+
+  expect(await review(true, 1)).toMatchObject({ startKm: 1000, endKm: 1090 });
+  expect(await owner.call(vehicles.get, { params: { id: job.vehicleId } })).toMatchObject({ odometerKm: 1090 });
+});
+
+test('accepted kilometres go to the vehicle that was driven, whichever a later expense names', async () => {
+  const { job, addVehicle, editJob, report, review } = await startedJob();
+  const { id: vehicleId } = await addVehicle();
+  await editJob(job, { vehicleId, reassignStarted: true });
+  await report(closeJob, { endKm: 200 });
+  await report(addExpense, { ...fuel, vehicleId });
+  expect(await review(true, 2)).toMatchObject({ vehicleId: job.vehicleId, startKm: 100, endKm: 200 });
+});
+
+test('a Close below the start that the office closed with is held', async () => {
+  const { office, report, review } = await startedJob();
+  await office(closeForDriver, { startKm: 500 });
+  expect(await report(closeJob, { endKm: 200 })).toMatchObject({ outcome: 'held' });
+  expect(await review(true, 1)).toMatchObject({ startKm: 100, endKm: 200 });
+});
+
+test('accepting a report does not bring back a Close that the office reopened', async () => {
+  const { office, report, review } = await startedJob();
+  await report(closeJob, { endKm: 200 });
+  await office(reopenJob);
+  await office(cancelJob, {});
+  await report(reportArrival, {});
+  expect(await review(true, 1)).toMatchObject({ status: 'started', startKm: 100, endKm: null });
+});
+
+test('an owner who closed their own job from the office has their phone’s report held', async () => {
+  const { owner, addAssignedJob } = await berlina.newCompany();
+  const params = await addAssignedJob({ driverId: owner.id });
+  await owner.call(closeForDriver, { params, body: { startKm: 100, endKm: 200 } });
+  expect(await owner.call(closeJob, { params, body: { ...tap(), endKm: 207 } })).toMatchObject({ outcome: 'held' });
+});
+
+test('the reply to a position tells the phone that the office has closed its job', async () => {
+  const { job, driver, office } = await startedJob();
+  const ping = () => driver.call(sendLocations, { body: { jobId: job.id, lat: 45, lng: 9, at: tap().at } });
+  expect(await ping()).toMatchObject({ isJobOver: false });
+  await office(closeForDriver, {});
+  expect(await ping()).toMatchObject({ isJobOver: true });
 });

@@ -46,7 +46,7 @@ test('finds alerts without the socket, on a position and on a background wake', 
   const { items, device, script, server, open } = prepareDriver();
   const parts = [{ digest: 'today', content: { jobs: [{ ...job, status: 'started' }], expenses: [] } }];
   server.answer(getSnapshot, { parts, odometers: {}, held: [], expensesFrom: '2000-01', owedEarlierCents: 0 });
-  server.answer(sendLocations, () => ({ unreadAlertId: items[0].id }));
+  server.answer(sendLocations, () => ({ unreadAlertId: items[0].id, isJobOver: false }));
   await open('alerts');
   await screen.findByText(/you will see it here/);
   await waitFor(() => expect(device.location.start).toHaveBeenCalled());

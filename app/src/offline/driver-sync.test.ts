@@ -1,8 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
 
 import { shiftDay } from '@berlina/domain/core/time';
+import { startJob } from '@berlina/domain/driving/endpoints';
 import { cancelJob, getJob } from '@berlina/domain/jobs/endpoints';
+import { deleteExpense } from '@berlina/domain/records/endpoints';
 import { sql } from '@berlina/server/core/database';
+import { tap } from '@berlina/server/test/test-company';
 import { startTestServer } from '@berlina/server/test/test-server';
 
 import { type Faults, startTroubledPhone } from '../../test/simulation/troubled-phone';
@@ -91,7 +94,7 @@ test('a refused Close is flagged and holds back its job until it is fixed', asyn
   await record(job, start());
   await phone.app().syncNow();
   await berlina.db.run(sql`update jobs set start_km = 500 where id = ${job.id}`);
-  await record(job, close(200));
+  const { at: closedAt } = await record(job, close(200));
   await record(job, fuel);
   await phone.app().syncNow();
   expect(phone.state().entries).toMatchObject([
@@ -103,7 +106,7 @@ test('a refused Close is flagged and holds back its job until it is fixed', asyn
   await record(job, close(600));
   await phone.app().syncNow();
   expect(phone.state()).toMatchObject({ entries: [], expenses: [{ amountCents: 4000, isUnsent: false }] });
-  expect(await stored(job)).toMatchObject({ status: 'closed', endKm: 600 });
+  expect(await stored(job)).toMatchObject({ status: 'closed', endKm: 600, closedAt });
 });
 
 test.each([
@@ -133,4 +136,64 @@ test('a changed vehicle is marked until the job is opened', async () => {
   expect(shown(jobs[0]).hasNewVehicle).toBe(true);
   await phone.app().markVehicleSeen(jobs[0].id);
   expect(shown(jobs[0]).hasNewVehicle).toBe(false);
+});
+
+test('a job stays closed when its Start is refused because another device had started it', async () => {
+  const { company, jobs, phone, shown, stored, record } = await driverWithJobs(1);
+  const [job] = jobs;
+  await company.driver.call(startJob, { params: job, body: { ...tap(), startKm: 100 } });
+  await Promise.all([record(job, start()), record(job, close())]);
+  await phone.app().syncNow();
+  expect(shown(job).status).toBe('closed');
+
+  await phone.app().discard(phone.state().entries[0]);
+  await phone.app().syncNow();
+  expect((await stored(job)).status).toBe('closed');
+});
+
+test('a job whose vehicle changed under way follows the route, and stays closed after signing in again', async () => {
+  const { company, jobs, faults, phone, shown, record } = await driverWithJobs(2);
+  const [job] = jobs;
+  await record(job, start());
+  await phone.app().syncNow();
+  const { id: vehicleId } = await company.addVehicle();
+  await company.editJob(job, { vehicleId, reassignStarted: true, dropoffAddress: 'Linate' });
+  await phone.app().syncNow();
+  expect
+    .soft(shown(job))
+    .toMatchObject({ status: 'started', vehiclePlate: job.vehiclePlate, dropoffAddress: 'Linate' });
+
+  await record(job, close());
+  await phone.app().syncNow();
+  faults.network = () => 'signed_out';
+  await phone.app().refresh();
+  faults.network = undefined;
+  await phone.revive();
+  await phone.app().syncNow();
+  expect.soft(shown(job)).toMatchObject({ status: 'closed', endKm: 200, isWithOffice: true });
+  expect(phone.state().odometers[job.vehicleId]).toBe(200);
+});
+
+test('removing an expense that the office has removed already holds nothing back', async () => {
+  const { company, jobs, phone, record } = await driverWithJobs(1);
+  const { actionId: id } = await record(jobs[0], fuel);
+  await phone.app().syncNow();
+  await company.owner.call(deleteExpense, { params: { id } });
+  await record(jobs[0], { kind: 'removeExpense', expenseId: id });
+  await phone.app().syncNow();
+  expect(phone.state()).toMatchObject({ entries: [], expenses: [] });
+});
+
+test('a refused photo is flagged, holds up no Close, and can be discarded without its expense', async () => {
+  const { jobs, faults, phone, stored, record } = await driverWithJobs(1);
+  faults.network = (url) => (url.includes('receipt') ? 'not_a_picture' : undefined);
+  await record(jobs[0], fuel, phone.takePhoto());
+  await phone.app().syncNow();
+  for (const report of [start(), close()]) await record(jobs[0], report);
+  await phone.app().syncNow();
+  expect((await stored(jobs[0])).status).toBe('closed');
+  expect(phone.state().entries).toMatchObject([{ refusal: 'not_a_picture' }]);
+
+  await phone.app().discard(phone.state().entries[0]);
+  expect(phone.state()).toMatchObject({ entries: [], expenses: [{ amountCents: 4000, hasReceipt: false }] });
 });

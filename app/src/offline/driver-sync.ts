@@ -75,7 +75,10 @@ export function createDriverSync(parts: DriverParts): DriverSync {
     },
     sendNow,
     refresh: snapshots.run,
-    retry: (entry) => store.amendEntry(entry, { state: 'waiting', refusal: undefined }).then(actions.run),
+    retry: async (entry) => {
+      await store.amendEntry(entry, { state: isUnsent(entry) ? 'waiting' : entry.state, refusal: undefined });
+      await (isUnsent(entry) ? actions : photos).run();
+    },
     discard: async (entry) => {
       await store.change(() => store.dropEntries([entry]));
       void actions.run();

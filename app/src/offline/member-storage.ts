@@ -32,6 +32,16 @@ export interface MemberStorage {
   eraseCache: () => Promise<void>;
 }
 
+/** Erases every cache on the device except this member's. */
+export async function eraseOtherCaches(storage: KeyValueStore, memberId?: string): Promise<void> {
+  const isLeftOver = (key: string): boolean => {
+    const [owner, shelf] = key.split('|').slice(3);
+    return shelf === 'cache' && owner !== memberId;
+  };
+  const keys = (await storage.keys(STORAGE_FORMAT)).filter(isLeftOver);
+  if (keys.length > 0) await storage.remove(keys);
+}
+
 export function memberStorage(
   storage: KeyValueStore,
   serverUrl: string,

@@ -2,7 +2,7 @@ import { Problem } from '@berlina/domain/core/problem';
 import { isProgress } from '@berlina/domain/driving/actions';
 import { type Crossing, planCrossing } from '@berlina/domain/driving/crossing';
 import type { DriverSnapshot } from '@berlina/domain/driving/snapshot';
-import type { DriverJob } from '@berlina/domain/jobs/schemas';
+import { type DriverJob, jobFacts } from '@berlina/domain/jobs/schemas';
 
 import { type StoredSnapshot, viewOf } from './driver-view';
 import type { OutboxEntry } from './outbox';
@@ -20,6 +20,12 @@ const byId = (jobs: DriverJob[]): Map<string, DriverJob> => new Map(jobs.map((jo
 
 const hasStart = (entries: OutboxEntry[], jobId: string): boolean =>
   entries.some(({ action }) => action.jobId === jobId && action.kind === 'start');
+
+/** The driver's own run and vehicle, on the office's latest route, time and passengers. */
+function withLatestPlan(ours: DriverJob, theirs = ours): DriverJob {
+  const { vehicleId, vehiclePlate, vehicleModel, vehicleLicence } = ours;
+  return { ...theirs, ...jobFacts.parse(ours), vehicleId, vehiclePlate, vehicleModel, vehicleLicence };
+}
 
 /** The snapshot to store after a fetch. A job that the driver is in the middle of stays, whatever the office did. */
 export function mergeSnapshot({
@@ -59,7 +65,7 @@ export function mergeSnapshot({
 
   const crossed = shown.flatMap((job) => {
     const crossing = crossingOf(job);
-    return crossing ? { job: withoutPending.get(job.id) ?? job, crossing } : [];
+    return crossing ? { job: withLatestPlan(withoutPending.get(job.id) ?? job, fresh.get(job.id)), crossing } : [];
   });
 
   const newVehicle = shown

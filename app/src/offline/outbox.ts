@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@berlina/domain/core/problem';
-import type { DriverAction } from '@berlina/domain/driving/actions';
+import { type DriverAction, isProgress } from '@berlina/domain/driving/actions';
 
 import type { Shelf } from './member-storage';
 
@@ -16,6 +16,7 @@ export interface OutboxEntry {
    * `absorbed`: that has happened too, and only its photo is left to send.
    */
   state: 'waiting' | 'refused' | 'delivered' | 'absorbed';
+  /** Why the server refused the action or, in a later state, its photo. */
   refusal?: ProblemCode;
   photo?: { name: string; sent: boolean };
 }
@@ -27,6 +28,12 @@ export const needsSending = (entry: OutboxEntry): boolean => isUnsent(entry) || 
 
 export function expenseIdOf(action: DriverAction): string {
   return 'expenseId' in action ? action.expenseId : action.actionId;
+}
+
+export function refusedSteps(entries: OutboxEntry[], jobId: string, kind: DriverAction['kind']): OutboxEntry[] {
+  return entries.filter(
+    ({ state, action }) => state === 'refused' && isProgress(action) && action.jobId === jobId && action.kind === kind,
+  );
 }
 
 /** The stored entries in order. Those in `known` are taken from there and not read again. */

@@ -3,7 +3,7 @@ import { type DriverAction, type DriverReport, isProgress } from '@berlina/domai
 import { checkProgress } from '@berlina/domain/driving/progress';
 
 import type { DriverParts, DriverStore } from './driver-store';
-import { inOrder, type OutboxEntry, writeEntry } from './outbox';
+import { inOrder, type OutboxEntry, refusedSteps, writeEntry } from './outbox';
 
 export interface Recording {
   job: { id: string; reference: string };
@@ -21,10 +21,12 @@ export function recordAction(
 
   return store.change(async ({ jobs, entries }) => {
     const shown = jobs.find(({ id }) => id === job.id);
+    // Doing a refused step again is how it is fixed: the new one takes its time and its place in the order.
+    const fixed = refusedSteps(entries, job.id, report.kind);
     const action: DriverAction = {
       ...report,
       actionId: device.newId(),
-      at,
+      at: fixed[0]?.action.at ?? at,
       jobId: job.id,
       vehicleId: shown?.vehicleId ?? undefined,
     };
@@ -33,14 +35,6 @@ export function recordAction(
       checkProgress(shown, action);
     }
 
-    // Doing a refused step again is how it is fixed: the new one takes its place in the order.
-    const fixed = entries.filter(
-      (entry) =>
-        entry.state === 'refused' &&
-        isProgress(action) &&
-        entry.action.jobId === job.id &&
-        entry.action.kind === action.kind,
-    );
     const entry: OutboxEntry = {
       position: fixed[0]?.position ?? (entries.at(-1)?.position ?? 0) + 1,
       action,

@@ -64,7 +64,7 @@ export async function sendPhotos(
   for (const entry of store.getState().entries) {
     const { photo, action } = entry;
     const id = expenseIdOf(action);
-    if (!photo || photo.sent || isUnsent(entry) || stuckExpenses.has(id)) continue;
+    if (!photo || photo.sent || isUnsent(entry) || entry.refusal || stuckExpenses.has(id)) continue;
 
     try {
       const data = await device.photos.bytesOf(photo.name);
@@ -72,6 +72,10 @@ export async function sendPhotos(
       const options = { data, headers: { 'Content-Type': 'image/jpeg' }, timeout: PHOTO_TIME_OUT_MS };
       if (data) await api.call(uploadReceipt, { params: { id } }, options);
     } catch (error) {
+      if (isRefusal(error) && error.code !== 'not_found') {
+        await store.amendEntry(entry, { refusal: error.code });
+        continue;
+      }
       // Not found means that the expense has since been removed, and its receipt goes with it.
       if (!isProblem(error, 'not_found')) stuckExpenses.add(id);
     }

@@ -1,7 +1,8 @@
 import type { Membership } from '@berlina/domain/accounts/schemas';
 
+import type { Device } from '@/device/device';
 import type { AlertInbox } from '@/offline/alert-inbox';
-import { type MemberStorage, memberStorage } from '@/offline/member-storage';
+import { eraseOtherCaches, type MemberStorage, memberStorage } from '@/offline/member-storage';
 
 import { type Driving, startDriving } from './driving';
 import { keepRepliesFresh } from './live-updates';
@@ -43,7 +44,16 @@ function startMemberRuntime(services: Services, membership: Membership): MemberR
   };
 }
 
+/** An app that was killed while signing out has left its cache on the disk and its tracker on. */
+function finishSignOut({ storage, location }: Device, memberId?: string): void {
+  void Promise.allSettled([eraseOtherCaches(storage, memberId), !memberId && location.stop()]);
+}
+
 export function followSession(services: Services): void {
+  const stopAwaitingLaunch = services.session.subscribe(({ membership }) => {
+    stopAwaitingLaunch();
+    finishSignOut(services.device, membership?.member.id);
+  });
   services.session.subscribe(({ membership }) => {
     const { runtime } = services.member.getState();
     if (runtime?.memberId === membership?.member.id) return;

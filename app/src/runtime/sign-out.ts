@@ -1,7 +1,7 @@
 import { signOut } from '@berlina/domain/accounts/endpoints';
 
 import type { MemberStorage } from '@/offline/member-storage';
-import { readOutbox, removeEntries } from '@/offline/outbox';
+import { readOutbox } from '@/offline/outbox';
 
 import type { Services } from './services';
 
@@ -23,5 +23,5 @@ export async function forgetAccount(services: Services, { unsent }: MemberStorag
   await endHere(services);
   const entries = await readOutbox(unsent);
   await Promise.all(entries.map(({ photo }) => photo && services.device.photos.remove(photo.name)));
-  await removeEntries(unsent, entries);
+  await unsent.remove(...(await unsent.names()));
 }

@@ -32,7 +32,7 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const isOnline = useOnline();
   const count = useUnsentCount();
-  const refused = useDriverState('entries').filter(({ state }) => state === 'refused').length;
+  const refused = useDriverState('entries').filter(({ refusal }) => refusal).length;
   const openList = (): void => navigation.navigate('Unsent');
 
   if (refused > 0) return <Banner tone="danger" message={t('unsent.refused', { count: refused })} onPress={openList} />;

@@ -60,7 +60,7 @@ function Refusal({ entry }: { entry: OutboxEntry }): ReactElement {
 function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const t = useTranslate();
   const { formats } = useSignedIn();
-  const isRefused = entry.state === 'refused';
+  const isRefused = Boolean(entry.refusal);
   const what = describeAction(entry.action, t, formats);
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColourName } from '@berlina/domain/core/palette';
 
 import { space } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use-large-text';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -22,9 +23,10 @@ interface FactProps {
 }
 
 export function Fact({ label, value, large, fullWidth }: FactProps): ReactElement | null {
+  const hasLargeText = useLargeText();
   if (!value) return null;
   return (
-    <View style={[styles.fact, fullWidth && styles.fullWidth]}>
+    <View style={[styles.fact, (fullWidth || hasLargeText) && styles.fullWidth]}>
       <Text variant="caption" colour="secondary">
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@berlina/domain/core/palette';
 
 import { height, space } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use-large-text';
 
 import { Icon, type IconName } from './icon';
 import { IconCircle } from './icon-circle';
@@ -26,6 +27,12 @@ interface Props extends PropsWithChildren {
 /** One line of a card. Its children stand at the end, outside the tappable part, so they may be buttons. */
 export function ListRow({ icon, tone, leading, title, detail, value, onPress, children }: Props): ReactElement {
   const Main = onPress ? Touchable : View;
+  const hasLargeText = useLargeText();
+  const figure = value ? (
+    <Text variant="strong" figures>
+      {value}
+    </Text>
+  ) : null;
   return (
     <Row gap="sm">
       <Main onPress={onPress} style={styles.main}>
@@ -37,12 +44,9 @@ export function ListRow({ icon, tone, leading, title, detail, value, onPress, ch
               {detail}
             </Text>
           ) : null}
+          {hasLargeText && figure}
         </Stack>
-        {value ? (
-          <Text variant="strong" figures>
-            {value}
-          </Text>
-        ) : null}
+        {!hasLargeText && figure}
         {onPress && !value && children === undefined && <Icon name="chevron-right" colour="secondary" />}
       </Main>
       {children}

@@ -27,5 +27,7 @@ export function nextPlaces(job: SharedJob, lastChosen = 0): Place[] {
   const places = placesOf(job);
   if (job.status !== 'started') return job.status === 'assigned' ? places.slice(0, 1) : [];
   const hasArrived = Boolean(job.arrivedAt ?? job.boardedAt);
-  return places.slice(hasArrived ? Math.max(lastChosen, 1) : lastChosen, lastChosen + 2);
+  // The office may have removed stops since.
+  const reached = Math.min(lastChosen, places.length - 1);
+  return places.filter(({ index }) => (index === 0 ? !hasArrived : index === reached || index === reached + 1));
 }

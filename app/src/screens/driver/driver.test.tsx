@@ -3,6 +3,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Problem } from '@berlina/domain/core/problem';
 import { closeJob, getSnapshot, sendLocations, startJob } from '@berlina/domain/driving/endpoints';
 
+import { createApp } from '@/create-app';
+import { STORAGE_FORMAT } from '@/offline/member-storage';
 import { countClosedJob } from '@/runtime/rating';
 
 import { prepareApp } from '../../../test/prepare-app';
@@ -51,7 +53,7 @@ test('starts with location refused, after explaining it, and shows a note', asyn
 
 test('sends a position every two minutes while a job is started, and stops on Close', async () => {
   const { device, script, server, accept, open } = prepareDriver(running);
-  const pings = server.answer(sendLocations, { unreadAlertId: null });
+  const pings = server.answer(sendLocations, { unreadAlertId: null, isJobOver: false });
   accept(closeJob, { status: 'closed' });
   await open();
   await waitFor(() => expect(device.location.start).toHaveBeenCalled());
@@ -68,6 +70,22 @@ test('sends a position every two minutes while a job is started, and stops on Cl
   await press('Close job');
   expect(await screen.findByText('That makes this job 2,790 km long.')).toBeOnTheScreen();
   await press('Close at 51,000 km');
+  await waitFor(() => expect(device.location.stop).toHaveBeenCalled());
+});
+
+test('tracks the job started last, and stops in the background once the office has closed the jobs', async () => {
+  const { device, script, server, jobs, open } = prepareDriver(
+    { ...running, startedAt: '2020-01-01T10:00:00Z' },
+    running,
+  );
+  const pings = server.answer(sendLocations, { unreadAlertId: null, isJobOver: true });
+  await open();
+  await waitFor(() => expect(device.location.start).toHaveBeenCalled());
+
+  device.location.stop.mockClear();
+  for (const job of jobs) job.status = 'closed';
+  await act(() => script.position.tell({ lat: 45, lng: 9, at: new Date().toISOString() }));
+  expect(pings).toMatchObject([{ body: { pings: [{ jobId: jobs[1].id }] } }]);
   await waitFor(() => expect(device.location.stop).toHaveBeenCalled());
 });
 
@@ -133,4 +151,25 @@ test('asks for a rating after the 3rd, 10th and 30th job closed on the device', 
     await countClosedJob({ ...device, otherApps: { askForRating: async () => askedAfter.push(count) } });
   }
   expect(askedAfter).toEqual([3, 10, 30]);
+});
+
+test('asks how a cash job was paid when Close is pressed with the question still behind the keyboard', async () => {
+  const { accept, open } = prepareDriver({ ...running, paymentMethod: 'cash' });
+  const closes = accept(closeJob, { status: 'closed' });
+  await open();
+  await press('Close job');
+  await userEvent.type(await screen.findByLabelText('End kilometres'), '48317');
+  await press('Close job');
+  await press('Card');
+  await waitFor(() => expect(closes).toMatchObject([{ body: { endKm: 48_317, paid: true, paymentMethod: 'card' } }]));
+});
+
+test('a launch after a sign-out that was cut short erases the jobs and stops the tracker', async () => {
+  const { device } = prepareApp(null);
+  const keyOn = (shelf: string) => `${STORAGE_FORMAT}|https://berlina.example.test|company|member|${shelf}|name`;
+  for (const shelf of ['cache', 'unsent']) await device.storage.write(keyOn(shelf), '{}');
+
+  await createApp(device, { serverUrl: 'https://berlina.example.test' }).restored;
+  await waitFor(async () => expect(await device.storage.keys(STORAGE_FORMAT)).toEqual([keyOn('unsent')]));
+  expect(device.location.stop).toHaveBeenCalled();
 });

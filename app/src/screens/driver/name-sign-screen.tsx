@@ -20,22 +20,28 @@ import type { ScreenProps } from '@/navigation/routes';
 
 const MEASURED_AT = 40;
 const MARGIN = 0.96;
+const LINE_HEIGHT = 1.2;
+const LETTER_WIDTH = 0.55;
 const NO_SIZE = { width: 0, height: 0 };
 
-/** Breaks a name at the space nearest its middle. */
-function inTwoLines(name: string): string {
-  const offCentre = (index: number): number => Math.abs(index - name.length / 2);
-  const [middle] = [...name.matchAll(/ /g)].map(({ index }) => index).sort((a, b) => offCentre(a) - offCentre(b));
-  return middle ? `${name.slice(0, middle)}\n${name.slice(middle + 1)}` : name;
+/** Breaks a name, at spaces and hyphens, into the lines that can be drawn largest in a room of this shape. */
+function inBestLines(name: string, across: number, down: number): string {
+  const wrappedAt = (length: number): string[] =>
+    name.match(new RegExp(`\\S.{0,${length}}(-|(?= |$))|[^ -]+-?|\\S`, 'g')) ?? [];
+  const sizeOf = (lines: string[]): number =>
+    Math.min(down / lines.length / LINE_HEIGHT, ...lines.map(({ length }) => across / length / LETTER_WIDTH));
+  const layouts = Array.from(name, (_, length) => wrappedAt(length));
+  return layouts.sort((a, b) => sizeOf(b) - sizeOf(a))[0]?.join('\n') ?? '';
 }
 
-/** Measures an unseen copy of the text, then draws it at the size that fills the room. */
-function FittedText({ text, sideways }: { text: string; sideways: boolean }): ReactElement {
+/** Measures an unseen copy of the name, then draws it at the size that fills the room. */
+function FittedName({ name, sideways }: { name: string; sideways: boolean }): ReactElement {
   const [room, setRoom] = useState(NO_SIZE);
   const [measured, setMeasured] = useState(NO_SIZE);
   const [across, down] = sideways ? [room.height, room.width] : [room.width, room.height];
   const fitted = Math.floor(MEASURED_AT * MARGIN * Math.min(across / measured.width, down / measured.height));
-  const sized = (fontSize: number): object => ({ fontSize, lineHeight: fontSize * 1.2 });
+  const sized = (fontSize: number): object => ({ fontSize, lineHeight: fontSize * LINE_HEIGHT });
+  const text = inBestLines(name, across, down);
 
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
@@ -81,7 +87,7 @@ export function NameSignScreen({ route }: ScreenProps<'NameSign'>): ReactElement
     <PaletteContext value={darkPalette}>
       <StatusBar hidden />
       <SafeAreaView style={styles.sign}>
-        <FittedText text={inTwoLines(name.trim())} sideways={isSideways} />
+        <FittedName name={name.trim()} sideways={isSideways} />
         <Row spread>
           <Button round look="surface" icon="close" label={t('common.close')} onPress={goBack} />
           <Button

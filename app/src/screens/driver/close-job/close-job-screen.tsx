@@ -1,32 +1,35 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
-import { closeForm, isPaidOnBoard, paymentAnswer } from '@berlina/domain/driving/close-form';
+import { answersOf, closeForm, isPaidOnBoard } from '@berlina/domain/driving/close-form';
 import { doubtAbout } from '@berlina/domain/driving/kilometres';
 
 import { Card } from '@/components/common/card';
 import { Fact, Facts } from '@/components/common/facts';
 import { askFirst, showToast } from '@/components/common/overlays';
 import { Screen } from '@/components/common/screen';
-import { MoreFields } from '@/components/forms/field-groups';
 import { SubmitButton } from '@/components/forms/form-frames';
-import { AmountField, WholeNumberField } from '@/components/forms/number-fields';
-import { SegmentedField, ToggleField } from '@/components/forms/picker-fields';
+import { WholeNumberField } from '@/components/forms/number-fields';
+import { ToggleField } from '@/components/forms/picker-fields';
 import { TextField } from '@/components/forms/text-field';
 import { NOT_SAVED, useEditor } from '@/components/forms/use-editor';
-import { useMyJob } from '@/hooks/use-my-jobs';
+import { useDriverState, useMyJob } from '@/hooks/use-my-jobs';
 import { useDevice } from '@/hooks/use-services';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 import type { MyJob } from '@/offline/driver-view';
+import { refusedSteps } from '@/offline/outbox';
 import { countClosedJob } from '@/runtime/rating';
 
 import { type ExpenseDraft, ExpenseSheet } from '../expenses/expense-sheet';
 import { ExpenseTiles, JobExpenses } from '../expenses/job-expenses';
 import { JobUnavailable } from '../job-parts/job-unavailable';
 import { SavedOfflineNote } from '../job-parts/saved-offline-note';
+import { useDoneKey } from '../use-done-key';
+import { PaymentCard } from './payment-card';
 import { type KeptDraft, useCloseDraft } from './use-close-draft';
 
 function CloseForm({ job, draft }: { job: MyJob; draft: KeptDraft }): ReactElement {
@@ -35,11 +38,18 @@ function CloseForm({ job, draft }: { job: MyJob; draft: KeptDraft }): ReactEleme
   const device = useDevice();
   const { driver, formats } = useSignedIn();
   const [expense, setExpense] = useState(draft.restored.expense);
+  const [asksPayment, setAsksPayment] = useState(false);
+  const doneKey = useDoneKey();
+  const [refused] = refusedSteps(useDriverState('entries'), job.id, 'close');
   const startKm = job.startKm ?? 0;
 
   const editor = useEditor({
     schema: closeForm(job),
-    values: { noShow: false, ...draft.restored.values },
+    values: {
+      noShow: false,
+      ...(refused?.action.kind === 'close' && answersOf(refused.action)),
+      ...draft.restored.values,
+    },
     save: async (report) => {
       const message = t('closing.longDistance', { distance: formats.km(report.endKm - startKm) });
       const question = {
@@ -60,9 +70,9 @@ function CloseForm({ job, draft }: { job: MyJob; draft: KeptDraft }): ReactEleme
   });
 
   const { form } = editor;
-  const [endKm, payment, noShow, note] = useWatch({
+  const [endKm, payment, noShow] = useWatch({
     control: form.control,
-    name: ['endKm', 'payment', 'noShow', 'note'],
+    name: ['endKm', 'payment', 'noShow'],
   });
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: ({ values }) => draft.keep({ values }) }),
@@ -74,14 +84,23 @@ function CloseForm({ job, draft }: { job: MyJob; draft: KeptDraft }): ReactEleme
     draft.keep({ expense: shown });
   };
 
+  // On a small phone the payment question is behind the number pad, so Close brings it forward.
+  async function submit(): Promise<void> {
+    const isKmSound = typeof endKm === 'number' && !doubtAbout(endKm, job.startKm);
+    if (!isKmSound || payment || noShow || !isPaidOnBoard(job)) return editor.submit();
+    Keyboard.dismiss();
+    setAsksPayment(true);
+  }
+
   return (
     <Screen
       title={t('closing.title')}
       banner={null}
-      footer={<SubmitButton editor={editor} submitLabel={t('closing.title')} worksOffline />}
+      footer={<SubmitButton editor={{ ...editor, submit }} submitLabel={t('closing.title')} worksOffline />}
     >
       <Card>
         <WholeNumberField
+          {...doneKey}
           editor={editor}
           name="endKm"
           large
@@ -98,24 +117,14 @@ function CloseForm({ job, draft }: { job: MyJob; draft: KeptDraft }): ReactEleme
         </Facts>
       </Card>
       {isPaidOnBoard(job) && (
-        <Card>
-          <SegmentedField
-            editor={editor}
-            name="payment"
-            label={t('closing.wasPaid')}
-            options={paymentAnswer.options.map((value) => ({ value, label: t(`closing.answer.${value}`) }))}
-          />
-          {(payment === 'cash' || payment === 'card') && (
-            <AmountField editor={editor} name="receivedCents" label={t('closing.received')} />
-          )}
-        </Card>
+        <PaymentCard editor={editor} isAsking={asksPayment} onAsked={() => setAsksPayment(false)} />
       )}
       <JobExpenses job={job} onOpen={showExpense} />
       <ExpenseTiles onChoose={(type) => showExpense({ jobId: job.id, type })} />
-      <MoreFields open={Boolean(noShow || note)}>
+      <Card>
         <ToggleField editor={editor} name="noShow" label={t('closing.noShow')} hint={t('closing.noShowHint')} />
         <TextField editor={editor} name="note" kind="notes" label={t('closing.note')} />
-      </MoreFields>
+      </Card>
       <SavedOfflineNote />
       {expense && (
         <ExpenseSheet

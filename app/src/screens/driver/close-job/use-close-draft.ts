@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import type { z } from 'zod';
 
-import type { closeForm } from '@berlina/domain/driving/close-form';
+import type { CloseAnswers } from '@berlina/domain/driving/close-form';
 
 import { useSignedIn } from '@/hooks/use-signed-in';
 
 import type { ExpenseDraft } from '../expenses/expense-sheet';
 
 export interface CloseDraft {
-  values?: Partial<z.input<ReturnType<typeof closeForm>>>;
+  values?: Partial<CloseAnswers>;
   /** The expense that was being typed. */
   expense?: ExpenseDraft | null;
 }

@@ -19,6 +19,7 @@ import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { Recording } from '@/offline/record-action';
 
+import { useDoneKey } from '../use-done-key';
 import { ReceiptField } from './receipt-field';
 
 const expenseForm = expenseReport.extend({ jobId: id, expenseId: id.optional(), photoName: z.string().optional() });
@@ -30,7 +31,8 @@ interface Props {
   draft: ExpenseDraft;
   /** Given where the expense's job is still to be chosen. */
   jobChoices?: Choice<string>[];
-  onChange?: (draft: ExpenseDraft) => void;
+  /** Gets null as saving begins, so that a killed app never offers the same expense twice. */
+  onChange?: (draft: ExpenseDraft | null) => void;
   onClose: () => void;
 }
 
@@ -38,6 +40,7 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
   const t = useTranslate();
   const { photos } = useDevice();
   const { driver } = useSignedIn();
+  const doneKey = useDoneKey();
   const [paidBy, rememberPaidBy] = usePreference('expensePaidBy');
   const jobs = useDriverState('jobs');
   const saved = useDriverState('expenses').find((expense) => expense.id === draft.expenseId);
@@ -55,6 +58,7 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
       const report: Recording['report'] = expenseId
         ? { kind: 'changeExpense', expenseId, ...figures }
         : { kind: 'addExpense', ...figures };
+      onChange?.(null);
       await driver.record({ job: jobOf(jobId), report, photoName: await latestPhoto.current });
       rememberPaidBy(figures.paidBy);
     },
@@ -63,7 +67,7 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
   const { form } = editor;
   const photoName = useWatch({ control: form.control, name: 'photoName' });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.(values) }),
+    () => form.subscribe({ formState: { values: true }, callback: ({ name, values }) => name && onChange?.(values) }),
     [form, onChange],
   );
 
@@ -101,7 +105,14 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
       worksOffline
       onClose={abandon}
     >
-      <AmountField editor={editor} name="amountCents" large autoFocus={!draft.expenseId} label={t('expenses.amount')} />
+      <AmountField
+        {...doneKey}
+        editor={editor}
+        name="amountCents"
+        large
+        autoFocus={!draft.expenseId}
+        label={t('expenses.amount')}
+      />
       <SegmentedField
         editor={editor}
         name="type"

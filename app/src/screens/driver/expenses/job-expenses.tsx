@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { totalOf } from '@berlina/domain/driving/expense-totals';
 import { type ExpenseType, expenseType } from '@berlina/domain/jobs/schemas';
@@ -51,21 +51,25 @@ export function JobExpenses({
 
 export function ExpenseTiles({ onChoose }: { onChoose: (type: ExpenseType) => void }): ReactElement {
   const t = useTranslate();
+  const tiles = expenseType.options.map((type) => (
+    <Card key={type} onPress={() => onChoose(type)} style={styles.tile}>
+      <Icon name={expenseIcons[type]} colour="gold" />
+      <Text variant="small">{t(`job.expenseType.${type}`)}</Text>
+    </Card>
+  ));
   return (
     <>
       <SectionTitle quiet title={t('expenses.addOne')} />
       <Row gap="sm" wrap>
-        {expenseType.options.map((type) => (
-          <Card key={type} onPress={() => onChoose(type)} style={styles.tile}>
-            <Icon name={expenseIcons[type]} colour="gold" />
-            <Text variant="small">{t(`job.expenseType.${type}`)}</Text>
-          </Card>
-        ))}
+        {/* In pairs, so that where four don't fit, none is left alone on a line. */}
+        <View style={styles.pair}>{tiles.slice(0, 2)}</View>
+        <View style={styles.pair}>{tiles.slice(2)}</View>
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: 80, alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
+  pair: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexGrow: 1, minWidth: 72, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { clockOf, dayIn, dayOf } from '@berlina/domain/core/time';
+import { isPaidOnBoard } from '@berlina/domain/driving/close-form';
 import { isOpen } from '@berlina/domain/jobs/status';
 
 import { Chip } from '@/components/common/chip';
@@ -10,6 +11,7 @@ import { Row } from '@/components/common/layout';
 import { Text } from '@/components/common/text';
 import { StatusChip } from '@/components/jobs/status-chip';
 import { useUnseenMove } from '@/hooks/use-alerts';
+import { useTimeWords } from '@/hooks/use-clock';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyJob } from '@/offline/driver-view';
@@ -59,11 +61,18 @@ export function MyJobChip({ job }: { job: MyJob }): ReactElement {
 }
 
 export function JobDetails({ job }: { job: MyJob }): ReactElement {
+  const t = useTranslate();
+  const { duration } = useTimeWords();
+  const hiredMinutes = job.dropoffAddress ? null : job.durationMinutes;
   return (
     <Details>
+      <Detail icon="clock-outline" text={hiredMinutes ? duration(hiredMinutes) : null} />
       <Detail icon="airplane-landing" text={job.flightNumber} />
       <Detail icon="account-multiple-outline" text={String(job.passengerCount)} />
       <Detail icon="car-outline" text={job.vehiclePlate} colour={job.hasNewVehicle ? 'warning' : undefined} />
+      {isOpen(job.status) && isPaidOnBoard(job) && (
+        <Detail icon="cash" colour="warning" text={t('myJobs.collectPayment')} />
+      )}
     </Details>
   );
 }

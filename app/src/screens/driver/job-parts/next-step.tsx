@@ -7,13 +7,13 @@ import { askFirst } from '@/components/common/overlays';
 import { useDriverState } from '@/hooks/use-my-jobs';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
-import type { MyJob } from '@/offline/driver-view';
+import { type MyJob, runningJob } from '@/offline/driver-view';
 
 /** The gold button: Start or Close. */
 export function NextStepButton({ job, tall }: { job: MyJob; tall?: boolean }): ReactElement | null {
   const t = useTranslate();
   const navigation = useNavigation();
-  const running = useDriverState('jobs').find(({ status }) => status === 'started');
+  const running = runningJob(useDriverState('jobs'));
   const close = ({ id }: MyJob): void => navigation.navigate('CloseJob', { jobId: id });
 
   async function start(): Promise<void> {
@@ -36,7 +36,7 @@ export function NextStepButton({ job, tall }: { job: MyJob; tall?: boolean }): R
   ) : null;
 }
 
-/** The optional one-tap times of a started job. Each goes once it, or the one after it, is recorded. */
+/** The optional one-tap times of a started job. Arrived keeps its place, so that a second tap can't board the passenger. */
 export function MilestoneButtons({ job }: { job: MyJob }): ReactElement | null {
   const t = useTranslate();
   const { driver } = useSignedIn();
@@ -44,14 +44,13 @@ export function MilestoneButtons({ job }: { job: MyJob }): ReactElement | null {
 
   return (
     <Row gap="sm" wrap>
-      {!job.arrivedAt && (
-        <Button
-          grow
-          look="tinted"
-          label={t('myJobs.arrived')}
-          onPress={() => driver.record({ job, report: { kind: 'arrive' } })}
-        />
-      )}
+      <Button
+        grow
+        look="tinted"
+        disabled={job.arrivedAt !== null}
+        label={t('myJobs.arrived')}
+        onPress={() => driver.record({ job, report: { kind: 'arrive' } })}
+      />
       <Button
         grow
         look="tinted"

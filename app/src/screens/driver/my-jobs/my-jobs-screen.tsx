@@ -13,7 +13,7 @@ import { useDriverState } from '@/hooks/use-my-jobs';
 import { useOnline } from '@/hooks/use-services';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
-import type { MyJob } from '@/offline/driver-view';
+import { type MyJob, runningJob } from '@/offline/driver-view';
 
 import { LastUpdate } from '../job-parts/last-update';
 import { LocationNote } from '../job-parts/location-consent';
@@ -32,7 +32,7 @@ export function MyJobsScreen(): ReactElement {
   const jobs = useDriverState('jobs');
 
   const open = jobs.filter(({ status }) => isOpen(status));
-  const hero = open.find(({ status }) => status === 'started') ?? open[0];
+  const hero = runningJob(open) ?? open[0];
   const isFresh = (job: MyJob): boolean =>
     job.isWithOffice || dayOf(job.pickupAt) === today || now - Date.parse(job.closedAt ?? '') < RECENTLY_MS;
   const done = jobs.filter((job) => job.status === 'closed' && isFresh(job));

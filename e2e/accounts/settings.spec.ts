@@ -1,5 +1,6 @@
 import { DEMO_PASSWORD } from '@berlina/dev/logins';
 
+import { openTab, press } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { inviteMarco, registerDuomo } from '../support/register';
 
@@ -10,18 +11,18 @@ test('a driver who is moved to the office gets its screens at once, and switches
   const driver = await openAs(company.driver);
   const owner = await openAs(company.owner, '/settings/team');
 
-  await owner.getByRole('button', { name: /Marco Conti/ }).click();
-  await owner.getByRole('button', { name: 'Edit details or role' }).click();
+  await press(owner, /Marco Conti/);
+  await press(owner, 'Edit details or role');
   await owner.getByRole('radio', { name: 'Office' }).click();
-  await owner.getByRole('button', { name: 'Save' }).click();
+  await press(owner, 'Save');
   await expect(driver.getByRole('tab', { name: 'Day', exact: true })).toBeVisible();
 
-  await driver.getByRole('button', { name: 'Settings' }).click();
-  await driver.getByRole('button', { name: 'Switch to My Jobs' }).click();
-  await driver.getByRole('tab', { name: 'Settings' }).click();
-  await driver.getByRole('button', { name: /Language/ }).click();
-  await driver.getByRole('button', { name: 'Italiano' }).click();
-  await driver.getByRole('button', { name: 'Passa all’ufficio' }).click();
+  await press(driver, 'Settings');
+  await press(driver, 'Switch to My Jobs');
+  await openTab(driver, 'Settings');
+  await press(driver, /Language/);
+  await press(driver, 'Italiano');
+  await press(driver, 'Passa all’ufficio');
   await expect(driver.getByRole('tab', { name: 'Giorno', exact: true })).toBeVisible();
   await driver.reload();
   await expect(driver.getByRole('tab', { name: 'Giorno', exact: true })).toBeVisible();
@@ -39,28 +40,25 @@ test('a company registers, takes on another company’s driver, exports its data
   await expect(owner.getByLabel('Currency')).toHaveValue('EUR');
   await registerDuomo(owner, berlina.mail, email);
 
-  await owner.getByRole('button', { name: 'Settings' }).click();
-  await owner.getByRole('button', { name: /^Team/ }).click();
+  await press(owner, 'Settings');
+  await press(owner, /^Team/);
   const link = await inviteMarco(owner, berlina.mail, company.driver.email);
 
   const driver = await openAs(company.driver, link);
   await expect(driver.getByRole('heading', { name: 'Join Duomo NCC' })).toBeVisible();
   await driver.getByLabel('Password', { exact: true }).fill('only for Duomo');
-  await driver.getByRole('button', { name: 'Accept invitation' }).click();
-  await driver.getByRole('tab', { name: 'Settings' }).click();
+  await press(driver, 'Accept invitation');
+  await openTab(driver, 'Settings');
   await expect(driver.getByText('Driver, Duomo NCC')).toBeVisible();
   await driver.goto(link);
   await expect(driver.getByRole('heading', { name: 'Invitation already used' })).toBeVisible();
 
   await owner.goto('/settings/company');
-  const [download] = await Promise.all([
-    owner.waitForEvent('download'),
-    owner.getByRole('button', { name: /Export all data/ }).click(),
-  ]);
+  const [download] = await Promise.all([owner.waitForEvent('download'), press(owner, /Export all data/)]);
   expect(download.suggestedFilename()).toMatch(/^berlina-.+\.zip$/);
-  await owner.getByRole('button', { name: 'Delete the company' }).click();
+  await press(owner, 'Delete the company');
   await owner.getByLabel('Current password').fill(DEMO_PASSWORD);
-  await owner.getByRole('button', { name: 'Delete for good' }).click();
+  await press(owner, 'Delete for good');
   await expect(owner.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(driver.getByText('Your session has ended. Sign in again.')).toBeVisible();
 });

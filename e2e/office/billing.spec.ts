@@ -7,9 +7,9 @@ import { listQuotes } from '@berlina/domain/billing/quotes';
 import { pasteRequest } from '@berlina/domain/requests/endpoints';
 import { tap } from '@berlina/server/test/test-company';
 
+import { press } from '../support/controls';
 import { expect, test } from '../support/journey';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function issueFor(page: Page, client: RegExp) {
@@ -19,7 +19,10 @@ async function issueFor(page: Page, client: RegExp) {
   await press(page, 'Issue invoice');
 }
 
-test('two closed jobs at 100.00 make an invoice of 220.00 with the next number', async ({ company, openAs }) => {
+test('acceptance check 9: two closed jobs at 100.00 make an invoice of 220.00 with the next number', async ({
+  company,
+  openAs,
+}) => {
   const settings = { defaultVatBasisPoints: 1000, invoicePrefix: 'FT', nextInvoiceNumber: 42 };
   await company.owner.call(updateBillingSettings, { body: settings });
   await company.addClosedJob({ priceCents: 10_000 });

@@ -3,6 +3,7 @@ import { shiftDay } from '@berlina/domain/core/time';
 import { getJob } from '@berlina/domain/jobs/endpoints';
 
 import { DESKTOP } from '../support/chromium';
+import { choose, openTab, press } from '../support/controls';
 import { expect, test } from '../support/journey';
 
 test('Day shows a colleague’s new job by itself, and two taps assign it', async ({ company, openAs }) => {
@@ -15,15 +16,15 @@ test('Day shows a colleague’s new job by itself, and two taps assign it', asyn
   let taps = 0;
   await page.exposeFunction('countTap', () => taps++);
   await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
-  await page.getByRole('button', { name: 'Assign driver and vehicle' }).click();
-  await page.getByRole('button', { name: /Marco Conti.*GH482KL/ }).click();
+  await press(page, 'Assign driver and vehicle');
+  await press(page, /Marco Conti.*GH482KL/);
 
   await expect(row).toContainText(/Assigned.*Marco Conti.*GH482KL.*Not seen yet/);
   await expect(page.getByRole('button', { name: 'Call Marco Conti' })).toBeVisible();
   expect(await company.owner.call(getJob, { params: job })).toMatchObject({ driverId: company.driver.id });
   expect(taps).toBe(2);
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await press(page, 'Undo');
   await expect(row).toContainText('Unassigned');
 });
 
@@ -33,14 +34,13 @@ test('a sick driver’s jobs are listed, and handed to a colleague', async ({ co
   await company.addAssignedJob({ pickupAt: `${company.today}T23:50`, durationMinutes: 120 });
   const page = await openAs(company.owner);
 
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await page.getByRole('button', { name: 'Mark away' }).first().click();
-  await page.getByRole('button', { name: 'Driver or vehicle' }).click();
-  await page.getByRole('button', { name: 'Marco Conti', exact: true }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await choose(page, 'Driver or vehicle', 'Marco Conti');
+  await press(page, 'Save');
 
-  await page.getByRole('button', { name: 'Reassign', exact: true }).click();
-  await page.getByRole('button', { name: /Sara Villa.*Invited/ }).click();
+  await press(page, 'Reassign');
+  await press(page, /Sara Villa.*Invited/);
   await expect(page.getByText('No jobs to reassign on these days.')).toBeVisible();
 });
 
@@ -53,17 +53,17 @@ test('on a desktop, a past job is reached from the attention line, the timeline 
   const page = await openAs(company.owner, '/', { viewport: DESKTOP });
   const row = page.getByRole('button', { name: /10:40.*Malpensa/ });
 
-  await page.getByRole('button', { name: /1\snot\sstarted/ }).click();
+  await press(page, /1\snot\sstarted/);
   await expect(row).toContainText(createFormats('en', company.owner.caller.company).day(date));
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
 
-  await page.getByRole('button', { name: 'Search jobs' }).click();
+  await press(page, 'Search jobs');
   await page.getByRole('searchbox').fill('ba 578');
   await expect(row).toContainText(job.reference);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
 
-  await page.getByRole('button', { name: 'Previous day' }).click();
-  await page.getByRole('tab', { name: 'By vehicle' }).click();
+  await press(page, 'Previous day');
+  await openTab(page, 'By vehicle');
   await row.click();
   await expect(page.getByRole('heading', { name: job.reference })).toBeVisible();
 });

@@ -1,22 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { getJob, listJobsOfDay } from '@berlina/domain/jobs/endpoints';
 
+import { choose, enter, press } from '../support/controls';
 import { expect, test } from '../support/journey';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const picker = (page: Page, label: string) => page.getByRole('button', { name: new RegExp(`^${label}:`) });
-
-async function choose(page: Page, label: string, choice: string) {
-  await picker(page, label).click();
-  await page.getByRole('dialog').getByRole('button', { name: choice }).click();
-}
-
-async function enter(page: Page, label: string, text: string) {
-  await picker(page, label).click();
-  await page.getByRole('dialog').getByRole('textbox').fill(text);
-  await page.keyboard.press('Enter');
-}
 
 test('acceptance check 2: five passengers on a four-seat vehicle block saving', async ({ company, openAs }) => {
   await company.usualClient();
@@ -30,13 +15,13 @@ test('acceptance check 2: five passengers on a four-seat vehicle block saving', 
   await page.getByLabel('Flight').fill('ba 578');
   await page.getByRole('textbox', { name: 'Passengers' }).fill('5');
   await choose(page, 'Vehicle', 'AB123CD');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Too many passengers: AB123CD has only 4 seats.')).toBeInViewport();
   expect(await jobsOfToday()).toEqual([]);
 
   await page.getByRole('textbox', { name: 'Passengers' }).fill('4');
-  await button(page, 'Save').click();
-  await button(page, 'Open').click();
+  await press(page, 'Save');
+  await press(page, 'Open');
   await expect(page.getByText('Giulia Bianchi created the job')).toBeVisible();
   expect(await jobsOfToday()).toMatchObject([
     { passengerCount: 4, flightNumber: 'BA578', pickupAddress: 'Linate Airport', pickupLat: 45.4614 },
@@ -49,13 +34,13 @@ test('a conflict is named, and the office overrides it', async ({ company, openA
 
   await choose(page, 'Driver', 'Marco Conti');
   await choose(page, 'Vehicle', 'GH482KL');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText(`Marco Conti and GH482KL already have job ${other.reference}`)).toBeVisible();
-  await button(page, 'Go back').click();
+  await press(page, 'Go back');
   expect((await company.owner.call(getJob, { params: job })).status).toBe('unassigned');
 
-  await button(page, 'Save').click();
-  await button(page, 'Save anyway').click();
+  await press(page, 'Save');
+  await press(page, 'Save anyway');
   await expect(page.getByText(`Job ${job.reference} saved`)).toBeVisible();
   expect((await company.owner.call(getJob, { params: job })).status).toBe('assigned');
 });
@@ -70,11 +55,11 @@ test('a save over a colleague’s change shows it and keeps what was typed', asy
 
   await page.getByLabel('Notes for the driver').fill('Child seat');
   await company.editJob(job, { priceCents: 14_000 });
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   const sheet = page.getByRole('dialog', { name: 'Giulia Bianchi changed this job meanwhile' });
   await expect(sheet).toContainText('Price: €140.00, was €130.00');
 
-  await button(page, 'Save mine too').click();
+  await press(page, 'Save mine too');
   await expect(page.getByText(`Job ${job.reference} saved`)).toBeVisible();
   const saved = await company.owner.call(getJob, { params: job });
   expect(saved).toMatchObject({ notes: 'Child seat', priceCents: 14_000, flightNumber: 'LH248' });

@@ -1,16 +1,16 @@
 import { getJob } from '@berlina/domain/jobs/endpoints';
 import { clients } from '@berlina/domain/registries/endpoints';
 
-import { field, press } from '../support/controls';
+import { field, openTab, press } from '../support/controls';
 import { expect, test } from '../support/journey';
 
-test('a new vehicle appears in Vehicles, and lowering its seats names the job affected', async ({
+test('acceptance check 1: a new vehicle appears in Vehicles, and lowering its seats names the job affected', async ({
   company,
   openAs,
 }) => {
   const page = await openAs(company.owner);
-  await page.getByRole('tab', { name: 'Registries' }).click();
-  await page.getByRole('tab', { name: 'Vehicles' }).click();
+  await openTab(page, 'Registries');
+  await openTab(page, 'Vehicles');
   await press(page, 'New vehicle');
   await field(page, 'Plate').fill('AB123CD');
   await field(page, 'Seats').fill('4');
@@ -86,7 +86,7 @@ test('a file is previewed, remapped, imported and exported', async ({ company, o
   const buffer = Buffer.from('Cliente;Handy\nNicolò Neri;3475550118\n;3395550177', 'latin1');
   await chooser.setFiles({ name: 'clienti.csv', mimeType: 'text/csv', buffer });
 
-  await page.getByRole('tab', { name: 'Problems 1' }).click();
+  await openTab(page, 'Problems 1');
   await expect(page.getByText('Line 3')).toBeVisible();
   await press(page, /Columns/);
   await press(page, /^Handy:/);

@@ -5,6 +5,7 @@ import { correctRequest, getRequestSources, listRequests } from '@berlina/domain
 import { aBooking } from '@berlina/server/test/requests';
 
 import { DESKTOP } from '../support/chromium';
+import { openTab, press } from '../support/controls';
 import { expect, test } from '../support/journey';
 
 test('acceptance check 3: a website booking is confirmed with one tap, and assigned with two more', async ({
@@ -17,7 +18,7 @@ test('acceptance check 3: a website booking is confirmed with one tap, and assig
   const date = shiftDay(company.today, 3);
   const jobs = async () => (await company.owner.call(listJobsOfDay, { query: { date } })).items;
   const office = await openAs(company.owner);
-  await office.getByRole('tab', { name: 'Requests' }).click();
+  await openTab(office, 'Requests');
   await expect(office.getByText('No request is waiting.')).toBeVisible();
 
   const { bookingUrl } = await company.owner.call(getRequestSources);
@@ -30,23 +31,23 @@ test('acceptance check 3: a website booking is confirmed with one tap, and assig
     Email: 'dumont@example.test',
   };
   for (const [label, value] of Object.entries(booking)) await customer.getByLabel(label, { exact: true }).fill(value);
-  await customer.getByRole('button', { name: 'Request booking' }).click();
+  await press(customer, 'Request booking');
   await expect(customer.getByRole('heading', { name: 'Request sent' })).toBeVisible();
 
   await expect(office.getByRole('tab', { name: 'Requests 1' })).toBeVisible();
-  await office.getByRole('button', { name: 'Confirm', exact: true }).click();
+  await press(office, 'Confirm');
   await expect(office.getByText('Reply sent')).toBeVisible();
   expect(await jobs()).toMatchObject([{ status: 'unassigned', clientName: 'Claire Dumont' }]);
   expect(berlina.mail.sentTo(booking.Email)).toMatchObject([{ subject: 'Your booking is confirmed' }]);
 
-  await office.getByRole('button', { name: 'Assign', exact: true }).click();
+  await press(office, 'Assign');
   await office
     .getByRole('dialog')
     .getByRole('button', { name: /Marco Conti/ })
     .click();
   await expect.poll(jobs).toMatchObject([{ status: 'assigned', driverName: 'Marco Conti' }]);
 
-  await office.getByRole('tab', { name: 'Confirmed' }).click();
+  await openTab(office, 'Confirmed');
   await expect(office.getByRole('button', { name: /09:30 Assigned Bergamo Airport/ })).toBeVisible();
 });
 
@@ -55,9 +56,9 @@ test('an uploaded email is corrected by two people at once, and confirmed with b
   openAs,
 }) => {
   const office = await openAs(company.owner, '/requests', { viewport: DESKTOP });
-  await office.getByRole('button', { name: 'Add a request' }).click();
+  await press(office, 'Add a request');
   const choosing = office.waitForEvent('filechooser');
-  await office.getByRole('button', { name: 'Upload an .eml file' }).click();
+  await press(office, 'Upload an .eml file');
   const buffer = Buffer.from(rawEmail(aBooking(company, {}, { Pickup: null })));
   await (await choosing).setFiles({ name: 'booking.eml', mimeType: 'message/rfc822', buffer });
 

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { demoLogins } from '@berlina/dev/logins';
 import { inviteMember } from '@berlina/domain/accounts/invites';
 import { disableMember } from '@berlina/domain/accounts/team';
@@ -8,14 +6,13 @@ import { createTestCompany } from '@berlina/server/test/test-company';
 
 import { submitSignIn } from '../support/journey';
 import { scene } from '../support/scene';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+import { pressContaining } from '../support/controls';
 
 scene('signing in', null, async ({ page, say, shoot }) => {
   await shoot('sign-in');
   await page.getByLabel('Email').fill(demoLogins.driver);
-  await press(page, say('Forgot password?', 'Password dimenticata?'));
-  await press(page, say('Send the code', 'Invia il codice'));
+  await pressContaining(page, say('Forgot password?', 'Password dimenticata?'));
+  await pressContaining(page, say('Send the code', 'Invia il codice'));
   await page.getByRole('textbox', { name: say('Code', 'Codice') }).fill('481920');
   await shoot('forgot-password');
 });
@@ -32,7 +29,7 @@ scene('registering', null, async ({ page, say, shoot }) => {
     password: 'eight or more',
   };
   for (const [name, value] of Object.entries(typed)) await page.locator(`#${name}`).fill(value);
-  await press(page, say('Register', 'Registrati'));
+  await pressContaining(page, say('Register', 'Registrati'));
   await page.getByLabel(say('Code', 'Codice')).waitFor();
   await shoot('register-code');
 });
@@ -50,14 +47,14 @@ scene('joining and leaving a second company', null, async ({ page, berlina, say,
   await shoot('invite-withdrawn');
 
   const freelance = await company.addMember({ email: 'amir.daoud@example.test' });
-  await press(page, say('Go to sign-in', 'Vai all’accesso'));
+  await pressContaining(page, say('Go to sign-in', 'Vai all’accesso'));
   await submitSignIn(page, freelance.email);
   await page.getByText('Lario').scrollIntoViewIfNeeded();
   await shoot('company-choice');
-  await press(page, /Lario/);
+  await pressContaining(page, /Lario/);
   await page.getByRole('tab', { name: say('Settings', 'Impostazioni') }).click();
   await shoot('driver-settings');
-  await press(page, say('Location', 'Posizione'));
+  await pressContaining(page, say('Location', 'Posizione'));
   await shoot('permission');
   await company.owner.call(disableMember, { params: freelance, body: {} });
   await page.getByText(say('Call the office', 'Chiama l’ufficio')).waitFor();
@@ -67,17 +64,17 @@ scene('joining and leaving a second company', null, async ({ page, berlina, say,
 scene('the team', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/settings');
   await shoot('office-settings');
-  await press(page, /^Team/);
+  await pressContaining(page, /^Team/);
   await shoot('team');
-  await press(page, say('Invite someone', 'Invita qualcuno'));
+  await pressContaining(page, say('Invite someone', 'Invita qualcuno'));
   await shoot('team-invite');
   await page.keyboard.press('Escape');
-  await press(page, /^Chiara Moretti/);
+  await pressContaining(page, /^Chiara Moretti/);
   await shoot('team-invited');
   await page.keyboard.press('Escape');
-  await press(page, /^Amir Daoud/);
+  await pressContaining(page, /^Amir Daoud/);
   await shoot('team-member');
-  await press(page, /^(Disable|Disattiva)$/);
+  await pressContaining(page, /^(Disable|Disattiva)$/);
   await shoot('team-disable');
   await page.keyboard.press('Escape');
   await page.context().setOffline(true);
@@ -89,12 +86,12 @@ scene('a new company', 'emptyCompany', async ({ page, say, shoot }) => {
   await page.goto('/settings/team');
   await shoot('team-empty');
   await page.goto('/settings/company');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, /logo/)]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressContaining(page, /logo/)]);
   await chooser.setFiles('app/assets/icon.png');
   await page.getByText(say('Change the logo', 'Cambia il logo')).waitFor();
   await shoot('company');
   await page.getByText(say('Delete the company', 'Elimina l’azienda')).scrollIntoViewIfNeeded();
   await shoot('company-data');
-  await press(page, say('Delete the company', 'Elimina l’azienda'));
+  await pressContaining(page, say('Delete the company', 'Elimina l’azienda'));
   await shoot('company-delete');
 });

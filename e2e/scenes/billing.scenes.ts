@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { scene } from '../support/scene';
+import { pressContaining } from '../support/controls';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 const closeSheet = (page: Page) => page.keyboard.press('Escape');
 
 scene('takings', 'owner', async ({ page, say, shoot }) => {
@@ -12,19 +12,19 @@ scene('takings', 'owner', async ({ page, say, shoot }) => {
     .last()
     .click();
   await shoot('takings');
-  await press(page, /\d\d-\d{4}/);
+  await pressContaining(page, /\d\d-\d{4}/);
   await shoot('takings-job');
-  await press(page, say('Make an invoice', 'Fai la fattura'));
+  await pressContaining(page, say('Make an invoice', 'Fai la fattura'));
   await shoot('invoice-already-paid');
 
   await page.goto('/billing?show=takings');
-  await press(page, say('Export for', 'Esporta per'));
+  await pressContaining(page, say('Export for', 'Esporta per'));
   await shoot('billing-export');
   await closeSheet(page);
-  await press(page, say('Choose a day', 'Scegli il giorno'));
-  await press(page, say('Tomorrow', 'Domani'));
+  await pressContaining(page, say('Choose a day', 'Scegli il giorno'));
+  await pressContaining(page, say('Tomorrow', 'Domani'));
   await shoot('takings-empty');
-  await press(page, say('To settle', 'Da saldare'));
+  await pressContaining(page, say('To settle', 'Da saldare'));
   await shoot('to-settle');
   await page.goto('/settings/billing');
   await shoot('billing-settings');
@@ -33,11 +33,11 @@ scene('takings', 'owner', async ({ page, say, shoot }) => {
 scene('invoices', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/billing/to-invoice');
   await shoot('to-invoice');
-  await press(page, 'Studio Ferretti');
+  await pressContaining(page, 'Studio Ferretti');
   await shoot('invoice-editor');
   await page.goto('/billing/month-end');
   await shoot('month-end');
-  await press(page, /^(Draft|Prepara) \d/);
+  await pressContaining(page, /^(Draft|Prepara) \d/);
   await page.getByRole('button', { name: say('Issue and email', 'Emetti e invia') }).waitFor();
   await shoot('month-end-drafted');
 
@@ -45,7 +45,7 @@ scene('invoices', 'owner', async ({ page, say, shoot }) => {
   await shoot('invoices');
   await page.getByRole('tab', { name: say('Overdue', 'Scadute') }).click();
   await shoot('invoices-overdue');
-  await press(page, /FT\/\d/);
+  await pressContaining(page, /FT\/\d/);
   await shoot('invoice');
   await page.context().setOffline(true);
   await shoot('invoice-offline');
@@ -54,23 +54,23 @@ scene('invoices', 'owner', async ({ page, say, shoot }) => {
 scene('quotes', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/billing?show=quotes');
   await shoot('quotes');
-  await press(page, 'Emma Lindqvist');
+  await pressContaining(page, 'Emma Lindqvist');
   await shoot('quote');
-  await press(page, /^Email$/);
+  await pressContaining(page, /^Email$/);
   await shoot('quote-mail');
   await closeSheet(page);
-  await press(page, say('Convert to job', 'Trasforma in servizio'));
+  await pressContaining(page, say('Convert to job', 'Trasforma in servizio'));
   await shoot('quote-convert');
-  await press(page, /^(Back|Indietro)$/);
-  await press(page, /^(Edit|Modifica)$/);
+  await pressContaining(page, /^(Back|Indietro)$/);
+  await pressContaining(page, /^(Edit|Modifica)$/);
   await shoot('quote-editor');
-  await press(page, /^Lake Como/);
+  await pressContaining(page, /^Lake Como/);
   await shoot('quote-line');
 });
 
 scene('a client’s billing', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/registries');
-  await press(page, 'Atelier Moretti');
+  await pressContaining(page, 'Atelier Moretti');
   await page.getByRole('button', { name: say('New invoice', 'Nuova fattura') }).scrollIntoViewIfNeeded();
   await shoot('client-billing');
 });

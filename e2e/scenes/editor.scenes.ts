@@ -1,13 +1,10 @@
 import { sql } from '@berlina/server/core/database';
 
 import { scene } from '../support/scene';
+import { pressContaining } from '../support/controls';
 
 scene('new job', 'owner', async ({ page, say, shoot }) => {
-  const tap = (english: string, italian: string) =>
-    page
-      .getByRole('button', { name: say(english, italian) })
-      .last()
-      .click();
+  const tap = (english: string, italian: string) => pressContaining(page, say(english, italian));
 
   await page.goto('/jobs/new');
   await shoot('job-new');

@@ -25,7 +25,7 @@ export async function attachReceipt(page: Page, label = 'Choose photo') {
   const chooser = page.waitForEvent('filechooser');
   await press(page, label);
   await (await chooser).setFiles(receiptPhoto);
-  await button(page, /View receipt|Vedi scontrino/).waitFor();
+  await button(page, /View receipt|Vedi ricevuta/).waitFor();
 }
 
 /** Cuts the network for real, once the app has been kept for reopening without it. Needs `serviceWorkers: 'allow'`. */

@@ -78,7 +78,7 @@ export const common = inBothLanguages({
     offline: {
       title: 'Offline.',
       readOnly: 'Per le modifiche serve la connessione.',
-      partlyKept: 'Offline ci sono solo le %{kept} voci usate più di recente.',
+      partlyKept: 'Offline ci sono solo le %{kept} schede usate più di recente.',
       notKept: 'Non è salvato su questo dispositivo. Si aprirà quando torni online.',
     },
     unsaved: {

@@ -22,8 +22,8 @@ export const accountProblems = {
   },
   invite_unknown: {
     status: 404,
-    en: 'This invitation was withdrawn, or its link is incomplete. Ask the office for a new one.',
-    it: 'L’invito è stato ritirato o il link è incompleto. Chiedine uno nuovo all’ufficio.',
+    en: 'This invitation was revoked, or its link is incomplete. Ask the office for a new one.',
+    it: 'L’invito è stato revocato o il link è incompleto. Chiedine uno nuovo all’ufficio.',
   },
   invite_used: {
     status: 410,

@@ -26,12 +26,12 @@ export const jobProblems = {
   },
   archived_on_job: {
     status: 422,
-    en: 'An archived entry can’t be put on a job. Restore it in Registries, or choose another.',
-    it: 'Una voce archiviata non può essere usata in un servizio. Ripristinala in Anagrafiche o scegline un’altra.',
+    en: 'An archived entry cannot be put on a job. Restore it in Registries, or choose another.',
+    it: 'Una scheda archiviata non può essere usata in un servizio. Ripristinala in Anagrafiche o scegline un’altra.',
   },
   fixed_by_invoice: {
     status: 422,
-    en: 'This job is on an invoice, so its client, price and payment can’t change.',
+    en: 'This job is on an invoice, so its client, price and payment cannot change.',
     it: 'Il servizio è in una fattura: cliente, prezzo e pagamento non si possono modificare.',
   },
   too_many_passengers: {

@@ -78,12 +78,12 @@ export const fieldLabels = inBothLanguages<Record<FieldName, string>>({
     plate: 'Targa',
     model: 'Modello',
     seats: 'Posti',
-    licenceNumber: 'Numero licenza',
+    licenceNumber: 'N. autorizzazione',
     odometerKm: 'Contachilometri',
     serviceDueKm: 'Prossimo tagliando',
     insuranceExpiresOn: 'Scadenza assicurazione',
     inspectionExpiresOn: 'Scadenza revisione',
-    licenceExpiresOn: 'Scadenza licenza',
+    licenceExpiresOn: 'Scadenza autorizzazione',
   },
 });
 

@@ -24,7 +24,7 @@ export const importProblems = {
   import_empty: { status: 422, en: 'There are no rows to import.', it: 'Non ci sono righe da importare.' },
   import_open_quote: {
     status: 422,
-    en: ({ line }) => `A quotation mark on line ${line} is not closed, so the rows after it can’t be told apart.`,
+    en: ({ line }) => `A quotation mark on line ${line} is not closed, so the rows after it cannot be told apart.`,
     it: ({ line }) => `Alla riga ${line} ci sono virgolette non chiuse, quindi le righe successive non si distinguono.`,
   },
   import_dates_mixed: {

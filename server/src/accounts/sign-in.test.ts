@@ -202,7 +202,7 @@ describe('registering', () => {
   test('starts from the visitor’s language and country', async () => {
     const page = await (await fetch(`${berlina.url}/register`, { headers: { 'accept-language': 'it-CH,it' } })).text();
     const selected = [...page.matchAll(/value="([^"]*)" selected/g)].map(([, value]) => value);
-    expect(selected).toEqual(['CH', 'Europe/Zurich', 'CHF', 'it']);
+    expect(selected).toEqual(['CH', 'it', 'Europe/Zurich', 'CHF']);
     expect(page).toContain('Registra la tua azienda');
   });
 

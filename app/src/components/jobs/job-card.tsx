@@ -52,7 +52,7 @@ export function JobCard({ job, dated, details, children }: Props): ReactElement 
           <Detail icon="car-outline" text={job.vehiclePlate} />
           <Detail icon="handshake-outline" text={job.supplierName} />
           {details}
-          {job.needsReview && <Detail icon="file-compare" colour="warning" text={t('day.needsReview')} />}
+          {job.needsReview && <Detail icon="file-compare" colour="warning" text={t('record.needsReview')} />}
         </Details>
       </Touchable>
       {children}

@@ -69,7 +69,7 @@ export const auth = inBothLanguages({
     forgot: {
       open: 'Password dimenticata?',
       title: 'Scegli una nuova password',
-      lead: 'Ti invieremo un codice via email per confermare che sei tu.',
+      lead: 'Ti invieremo un codice per email per confermare che sei tu.',
       send: 'Invia il codice',
       sent: 'Se %{email} ha un account, sta arrivando un codice di 6 cifre. Vale 10 minuti.',
       code: 'Codice',

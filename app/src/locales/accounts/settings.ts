@@ -41,16 +41,16 @@ export const settings = inBothLanguages({
       question: 'Sign out?',
       message: 'The jobs saved on this device are removed. Signing in again needs a connection.',
       unsent: {
-        one: '1 update has not reached the office yet. It stays on this device, and is sent only when you sign in here again.',
+        one: '1 change has not reached the office yet. It stays on this device, and is sent only when you sign in here again.',
         other:
-          '%{count} updates have not reached the office yet. They stay on this device, and are sent only when you sign in here again.',
+          '%{count} changes have not reached the office yet. They stay on this device, and are sent only when you sign in here again.',
       },
     },
     delete: {
       confirm: 'Delete for good',
       unsent: {
-        one: '1 update has not reached the office, and will be lost.',
-        other: '%{count} updates have not reached the office, and will be lost.',
+        one: '1 change has not reached the office, and will be lost.',
+        other: '%{count} changes have not reached the office, and will be lost.',
       },
       account: {
         title: 'Delete my account',
@@ -108,16 +108,16 @@ export const settings = inBothLanguages({
       question: 'Vuoi uscire?',
       message: 'I servizi salvati su questo dispositivo vengono rimossi. Per rientrare serve la connessione.',
       unsent: {
-        one: '1 aggiornamento non è ancora arrivato in ufficio. Resta su questo dispositivo e partirà solo quando rientri da qui.',
+        one: '1 modifica non è ancora arrivata in ufficio. Resta su questo dispositivo e partirà solo quando rientri da qui.',
         other:
-          '%{count} aggiornamenti non sono ancora arrivati in ufficio. Restano su questo dispositivo e partiranno solo quando rientri da qui.',
+          '%{count} modifiche non sono ancora arrivate in ufficio. Restano su questo dispositivo e partiranno solo quando rientri da qui.',
       },
     },
     delete: {
       confirm: 'Elimina per sempre',
       unsent: {
-        one: '1 aggiornamento non è arrivato in ufficio e andrà perso.',
-        other: '%{count} aggiornamenti non sono arrivati in ufficio e andranno persi.',
+        one: '1 modifica non è arrivata in ufficio e andrà persa.',
+        other: '%{count} modifiche non sono arrivate in ufficio e andranno perse.',
       },
       account: {
         title: 'Elimina il mio account',

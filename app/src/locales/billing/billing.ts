@@ -73,7 +73,7 @@ export const billing = inBothLanguages({
     viewPdf: 'Apri PDF',
     share: 'Condividi',
     noPrice: 'Senza prezzo',
-    setPrice: 'Metti il prezzo',
+    setPrice: 'Indica il prezzo',
     priceBeforeVat: 'Prezzo IVA esclusa',
     yearRevenue: 'Ricavi dell’anno, IVA esclusa',
     jobCount: { one: '1 servizio', other: '%{count} servizi' },

@@ -41,7 +41,7 @@ export const quotes = inBothLanguages({
     time: 'Ora',
     validUntil: 'Valido fino al',
     lines: 'La tua offerta',
-    trip: 'Tragitto, se noto',
+    trip: 'Viaggio, se noto',
     addSender: 'Aggiungi %{name} ai clienti',
     answer: 'Risposta del cliente',
     takeBackAnswer: 'Annulla la risposta',

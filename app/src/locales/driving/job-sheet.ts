@@ -22,7 +22,7 @@ export const jobSheet = inBothLanguages({
     pickupTime: 'Data e ora',
     booked: 'Prenotato il',
     licence: 'Autorizzazione',
-    stop: 'Tappa %{index}',
+    stop: 'Fermata %{index}',
     inProgress: 'In corso',
   },
 });

@@ -61,7 +61,7 @@ export const unsent = inBothLanguages({
     action: {
       start: 'Iniziato a %{km}',
       arrive: 'Arrivo sul posto',
-      board: 'Cliente a bordo',
+      board: 'Passeggero a bordo',
       close: 'Chiuso a %{km}',
       addExpense: '%{type} %{amount}, %{payer}',
       changeExpense: 'Spesa corretta: %{type} %{amount}, %{payer}',

@@ -31,7 +31,6 @@ export const editor = inBothLanguages({
     ownCrew: 'Own driver',
     invited: 'Invited, not joined yet',
     none: 'None',
-    seats: { one: '1 seat', other: '%{count} seats' },
     supplierMailed: 'The job and its changes go to %{email}, without your price.',
     supplierNotMailed: 'This supplier has no email address, so tell them yourself.',
     price: {
@@ -88,7 +87,6 @@ export const editor = inBothLanguages({
     ownCrew: 'Nostro autista',
     invited: 'Invito non ancora accettato',
     none: 'Nessuno',
-    seats: { one: '1 posto', other: '%{count} posti' },
     supplierMailed: 'Il servizio e le modifiche vanno a %{email}, senza il tuo prezzo.',
     supplierNotMailed: 'Questo fornitore non ha un’email: avvisalo tu.',
     price: {

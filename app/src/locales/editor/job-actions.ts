@@ -30,7 +30,7 @@ export const jobActions = inBothLanguages({
       short: 'Cancel job',
       question: 'Cancel job %{reference}?',
       amend: 'Cancellation of %{reference}',
-      final: 'This can’t be undone.',
+      final: 'This cannot be undone.',
       alerted: '%{name} gets an alert.',
       reason: 'Reason (optional)',
       fee: 'Fee to bill (optional)',

@@ -2,7 +2,6 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 
 export const day = inBothLanguages({
   en: {
-    newJob: 'New job',
     empty: 'No jobs on this day.',
     addFirst: 'Add one',
     emptyFilter: 'No such jobs on this day.',
@@ -27,12 +26,10 @@ export const day = inBothLanguages({
     later: 'Later hours',
     notSeen: 'Not seen yet',
     notStarted: 'Not started',
-    needsReview: 'Needs review',
     search: 'Search jobs',
     searchHint: 'Find any job by reference, client, passenger, address or flight.',
   },
   it: {
-    newJob: 'Nuovo servizio',
     empty: 'Nessun servizio in questo giorno.',
     addFirst: 'Aggiungine uno',
     emptyFilter: 'Nessun servizio di questo tipo nel giorno scelto.',
@@ -57,8 +54,7 @@ export const day = inBothLanguages({
     later: 'Ore successive',
     notSeen: 'Non ancora visto',
     notStarted: 'Non iniziato',
-    needsReview: 'Da verificare',
     search: 'Cerca servizi',
-    searchHint: 'Trova un servizio per numero, cliente, passeggero, indirizzo o volo.',
+    searchHint: 'Trova un servizio per riferimento, cliente, passeggero, indirizzo o volo.',
   },
 });

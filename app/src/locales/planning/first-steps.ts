@@ -19,6 +19,6 @@ export const firstSteps = inBothLanguages({
     driver: { title: 'Invita un autista', detail: 'Riceve un link per email' },
     clients: { title: 'Importa i clienti', detail: 'Da un foglio di calcolo o dalla rubrica' },
     job: { title: 'Crea un servizio', detail: 'Assegnalo e l’autista viene avvisato' },
-    requests: { title: 'Collega le richieste', detail: 'La casella email o la pagina di prenotazione' },
+    requests: { title: 'Collega le richieste', detail: 'La casella di posta o la pagina di prenotazione' },
   },
 });

@@ -2,7 +2,6 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 
 export const entry = inBothLanguages({
   en: {
-    newJob: 'New job',
     message: 'Message %{name}',
     write: 'Email %{name}',
     days: { one: '1 day', other: '%{count} days' },
@@ -47,15 +46,14 @@ export const entry = inBothLanguages({
       result: 'After merging',
       message: {
         clients:
-          'It takes over the other’s jobs, passengers, quotes and missing details. Issued invoices keep their text. This can’t be undone.',
-        passengers: 'It takes over the other’s jobs and missing details. This can’t be undone.',
+          'It takes over the other’s jobs, passengers, quotes and missing details. Issued invoices keep their text. This cannot be undone.',
+        passengers: 'It takes over the other’s jobs and missing details. This cannot be undone.',
       },
       confirm: 'Merge the two',
       done: 'Merged into %{name}',
     },
   },
   it: {
-    newJob: 'Nuovo servizio',
     message: 'Invia un messaggio a %{name}',
     write: 'Scrivi un’email a %{name}',
     days: { one: '1 giorno', other: '%{count} giorni' },

@@ -15,7 +15,7 @@ export const papers = inBothLanguages({
   it: {
     insurance: 'Assicurazione',
     inspection: 'Revisione',
-    licence: 'Licenza',
+    licence: 'Autorizzazione',
     expiresIn: { one: '%{paper}: scade domani', other: '%{paper}: scade tra %{count} giorni' },
     expiresToday: '%{paper}: scade oggi',
     expired: '%{paper} scaduta: %{day}',

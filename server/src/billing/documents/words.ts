@@ -76,7 +76,7 @@ export const documentWords = inBothLanguages({
     passengers: 'Passeggeri',
     job: 'Servizio',
     asDirected: 'a disposizione',
-    noShow: 'mancata presentazione',
+    noShow: 'no-show',
     cancellationFee: 'Penale di annullamento',
     tollsAndParking: 'Pedaggi e parcheggi',
     page: (page, pages) => `Pagina ${page} di ${pages}`,

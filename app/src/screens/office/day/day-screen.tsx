@@ -53,7 +53,7 @@ export function DayScreen({ route }: ScreenProps<'Day'>): ReactElement {
   const goTo = (picked: string): void =>
     navigation.navigate('OfficeTabs', { screen: 'Day', params: picked === today ? {} : { date: picked } });
   const swipe = useSwipe((weeks) => goTo(shiftDay(date, 7 * weeks)));
-  const newJob = { label: t('day.newJob'), writes: true, onPress: () => navigation.navigate('NewJob', { date }) };
+  const newJob = { label: t('editor.newJob'), writes: true, onPress: () => navigation.navigate('NewJob', { date }) };
   const showAll = { label: t('day.showAll'), onPress: () => setFilter('all') };
   const empty = jobs?.length ? (
     <EmptyState icon="filter-outline" message={t('day.emptyFilter')} action={showAll} />

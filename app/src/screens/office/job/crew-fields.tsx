@@ -40,7 +40,7 @@ function OwnCrewFields({ editor, job }: JobFieldsProps): ReactElement {
         registry="vehicles"
         knownTitle={job?.vehiclePlate}
         label={t('job.vehicle')}
-        hint={vehicle && [vehicle.model, t('editor.seats', { count: vehicle.seats })].filter(Boolean).join(', ')}
+        hint={vehicle && [vehicle.model, t('registries.seats', { count: vehicle.seats })].filter(Boolean).join(', ')}
         optional
       />
     </>

@@ -21,7 +21,7 @@ export function useEntryActions(registry: RegistryName, entry: Entry | undefined
   };
   const ownClient = 'clientId' in entry && entry.clientId ? { clientId: entry.clientId } : {};
   const newJob: Action = {
-    label: t('entry.newJob'),
+    label: t('editor.newJob'),
     icon: 'plus',
     writes: true,
     onPress: () => navigation.navigate('NewJob', { ...ownClient, [jobParams[registry]]: entry.id }),

@@ -51,7 +51,7 @@ function JobTick({ job, ticked, rebilled, onPrice }: Props & { job: BillableJob;
   const formats = useFormats();
   const tick = tickFor(ticked, job.id);
   const route = `${job.pickupAddress} → ${job.dropoffAddress ?? t('job.asDirected')}`;
-  const remark = job.status === 'cancelled' ? t('invoicing.cancellationFee') : job.noShow && t('invoicing.noShow');
+  const remark = job.status === 'cancelled' ? t('invoicing.cancellationFee') : job.noShow && t('closing.noShow');
 
   return (
     <Stack gap="xs">

@@ -33,7 +33,7 @@ export const JobBlock = memo(function JobBlock({ job, start, minutes, track, isL
   const route = shortRoute(job, t);
   const flag = (
     [
-      { applies: job.needsReview, icon: 'file-compare', text: 'day.needsReview' },
+      { applies: job.needsReview, icon: 'file-compare', text: 'record.needsReview' },
       { applies: isLate, icon: 'clock-alert-outline', text: 'day.notStarted' },
       { applies: awaitsReading(job), icon: 'bell-outline', text: 'day.notSeen' },
     ] as const

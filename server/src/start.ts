@@ -8,7 +8,7 @@ import type { Settings } from './core/settings';
 import { smtpMailer } from './mail/mailer';
 import { buildServer } from './server';
 
-export interface RunningBerlina {
+interface RunningBerlina {
   url: string;
   parts: Parts;
   stop: () => Promise<void>;

@@ -31,7 +31,7 @@ export interface PagedQuery<Item> extends Query<Item[]> {
   isOfEarlierSearch: boolean;
 }
 
-export type Write<E extends Endpoint> = UseMutationResult<ReplyOf<E>, Error, InputOf<E>>;
+type Write<E extends Endpoint> = UseMutationResult<ReplyOf<E>, Error, InputOf<E>>;
 
 type ReplyOptions<E extends Endpoint, Data> = Omit<UseQueryOptions<ReplyOf<E>, Error, Data>, 'queryKey' | 'queryFn'>;
 

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './device';
 
-export interface Listeners<Value> {
+interface Listeners<Value> {
   add: (handler: (value: Value) => unknown) => Unsubscribe;
   /** Settles once every handler has. */
   tell: (value: Value) => Promise<unknown>;

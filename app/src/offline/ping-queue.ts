@@ -16,7 +16,7 @@ interface StoredPings {
   waiting: Ping[];
 }
 
-export interface PingQueue extends Lane {
+interface PingQueue extends Lane {
   /** Keeps and sends the position, unless the job's last one is under two minutes old. */
   offer: (ping: Ping) => Promise<void>;
 }

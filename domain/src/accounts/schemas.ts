@@ -62,4 +62,3 @@ export type ProfileForm = z.infer<typeof profileForm>;
 
 /** The details of `company_choice_needed`. */
 export const companyChoice = z.object({ companies: z.array(company.pick({ id: true, name: true })) });
-export type CompanyChoice = z.infer<typeof companyChoice>;

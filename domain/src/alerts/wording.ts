@@ -32,7 +32,7 @@ const texts = inBothLanguages({
   },
 });
 
-export interface AlertWords {
+interface AlertWords {
   title: string;
   /** Thu 14 Jan, 15:15, was 14:30 */
   when: string;

@@ -4,7 +4,7 @@ import { inBothLanguages, type Language } from '../core/language';
 
 /** FatturaPA's reasons for a 0% rate that a car-hire company can meet. */
 export const exemptionCode = z.enum(['N1', 'N2.1', 'N2.2', 'N3.1', 'N3.4', 'N3.5', 'N4', 'N6.9', 'N7']);
-export type ExemptionCode = z.infer<typeof exemptionCode>;
+type ExemptionCode = z.infer<typeof exemptionCode>;
 
 export const exemptionNames = inBothLanguages<Record<ExemptionCode, string>>({
   en: {

@@ -21,7 +21,6 @@ import { amountOf, type Priced, sum, type Totals, withVatAdded } from './money';
 export const QUOTE_VALID_DAYS = 30;
 
 const quoteStatus = z.enum(['draft', 'sent', 'accepted', 'declined']);
-export type QuoteStatus = z.infer<typeof quoteStatus>;
 
 export const quoteForm = z.object({
   clientId: id,

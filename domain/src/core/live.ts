@@ -12,7 +12,6 @@ export const SESSION_ENDED = 4401;
 export const liveGreeting = z.object({ token: z.string().max(200) });
 
 export const alertKind = z.enum(['assigned', 'moved', 'cancelled']);
-export type AlertKind = z.infer<typeof alertKind>;
 
 const pushAlert = z.object({ kind: alertKind, jobId: z.string() });
 export type PushAlert = z.infer<typeof pushAlert>;

@@ -17,7 +17,7 @@ export const actionStamp = z.object({
   /** The vehicle that the driver was shown. */
   vehicleId: id.optional(),
 });
-export type ActionStamp = z.infer<typeof actionStamp>;
+type ActionStamp = z.infer<typeof actionStamp>;
 
 export const startReport = z.object({ startKm: kilometres });
 

@@ -1,6 +1,6 @@
 const LONGEST_USUAL_KM = 2000;
 
-export type Doubt = 'belowLast' | 'farAboveLast';
+type Doubt = 'belowLast' | 'farAboveLast';
 
 /** Why a reading deserves a second look, given the one before it. */
 export function doubtAbout(km: number, lastKm: number | null | undefined): Doubt | null {

@@ -25,7 +25,7 @@ export function isOpen(status: JobStatus): boolean {
   return status !== 'closed' && status !== 'cancelled';
 }
 
-export interface Crew {
+interface Crew {
   driverId: string | null;
   vehicleId: string | null;
   supplierId: string | null;

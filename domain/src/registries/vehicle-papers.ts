@@ -4,7 +4,7 @@ import type { Vehicle } from './schemas';
 const AMBER_DAYS = 30;
 const AMBER_KM = 1000;
 
-export const DATED_PAPERS = ['insurance', 'inspection', 'licence'] as const;
+const DATED_PAPERS = ['insurance', 'inspection', 'licence'] as const;
 type DatedPaper = (typeof DATED_PAPERS)[number];
 
 export type VehiclePapers = Pick<Vehicle, `${DatedPaper}ExpiresOn` | 'serviceDueKm' | 'odometerKm'>;

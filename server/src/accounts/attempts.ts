@@ -11,7 +11,7 @@ export interface Store {
   settings: Settings;
 }
 
-export interface Limit {
+interface Limit {
   subject: string;
   most: number;
   minutes: number;

@@ -37,7 +37,7 @@ export function tidyCell(cell = ''): string {
   return PLACEHOLDER.test(text) ? '' : text;
 }
 
-export interface CellContext {
+interface CellContext {
   companyCountry: string;
   /** Where this row's client or supplier is. */
   country: string;

@@ -6,7 +6,7 @@ import { inBothLanguages, type Language } from '@berlina/domain/core/language';
 
 import type { Letter, LetterBlock } from '../mail/letter';
 
-const texts = inBothLanguages({
+const letterWords = inBothLanguages({
   en: {
     several: (count: number) => `${count} changes to your jobs`,
     opening: 'You haven’t seen this in Berlina yet. Open it there, so that the office knows it reached you.',
@@ -20,7 +20,7 @@ const texts = inBothLanguages({
 });
 
 export function alertLetter(alerts: Alert[], company: Company, language: Language, publicUrl: string): Letter {
-  const words = texts[language];
+  const words = letterWords[language];
   const formats = createFormats(language, company);
   const described = alerts.map((alert) => ({ alert, ...describeAlert(alert, language, formats) }));
   const only = described.length === 1 ? described[0] : undefined;

@@ -1,15 +1,16 @@
 import { needsExemptionCode } from '@berlina/domain/billing/italian-tax';
-import { type BillingSettings, type BillingSettingsForm, invoiceNumber } from '@berlina/domain/billing/settings';
+import type { BillingSettings, BillingSettingsForm } from '@berlina/domain/billing/settings';
 import { Problem } from '@berlina/domain/core/problem';
 import { dayIn } from '@berlina/domain/core/time';
 
 import type { Caller } from '../core/access';
-import { type Db, type Sql, sql } from '../core/database';
+import { type Db, sql } from '../core/database';
 import type { Work } from '../core/work';
+import { lockBilling } from './lock';
+import { DEFAULT_PREFIX, nextNumberOn } from './numbering';
 
 type AddressParts = Pick<BillingSettings, 'street' | 'postcode' | 'town' | 'province'>;
 
-const DEFAULT_PREFIX = 'FT';
 const NO_ADDRESS: AddressParts = { street: null, postcode: null, town: null, province: null };
 
 /** "Via Solferino 12, 20121 Milano (MI)" in its parts. A line without a postcode is all street. */
@@ -20,9 +21,6 @@ function splitAddress(line: string): AddressParts {
   return { street, postcode, town: town || null, province };
 }
 
-const nextNumberOn = (day: string): Sql => sql`
-  case when extract(year from b.earliest_issue_date) = extract(year from ${day}::date) then b.next_number else 1 end`;
-
 export async function findSettings(db: Db, { company }: Caller): Promise<BillingSettings> {
   const settings = await db.one<BillingSettings>(sql`
     select c.default_vat_basis_points, coalesce(b.invoice_prefix, ${DEFAULT_PREFIX}) as invoice_prefix,
@@ -32,19 +30,6 @@ export async function findSettings(db: Db, { company }: Caller): Promise<Billing
       b.street, b.postcode, b.town, b.province
     from companies c left join billing_settings b on b.company_id = c.id where c.id = ${company.id}`);
   return settings.street ? settings : { ...settings, ...splitAddress(company.address) };
-}
-
-/**
- * Keeps the company's other billing writes waiting until the transaction ends. Take it before any job's lock.
- * New invoices, which lock their jobs in one order and only then the counter, may be issued side by side.
- */
-export async function lockBilling({ tx, caller }: Work, mode: 'alone' | 'sideBySide' = 'alone'): Promise<void> {
-  const lock = mode === 'alone' ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
-  const { hasRow } = await tx.one<{ hasRow: boolean }>(sql`
-    select ${lock}(hashtextextended(${`billing ${caller.companyId}`}, 0)),
-      exists (select from billing_settings where company_id = ${caller.companyId}) as has_row`);
-  if (hasRow) return;
-  await tx.run(sql`insert into billing_settings (company_id) values (${caller.companyId}) on conflict do nothing`);
 }
 
 export async function saveSettings(work: Work, form: BillingSettingsForm): Promise<BillingSettings> {
@@ -85,18 +70,4 @@ async function changeDefaultRate({ tx, caller: { company } }: Work, from: number
     insert into past_vat_rates (company_id, ended_at, basis_points)
     values (${company.id}, day_start(${dayIn(company.timeZone)}, ${company.timeZone}), ${from}) on conflict do nothing`);
   await tx.run(sql`update companies set default_vat_basis_points = ${to} where id = ${company.id}`);
-}
-
-/** Call under `lockBilling`. A transaction that then fails gives the number back. */
-export async function takeNumber(
-  { tx, caller }: Work,
-  issueDate: string,
-): Promise<{ number: string; sequence: number }> {
-  const taken = await tx.first<{ prefix: string | null; sequence: number }>(sql`
-    update billing_settings b set next_number = ${nextNumberOn(issueDate)} + 1, earliest_issue_date = ${issueDate}
-    where company_id = ${caller.companyId} and (earliest_issue_date > ${issueDate}) is not true
-    returning invoice_prefix as prefix, next_number - 1 as sequence`);
-  if (!taken) throw new Problem('issue_date_too_early', { field: 'issueDate' });
-  const { prefix, sequence } = taken;
-  return { number: invoiceNumber(prefix ?? DEFAULT_PREFIX, issueDate, sequence), sequence };
 }

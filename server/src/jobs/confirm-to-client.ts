@@ -19,18 +19,18 @@ export async function confirmToClient(work: Work, id: string, address: string | 
   const to = address ?? client.email;
   if (!to) throw new Problem('required', { field: 'to' });
 
-  const { texts, formats, tripFacts, send } = jobMailIn(client.language ?? caller.company.language, work);
+  const { words, formats, tripFacts, send } = jobMailIn(client.language ?? caller.company.language, work);
   const { paymentMethod, priceCents } = job;
   const isDueOnBoard = paymentMethod !== 'invoice' && priceCents && !job.paid;
-  await send(to, job, texts.client.subject, [
-    texts.client.opening(job.clientName),
+  await send(to, job, words.client.subject, [
+    words.client.opening(job.clientName),
     {
       facts: [
         ...tripFacts(job),
-        [texts.client.driver, job.driverName],
-        [texts.client.driverPhone, job.driverPhone && formatPhone(job.driverPhone)],
-        [texts.client.vehicle, [job.vehicleModel, job.vehiclePlate].filter(Boolean).join(', ')],
-        [texts.client.toPay, isDueOnBoard ? `${formats.money(priceCents)} ${texts.client[paymentMethod]}` : null],
+        [words.client.driver, job.driverName],
+        [words.client.driverPhone, job.driverPhone && formatPhone(job.driverPhone)],
+        [words.client.vehicle, [job.vehicleModel, job.vehiclePlate].filter(Boolean).join(', ')],
+        [words.client.toPay, isDueOnBoard ? `${formats.money(priceCents)} ${words.client[paymentMethod]}` : null],
       ],
     },
   ]);

@@ -6,37 +6,37 @@ import { isOpen } from '@berlina/domain/jobs/status';
 
 import { sql } from '../core/database';
 import type { Work } from '../core/work';
-import type { LetterBlock } from '../mail/letter';
-import { type JobMail, jobMailIn, type MailFact } from './job-mail';
+import type { Fact, LetterBlock } from '../mail/letter';
+import { type JobMail, jobMailIn } from './job-mail';
 import { insertHistory } from './sql';
 
 /** Has no client's price or office notes, so that no mail from here can tell them. */
 type PassedJob = SharedJob & Pick<OfficeJob, 'supplierId' | 'supplierCostCents'>;
 
-function factsOf({ texts, formats, tripFacts }: JobMail, job: PassedJob): MailFact[] {
+function factsOf({ words, formats, tripFacts }: JobMail, job: PassedJob): Fact[] {
   const contacts = job.passengers.map(({ name, phone, notes }) =>
     [name, phone && formatPhone(phone), notes].filter(Boolean).join(', '),
   );
-  const pins = ROUTE_ENDS.map((end): MailFact => {
+  const pins = ROUTE_ENDS.map((end): Fact => {
     const pin = pinOf(job[`${end}Lat`], job[`${end}Lng`]);
-    return [texts.supplier[`${end}Pin`], pin && writePin(pin)];
+    return [words.supplier[`${end}Pin`], pin && writePin(pin)];
   });
   return [
     ...tripFacts(job),
-    [texts.supplier.contacts, contacts.join('\n')],
+    [words.supplier.contacts, contacts.join('\n')],
     ...pins,
-    [texts.duration, job.durationMinutes ? `${job.durationMinutes} min` : null],
-    [texts.supplier.notes, job.notes],
-    [texts.supplier.cost, job.supplierCostCents === null ? null : formats.money(job.supplierCostCents)],
+    [words.duration, job.durationMinutes ? `${job.durationMinutes} min` : null],
+    [words.supplier.notes, job.notes],
+    [words.supplier.cost, job.supplierCostCents === null ? null : formats.money(job.supplierCostCents)],
   ];
 }
 
 function changedFacts(mail: JobMail, before: PassedJob, after: PassedJob): LetterBlock[] {
-  const { was, none } = mail.texts.supplier;
+  const { was, none } = mail.words.supplier;
   const [old, now] = [factsOf(mail, before), factsOf(mail, after)];
   if (JSON.stringify(old) === JSON.stringify(now)) return [];
 
-  const facts = now.map(([label, value], index): MailFact => {
+  const facts = now.map(([label, value], index): Fact => {
     const earlier = old[index]?.[1];
     return [label, value === earlier ? value : `${value || none} (${was}: ${earlier || none})`];
   });
@@ -54,7 +54,7 @@ async function writeToSupplier(
     sql`select email from suppliers where company_id = ${work.caller.companyId} and id = ${job.supplierId}`,
   );
   const mail = jobMailIn(work.caller.company.language, work);
-  const { subject, opening } = mail.texts.supplier[news];
+  const { subject, opening } = mail.words.supplier[news];
   const blocks = compose(mail);
   if (!email || blocks.length === 0) return;
   await mail.send(email, job, subject, [opening, ...blocks]).catch((error) => {
@@ -68,8 +68,8 @@ async function writeToSupplier(
 export async function mailNewJobsToSupplier(work: Work, [job, ...repeats]: PassedJob[]): Promise<void> {
   if (!job) return;
   await writeToSupplier(work, job, 'given', (mail) => {
-    const days = repeats.map(({ reference, pickupAt }): MailFact => [reference, mail.formats.dayAndTime(pickupAt)]);
-    return [{ facts: factsOf(mail, job) }, ...(days.length > 0 ? [mail.texts.supplier.alsoOn, { facts: days }] : [])];
+    const days = repeats.map(({ reference, pickupAt }): Fact => [reference, mail.formats.dayAndTime(pickupAt)]);
+    return [{ facts: factsOf(mail, job) }, ...(days.length > 0 ? [mail.words.supplier.alsoOn, { facts: days }] : [])];
   });
 }
 

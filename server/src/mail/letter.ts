@@ -2,8 +2,10 @@ import { type Html, html } from '@berlina/domain/core/html';
 import type { Language } from '@berlina/domain/core/language';
 import { darkPalette, lightPalette as colours } from '@berlina/domain/core/palette';
 
-export type LetterBlock =
-  string | { code: string } | { button: string; url: string } | { facts: [label: string, value: string | null][] };
+/** One without a value is left out. */
+export type Fact = [label: string, value: string | null];
+
+export type LetterBlock = string | { code: string } | { button: string; url: string } | { facts: Fact[] };
 
 /** What a mail says, in plain text. Every mail takes its look from here. */
 export interface Letter {

@@ -31,7 +31,7 @@ function withLastRun(job: OfficeJob, { driverId, vehicleId, actions, earlier }: 
   const begun: OfficeJob = { ...job, ...(!goesOn && NOT_DRIVEN), status: 'started' };
   const driven = steps
     .slice(Math.max(0, steps.findLastIndex(isStart)))
-    .reduce((sofar, step) => withProgress(sofar, step, step.at), begun);
+    .reduce((soFar, step) => withProgress(soFar, step, step.at), begun);
   return {
     ...driven,
     startKm: driven.endKm === null || fitsClose(driven) ? driven.startKm : null,
@@ -75,11 +75,9 @@ export async function decideHeldReport(
   id: string,
   { driverId, accept, actionCount }: Verdict,
 ): Promise<OfficeJob> {
-  const {
-    tx,
-    caller: { companyId },
-  } = work;
-  const before = await lockJob(tx, work.caller, id);
+  const { tx, caller } = work;
+  const { companyId } = caller;
+  const before = await lockJob(tx, caller, id);
   const report = (await findHeldReports(tx, companyId, before)).find((held) => held.driverId === driverId);
   if (report?.actions.length !== actionCount) throw new Problem('figures_changed');
 

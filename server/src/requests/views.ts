@@ -8,6 +8,7 @@ import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { pageFrom, readCursor } from '../core/paging';
 import { findOfficeJobs } from '../jobs/views';
+import { containing } from '../core/like';
 
 const LISTED_TEXT_LENGTH = 4000;
 
@@ -95,7 +96,7 @@ export async function searchRequests(
   const after = readCursor(cursor, sortKey);
   const chosen = sql`
     ${status ? sql`and r.tray = ${status}` : empty}
-    ${q ? sql`and r.search_text like '%' || regexp_replace(fold(${q}), '[\\\\%_]', '\\\\\\&', 'g') || '%'` : empty}
+    ${q ? sql`and r.search_text like ${containing(q)}` : empty}
     ${after ? sql`and (r.filed_at, r.id) < (${after[0]}, ${after[1]})` : empty}
     order by r.filed_at desc, r.id desc limit ${limit + 1}`;
   const rows = await findRequests(db, caller, chosen, sql`left(r.raw_text, ${LISTED_TEXT_LENGTH})`);

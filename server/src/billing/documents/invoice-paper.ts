@@ -5,7 +5,8 @@ import { documentNames, invoiceTitle } from '@berlina/domain/billing/titles';
 import { createFormats } from '@berlina/domain/core/format';
 
 import type { Caller } from '../../core/access';
-import type { Fact, Paper } from './paper';
+import type { Fact } from '../../mail/letter';
+import type { Paper } from './paper';
 import { documentWords } from './words';
 
 export function invoicePaper(invoice: Invoice, { company }: Caller): Paper {

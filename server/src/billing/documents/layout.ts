@@ -4,7 +4,8 @@ import { amountOf } from '@berlina/domain/billing/money';
 import { lightPalette as colours } from '@berlina/domain/core/palette';
 
 import { caption, letterhead, MARGIN, TEXT_WIDTH } from './letterhead';
-import type { Fact, Paper } from './paper';
+import type { Fact } from '../../mail/letter';
+import type { Paper } from './paper';
 import { typeset } from './type';
 
 const FIGURE_WIDTHS = [44, 76, 76];

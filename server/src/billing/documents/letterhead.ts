@@ -4,7 +4,8 @@ import type { Buyer, Seller } from '@berlina/domain/billing/documents';
 import { darkPalette, lightPalette as colours } from '@berlina/domain/core/palette';
 import { formatPhone } from '@berlina/domain/core/phone';
 
-import type { Fact, Paper } from './paper';
+import type { Fact } from '../../mail/letter';
+import type { Paper } from './paper';
 import { typeset } from './type';
 
 export const MARGIN = 48;

@@ -4,8 +4,7 @@ import type { Formats } from '@berlina/domain/core/format';
 
 import type { DocumentWords } from './words';
 
-/** One without a value is left out. */
-export type Fact = [label: string, value: string | null];
+import type { Fact } from '../../mail/letter';
 
 /** What a quote, invoice or credit note says, in its client's language. Its PDF and its mail are both made from this. */
 export interface Paper extends Totals {

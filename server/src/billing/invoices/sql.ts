@@ -12,6 +12,7 @@ import { pageFrom, readCursor } from '../../core/paging';
 import { lastMailing } from '../documents/mail';
 import { findMissingDetails, type Parties } from '../fatturapa/parties';
 import { buyerJson, findSeller } from '../parties';
+import { containing } from '../../core/like';
 
 /** `forXml` has the frozen details, with those that were missing at issue as they have since been entered. */
 export type StoredInvoice = Invoice & { forXml: Parties };
@@ -42,11 +43,10 @@ export function findInvoiceSummaries(
 export async function searchInvoices(db: Db, caller: Caller, search: InvoiceSearch): Promise<Page<InvoiceSummary>> {
   const { show, clientId, q, cursor, limit } = search;
   const after = readCursor(cursor, z.int());
-  const pattern = sql`'%' || regexp_replace(fold(${q}), '[\\\\%_]', '\\\\\\&', 'g') || '%'`;
   const condition = sql`
     ${invoiceFilters(caller)[show]}
     ${clientId ? sql`and i.client_id = ${clientId}` : empty}
-    ${q ? sql`and fold(coalesce(i.number, '') || ' ' || (i.buyer ->> 'name')) like ${pattern}` : empty}
+    ${q ? sql`and fold(coalesce(i.number, '') || ' ' || (i.buyer ->> 'name')) like ${containing(q)}` : empty}
     ${after ? sql`and i.position < ${after}` : empty}`;
   const rows = await findInvoiceSummaries(db, caller, condition, sql`order by i.position desc limit ${limit + 1}`);
   return pageFrom(rows, limit, (last) => last.position);

@@ -1,6 +1,6 @@
 import { inBothLanguages } from '@berlina/domain/core/language';
 
-export const mailTexts = inBothLanguages({
+export const mailWords = inBothLanguages({
   en: {
     reference: 'Booking reference',
     when: 'Date and time',

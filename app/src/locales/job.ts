@@ -3,6 +3,7 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 export const job = inBothLanguages({
   en: {
     title: 'Job %{reference}',
+    count: { one: '1 job', other: '%{count} jobs' },
     status: {
       unassigned: 'Unassigned',
       assigned: 'Assigned',
@@ -26,6 +27,7 @@ export const job = inBothLanguages({
   },
   it: {
     title: 'Servizio %{reference}',
+    count: { one: '1 servizio', other: '%{count} servizi' },
     status: {
       unassigned: 'Da assegnare',
       assigned: 'Assegnato',

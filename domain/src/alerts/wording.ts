@@ -48,8 +48,7 @@ export function describeAlert(alert: Alert, language: Language, formats: Formats
   const previous = alert.previous ?? trip;
 
   const time = formats.dayAndTime(trip.pickupAt, 'short');
-  const isSameDay = dayOf(previous.pickupAt) === dayOf(trip.pickupAt);
-  const earlierTime = isSameDay ? formats.time(previous.pickupAt) : formats.dayAndTime(previous.pickupAt, 'short');
+  const earlierTime = formats.timeSeenFrom(dayOf(trip.pickupAt), previous.pickupAt);
 
   const changeOf = (label: string, place: (of: Trip) => string): string[] =>
     place(trip) === place(previous) ? [] : [`${label}: ${words.change(place(trip), place(previous))}`];

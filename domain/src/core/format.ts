@@ -23,6 +23,8 @@ export interface Formats {
   day: (day: string, style?: DayStyle) => string;
   time: (instant: Instant) => string;
   dayAndTime: (instant: Instant, style?: DayStyle) => string;
+  /** The time alone if it falls on `knownDay`, and otherwise with its own day. */
+  timeSeenFrom: (knownDay: string, instant: Instant) => string;
 }
 
 /** How screens, mails and documents write values: in the reader's language and the company's zone and currency. */
@@ -41,6 +43,8 @@ export function createFormats(language: Language, company: { timeZone: string; c
     });
     return written.charAt(0).toUpperCase() + written.slice(1);
   };
+  const dayAndTime: Formats['dayAndTime'] = (instant, style) =>
+    `${day(dayIn(company.timeZone, instant), style)}, ${time(instant)}`;
 
   return {
     money: (cents) => money.format(cents / 100),
@@ -48,6 +52,8 @@ export function createFormats(language: Language, company: { timeZone: string; c
     km: (value) => `${number.format(value)} km`,
     day,
     time,
-    dayAndTime: (instant, style) => `${day(dayIn(company.timeZone, instant), style)}, ${time(instant)}`,
+    dayAndTime,
+    timeSeenFrom: (knownDay, instant) =>
+      dayIn(company.timeZone, instant) === knownDay ? time(instant) : dayAndTime(instant, 'short'),
   };
 }

@@ -1,21 +1,20 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { dayIn, dayOf } from '@berlina/domain/core/time';
+import { dayOf } from '@berlina/domain/core/time';
 import type { SharedJob } from '@berlina/domain/jobs/schemas';
 
 import { Fact } from '@/components/common/facts';
-import { useSignedIn } from '@/hooks/use-signed-in';
+import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 /** A job's times and kilometres, to stand in `Facts`. Its children come before the driver's note. */
 export function RunFacts({ job, children }: PropsWithChildren<{ job: SharedJob }>): ReactElement {
   const t = useTranslate();
-  const { formats, company } = useSignedIn();
+  const formats = useFormats();
   const { startKm, endKm } = job;
 
   function moment(at: string | null, km: number | null = null): string {
-    const when =
-      at && (dayIn(company.timeZone, at) === dayOf(job.pickupAt) ? formats.time(at) : formats.dayAndTime(at, 'short'));
+    const when = at && formats.timeSeenFrom(dayOf(job.pickupAt), at);
     return [when, km !== null && formats.km(km)].filter(Boolean).join(', ');
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { clockOf, dayOf } from '@berlina/domain/core/time';
+import { dayOf } from '@berlina/domain/core/time';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import { type Availability, isFree, type SuggestedCrew } from '@berlina/domain/planning/crews';
 
@@ -27,7 +27,7 @@ function ClashChips({ of: { busyAt, awayUntil, plate = '' }, day }: ClashProps):
   const t = useTranslate();
   const formats = useFormats();
   const subject = plate ? 'vehicle' : 'driver';
-  const times = busyAt.map((at) => (dayOf(at) === day ? clockOf(at) : formats.dayAndTime(at, 'short'))).join(', ');
+  const times = busyAt.map((at) => formats.timeSeenFrom(day, at)).join(', ');
 
   return (
     <>

@@ -49,7 +49,7 @@ function CountedDay({
       {jobs > 0 && (
         <Row gap="none" style={[styles.count, { backgroundColor: palette[`${tone}Tint`] }]}>
           <Text {...figure} colour={tone}>
-            {large ? t('day.jobs', { count: jobs }) : jobs}
+            {large ? t('job.count', { count: jobs }) : jobs}
           </Text>
           {tone === 'warning' && jobs < 100 && <Icon name="exclamation-thick" size={10} colour="warning" />}
         </Row>

@@ -17,7 +17,7 @@ export function useDaySummary(day: string): DaySummary {
   const count = useMonthCounts(day.slice(0, 7)).data?.(day);
   const parts = [
     formats.day(day, 'full'),
-    count && t('day.jobs', { count: count.jobs }),
+    count && t('job.count', { count: count.jobs }),
     count?.unassigned && t('attention.unassigned', { count: count.unassigned }),
   ];
   return { weekday: formats.day(day, 'weekday'), count, label: parts.filter(Boolean).join(', ') };

@@ -17,7 +17,6 @@ export const billing = inBothLanguages({
     setPrice: 'Set price',
     priceBeforeVat: 'Price before VAT',
     yearRevenue: 'Revenue this year, before VAT',
-    jobCount: { one: '1 job', other: '%{count} jobs' },
     line: {
       add: 'Add a line',
       edit: 'Edit line',
@@ -76,7 +75,6 @@ export const billing = inBothLanguages({
     setPrice: 'Indica il prezzo',
     priceBeforeVat: 'Prezzo IVA esclusa',
     yearRevenue: 'Ricavi dell’anno, IVA esclusa',
-    jobCount: { one: '1 servizio', other: '%{count} servizi' },
     line: {
       add: 'Aggiungi una riga',
       edit: 'Modifica riga',

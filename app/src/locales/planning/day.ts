@@ -9,7 +9,6 @@ export const day = inBothLanguages({
     previous: 'Previous day',
     next: 'Next day',
     pick: 'Go to a date',
-    jobs: { one: '1 job', other: '%{count} jobs' },
     filter: {
       label: 'Status',
       all: 'All',
@@ -37,7 +36,6 @@ export const day = inBothLanguages({
     previous: 'Giorno precedente',
     next: 'Giorno successivo',
     pick: 'Vai a una data',
-    jobs: { one: '1 servizio', other: '%{count} servizi' },
     filter: {
       label: 'Stato',
       all: 'Tutti',

@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { dayIn } from '@berlina/domain/core/time';
-
 import { ListRow } from '@/components/common/list-row';
 import { ReceiptSheet } from '@/components/driving/receipt-sheet';
 import { expenseIcons } from '@/components/jobs/expense-icons';
-import { useSignedIn } from '@/hooks/use-signed-in';
+import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyExpense } from '@/offline/driver-view';
 
 import type { ExpenseDraft } from './expense-sheet';
+import { useExpenseOrigin } from '@/components/driving/expense-parts';
 
 interface Props {
   expense: MyExpense;
@@ -21,11 +20,11 @@ interface Props {
 /** A tap corrects the expense or, once it is settled, shows its receipt. */
 export function ExpenseRow({ expense, dated, onOpen }: Props): ReactElement {
   const t = useTranslate();
-  const { formats, company } = useSignedIn();
+  const formats = useFormats();
   const [showsReceipt, setShowsReceipt] = useState(false);
   const { id: expenseId, jobId, type, amountCents, paidBy, settled, hasReceipt } = expense;
 
-  const origin = `${formats.day(dayIn(company.timeZone, expense.createdAt), 'short')}, ${expense.jobReference}\n`;
+  const origin = useExpenseOrigin(expense);
   const notes = [
     t(hasReceipt ? 'expenses.withReceipt' : 'expenses.noReceipt'),
     paidBy === 'company' && t('expenses.payer.company').toLowerCase(),

@@ -4,11 +4,10 @@ import { z } from 'zod';
 
 import { id } from '@berlina/domain/core/fields';
 import { expenseReport } from '@berlina/domain/driving/actions';
-import { expensePayer, expenseType } from '@berlina/domain/jobs/schemas';
+import { expensePayer } from '@berlina/domain/jobs/schemas';
 
 import { Button } from '@/components/common/button';
 import type { Choice } from '@/components/common/choice-sheet';
-import { askFirst } from '@/components/common/overlays';
 import { FormSheet } from '@/components/forms/form-frames';
 import { AmountField } from '@/components/forms/number-fields';
 import { ChoiceField, SegmentedField } from '@/components/forms/picker-fields';
@@ -21,6 +20,7 @@ import type { Recording } from '@/offline/record-action';
 
 import { useDoneKey } from '../use-done-key';
 import { ReceiptField } from './receipt-field';
+import { askToRemoveExpense, ExpenseTypeField } from '@/components/driving/expense-parts';
 
 const expenseForm = expenseReport.extend({ jobId: id, expenseId: id.optional(), photoName: z.string().optional() });
 
@@ -88,11 +88,7 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
   }
 
   async function remove(): Promise<void> {
-    if (
-      !saved ||
-      !(await askFirst({ title: t('expenses.removeTitle'), confirmLabel: t('expenses.remove'), destructive: true }))
-    )
-      return;
+    if (!saved || !(await askToRemoveExpense(t))) return;
     await driver.record({ job: jobOf(saved.jobId), report: { kind: 'removeExpense', expenseId: saved.id } });
     abandon();
   }
@@ -113,12 +109,7 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
         autoFocus={!draft.expenseId}
         label={t('expenses.amount')}
       />
-      <SegmentedField
-        editor={editor}
-        name="type"
-        label={t('expenses.type')}
-        options={expenseType.options.map((value) => ({ value, label: t(`job.expenseType.${value}`) }))}
-      />
+      <ExpenseTypeField editor={editor} name="type" />
       <SegmentedField
         editor={editor}
         name="paidBy"

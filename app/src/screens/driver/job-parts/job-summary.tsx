@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { clockOf, dayIn, dayOf } from '@berlina/domain/core/time';
+import { clockOf, dayOf } from '@berlina/domain/core/time';
 import { isPaidOnBoard } from '@berlina/domain/driving/close-form';
 import { isOpen } from '@berlina/domain/jobs/status';
 
@@ -21,8 +21,7 @@ export function PickupTime({ job, variant }: { job: MyJob; variant: 'display' | 
   const t = useTranslate();
   const { formats, company } = useSignedIn();
   const previous = useUnseenMove(job.id)?.previousPickupAt;
-  const wasSameDay = previous && dayIn(company.timeZone, previous) === dayOf(job.pickupAt);
-  const was = previous && (wasSameDay ? formats.time(previous) : formats.dayAndTime(previous, 'short'));
+  const was = previous && formats.timeSeenFrom(dayOf(job.pickupAt), previous);
   // A wall time without its offset is read in the phone's own zone.
   const isPhoneElsewhere = Date.parse(job.pickupAt.slice(0, 19)) !== Date.parse(job.pickupAt);
 

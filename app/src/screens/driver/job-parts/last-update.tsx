@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dayIn } from '@berlina/domain/core/time';
-
 import { Detail } from '@/components/common/facts';
 import { useToday } from '@/hooks/use-clock';
 import { useDriverState } from '@/hooks/use-my-jobs';
-import { useSignedIn } from '@/hooks/use-signed-in';
+import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 export function LastUpdate(): ReactElement | null {
   const t = useTranslate();
   const today = useToday();
-  const { formats, company } = useSignedIn();
+  const formats = useFormats();
   const updatedAt = useDriverState('snapshot')?.updatedAt;
   if (!updatedAt) return null;
 
-  const time =
-    dayIn(company.timeZone, updatedAt) === today ? formats.time(updatedAt) : formats.dayAndTime(updatedAt, 'short');
+  const time = formats.timeSeenFrom(today, updatedAt);
   return (
     <View style={styles.centre}>
       <Detail icon="check-circle-outline" text={t('myJobs.updated', { time })} />

@@ -61,7 +61,7 @@ function WeekDay({ day, isColumn, onPress }: { day: string; isColumn: boolean; o
       <View style={[styles.heading, !isColumn && styles.headingLine]}>
         <Text variant="strong">{formats.day(day, 'short')}</Text>
         <Text variant="small" colour="secondary">
-          {jobs ? t('day.jobs', { count: jobs.length }) : wait}
+          {jobs ? t('job.count', { count: jobs.length }) : wait}
         </Text>
       </View>
       {jobs?.slice(0, MOST_SHOWN).map((job) => (

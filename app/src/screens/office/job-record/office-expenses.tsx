@@ -1,23 +1,22 @@
 import { type ReactElement, useState } from 'react';
 
-import { dayIn } from '@berlina/domain/core/time';
 import { expenseReport } from '@berlina/domain/driving/actions';
 import type { DriverExpense } from '@berlina/domain/driving/snapshot';
-import { expensePayer, expenseType } from '@berlina/domain/jobs/schemas';
+import { expensePayer } from '@berlina/domain/jobs/schemas';
 import { correctExpense, deleteExpense, enterExpense } from '@berlina/domain/records/endpoints';
 
 import { useWrite } from '@/api/hooks';
 import { Button } from '@/components/common/button';
 import { ListRow } from '@/components/common/list-row';
-import { askFirst } from '@/components/common/overlays';
 import { ReceiptSheet } from '@/components/driving/receipt-sheet';
 import { FormSheet } from '@/components/forms/form-frames';
 import { AmountField } from '@/components/forms/number-fields';
 import { SegmentedField } from '@/components/forms/picker-fields';
 import { useEditor } from '@/components/forms/use-editor';
 import { expenseIcons } from '@/components/jobs/expense-icons';
-import { useSignedIn } from '@/hooks/use-signed-in';
+import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
+import { askToRemoveExpense, ExpenseTypeField, useExpenseOrigin } from '@/components/driving/expense-parts';
 
 interface SheetProps {
   jobId: string;
@@ -37,19 +36,13 @@ export function OfficeExpenseSheet({ jobId, expense, onClose }: SheetProps): Rea
   });
 
   async function remove(params: DriverExpense): Promise<void> {
-    if (await askFirst({ title: t('expenses.removeTitle'), confirmLabel: t('expenses.remove'), destructive: true }))
-      await deleting.mutateAsync({ params }).then(onClose);
+    if (await askToRemoveExpense(t)) await deleting.mutateAsync({ params }).then(onClose);
   }
 
   return (
     <FormSheet title={t('expenses.expense')} editor={editor} onClose={onClose}>
       <AmountField editor={editor} name="amountCents" autoFocus={!expense} label={t('expenses.amount')} />
-      <SegmentedField
-        editor={editor}
-        name="type"
-        label={t('expenses.type')}
-        options={expenseType.options.map((value) => ({ value, label: t(`job.expenseType.${value}`) }))}
-      />
+      <ExpenseTypeField editor={editor} name="type" />
       <SegmentedField
         editor={editor}
         name="paidBy"
@@ -71,19 +64,17 @@ export function OfficeExpenseSheet({ jobId, expense, onClose }: SheetProps): Rea
 
 export function OfficeExpenseRow({ expense, dated }: { expense: DriverExpense; dated?: boolean }): ReactElement {
   const t = useTranslate();
-  const { formats, company } = useSignedIn();
+  const formats = useFormats();
   const [sheet, setSheet] = useState<'form' | 'receipt' | null>(null);
   const hide = (): void => setSheet(null);
-  const origin = dated
-    ? `${formats.day(dayIn(company.timeZone, expense.createdAt), 'short')}, ${expense.jobReference}\n`
-    : '';
+  const origin = useExpenseOrigin(expense);
   const notes = [t(`record.payer.${expense.paidBy}`), expense.settled && t('expenses.settled')];
 
   return (
     <ListRow
       icon={expenseIcons[expense.type]}
       title={`${t(`job.expenseType.${expense.type}`)} ${formats.money(expense.amountCents)}`}
-      detail={origin + notes.filter(Boolean).join(', ')}
+      detail={(dated ? origin : '') + notes.filter(Boolean).join(', ')}
       onPress={expense.settled ? undefined : () => setSheet('form')}
     >
       {expense.hasReceipt && (

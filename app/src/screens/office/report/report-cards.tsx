@@ -65,7 +65,7 @@ export function ReportCard({
       <ListRow
         leading={isDriver ? <Initials name={name} /> : <IconCircle icon="car-outline" />}
         title={name}
-        detail={`${t('report.jobCount', { count: row.jobs })}, ${duration(row.minutes)}`}
+        detail={`${t('job.count', { count: row.jobs })}, ${duration(row.minutes)}`}
         value={formats.km(row.km)}
       />
       {row.totalCents > 0 && (

@@ -39,7 +39,7 @@ export function InvoiceCard(props: ListedProps<InvoiceSummary>): ReactElement {
     <DocumentCard
       {...props}
       icon="file-document-outline"
-      detail={number ?? t('billing.jobCount', { count: props.item.jobCount })}
+      detail={number ?? t('job.count', { count: props.item.jobCount })}
       cents={kind === 'creditNote' ? -totalCents : totalCents}
     >
       <InvoiceChip invoice={props.item} />

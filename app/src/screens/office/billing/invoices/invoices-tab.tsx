@@ -35,7 +35,7 @@ function BalancesCard({ balances: { toInvoice, unpaid, overdue } }: { balances: 
         <Row>
           <Stack grow gap="xs">
             <Text variant="small" colour="gold">
-              {`${t('invoicing.toInvoice')} · ${t('billing.jobCount', toInvoice)}`}
+              {`${t('invoicing.toInvoice')} · ${t('job.count', toInvoice)}`}
             </Text>
             <Amount cents={toInvoice.cents} />
           </Stack>

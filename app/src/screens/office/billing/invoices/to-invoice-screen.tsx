@@ -25,7 +25,7 @@ export function ClientToInvoiceCard({ client }: { client: ClientToInvoice }): Re
       <ListRow
         leading={<Initials name={name} />}
         title={name}
-        detail={`${t('billing.jobCount', { count: jobCount })}, ${t('invoicing.beforeVat')}`}
+        detail={`${t('job.count', { count: jobCount })}, ${t('invoicing.beforeVat')}`}
         value={useFormats().money(netCents)}
       />
       {unpricedCount > 0 && (

@@ -98,7 +98,7 @@ export function TakingsTab({ tabs, date, onChoose }: Props): ReactElement {
         <Banner
           tone="warning"
           title={`${t('takings.toSettle')}:`}
-          message={t('billing.jobCount', { count: takings.toSettleCount })}
+          message={t('job.count', { count: takings.toSettleCount })}
           onPress={() => navigate('ToSettle')}
         />
       )}

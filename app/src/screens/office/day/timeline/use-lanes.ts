@@ -65,7 +65,7 @@ export function useLanes(by: LaneKind, date: string, jobs: OfficeJob[] | undefin
       const blocks = placeOnTracks(theirs, fewestMinutes);
       return {
         ...head,
-        detail: hasOnePartner ? partner : t('day.jobs', { count: theirs.length }),
+        detail: hasOnePartner ? partner : t('job.count', { count: theirs.length }),
         absence: absencesOn(date, absences).find((absence) => absence[`${by}Id`] === head.id),
         blocks,
         height: laneHeight(Math.max(0, ...blocks.map(({ track }) => track)) + 1),

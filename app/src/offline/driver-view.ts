@@ -76,6 +76,8 @@ export function viewOf(snapshot: StoredSnapshot | null, entries: OutboxEntry[], 
   function applyExpense(action: ExpenseAction, entry: OutboxEntry): void {
     const id = expenseIdOf(action);
     if (action.kind === 'removeExpense') return void expenses.delete(id);
+    // One from a month that isn't on the device must not turn up in this one.
+    if (action.kind === 'changeExpense' && !expenses.has(id)) return;
     const { jobId, type, amountCents, paidBy, at: createdAt } = action;
     const added = {
       id,

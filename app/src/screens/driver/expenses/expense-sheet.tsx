@@ -16,6 +16,7 @@ import { useDriverState } from '@/hooks/use-my-jobs';
 import { useDevice, usePreference } from '@/hooks/use-services';
 import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
+import type { MyExpense } from '@/offline/driver-view';
 import type { Recording } from '@/offline/record-action';
 
 import { useDoneKey } from '../use-done-key';
@@ -29,6 +30,8 @@ export type ExpenseDraft = Partial<z.input<typeof expenseForm>>;
 
 interface Props {
   draft: ExpenseDraft;
+  /** Given where they may be older than those on the device. */
+  expenses?: MyExpense[];
   /** Given where the expense's job is still to be chosen. */
   jobChoices?: Choice<string>[];
   /** Gets null as saving begins, so that a killed app never offers the same expense twice. */
@@ -36,14 +39,15 @@ interface Props {
   onClose: () => void;
 }
 
-export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): ReactElement {
+export function ExpenseSheet({ draft, expenses, jobChoices, onChange, onClose }: Props): ReactElement {
   const t = useTranslate();
   const { photos } = useDevice();
   const { driver } = useSignedIn();
   const doneKey = useDoneKey();
   const [paidBy, rememberPaidBy] = usePreference('expensePaidBy');
   const jobs = useDriverState('jobs');
-  const saved = useDriverState('expenses').find((expense) => expense.id === draft.expenseId);
+  const onDevice = useDriverState('expenses');
+  const saved = (expenses ?? onDevice).find((expense) => expense.id === draft.expenseId);
   const latestPhoto = useRef(Promise.resolve(draft.photoName));
 
   const jobOf = (jobId: string): Recording['job'] => ({
@@ -58,8 +62,9 @@ export function ExpenseSheet({ draft, jobChoices, onChange, onClose }: Props): R
       const report: Recording['report'] = expenseId
         ? { kind: 'changeExpense', expenseId, ...figures }
         : { kind: 'addExpense', ...figures };
+      const keptPhoto = await latestPhoto.current;
       onChange?.(null);
-      await driver.record({ job: jobOf(jobId), report, photoName: await latestPhoto.current });
+      await driver.record({ job: jobOf(jobId), report, photoName: keptPhoto });
       rememberPaidBy(figures.paidBy);
     },
     onSaved: onClose,

@@ -79,6 +79,7 @@ export function ExpensesScreen(): ReactElement {
       {draft && (
         <ExpenseSheet
           draft={draft}
+          expenses={expenses.data}
           jobChoices={jobs.map((job) => ({
             value: job.id,
             label: `${formats.dayAndTime(job.pickupAt, 'short')}, ${job.reference}`,

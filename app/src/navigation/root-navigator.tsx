@@ -32,7 +32,8 @@ function useWhoIsSignedIn(): SignedIn | null {
 
 function Shell({ state, children }: PropsWithChildren<{ state: NavigationState }>): ReactElement {
   useNotificationTaps();
-  const hasSidebar = useWide() && use(SignedInContext) !== null;
+  const fillsScreen = state.routes[state.index]?.name === 'NameSign';
+  const hasSidebar = useWide() && use(SignedInContext) !== null && !fillsScreen;
   return (
     <View style={styles.shell}>
       {hasSidebar && <Sidebar state={state} />}

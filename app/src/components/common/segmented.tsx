@@ -30,9 +30,13 @@ export function Segmented<Value>({ label, options, value, onChange, answer }: Pr
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fill}
+        contentContainerStyle={answer ? styles.fitted : styles.fill}
       >
-        <View role={answer ? 'radiogroup' : 'tablist'} aria-label={label} style={styles.options}>
+        <View
+          role={answer ? 'radiogroup' : 'tablist'}
+          aria-label={label}
+          style={[styles.options, answer && styles.fitted]}
+        >
           {options.map((option) => {
             const isChosen = option.value === value;
             const state = answer
@@ -64,8 +68,10 @@ export function Segmented<Value>({ label, options, value, onChange, answer }: Pr
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radius.pill, overflow: 'hidden' },
+  track: { borderRadius: radius.card, overflow: 'hidden' },
   fill: { flexGrow: 1 },
+  // Tabs scroll sideways, but every answer must be in sight.
+  fitted: { width: '100%', flexWrap: 'wrap' },
   options: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
   target: { flexGrow: 1, minHeight: height.touch, paddingVertical: space.xs, borderRadius: radius.pill },
   option: {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { dayOf } from '@berlina/domain/core/time';
+import { nextPlaces } from '@berlina/domain/driving/places';
 
 import { Banner } from '@/components/common/banner';
 import { Card } from '@/components/common/card';
@@ -37,7 +38,11 @@ export function RouteCard({ job }: { job: MyJob }): ReactElement {
       {RouteMap && pins.length > 0 ? <RouteMap pins={pins} /> : <Rule />}
       <RouteRail route={job} onPressPlace={goTo} />
       {job.notes ? <Banner tone="gold" icon="note-text-outline" message={job.notes} /> : null}
-      {buttons}
+      {nextPlaces(job).length > 0 && (
+        <Row gap="sm" wrap>
+          {buttons}
+        </Row>
+      )}
       <MilestoneButtons job={job} />
     </Card>
   );

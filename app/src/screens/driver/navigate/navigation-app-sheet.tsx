@@ -23,6 +23,8 @@ export function NavigationAppSheet({ address, installed, onChoose, onClose }: Pr
   return (
     <Sheet title={t('navigate.with')} onClose={onClose}>
       <Text colour="secondary">{address}</Text>
+      <Toggle label={t('navigate.always')} detail={t('navigate.alwaysHint')} value={always} onChange={setAlways} />
+      <Rule />
       {installed.map((app) => (
         <ListRow
           key={app}
@@ -31,8 +33,6 @@ export function NavigationAppSheet({ address, installed, onChoose, onClose }: Pr
           onPress={() => onChoose(app, always)}
         />
       ))}
-      <Rule />
-      <Toggle label={t('navigate.always')} detail={t('navigate.alwaysHint')} value={always} onChange={setAlways} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { dayIn } from '@berlina/domain/core/time';
 import { listMyExpenses } from '@berlina/domain/driving/endpoints';
@@ -30,6 +30,10 @@ function useMonthExpenses(month: string): Query<MyExpense[]> {
     dayIn(company.timeZone, createdAt).startsWith(month),
   );
   const { data, error, refetch } = useReply(listMyExpenses, { query: { month } }, { enabled: !isOnDevice });
+  // The snapshot is fetched after each action is sent, which may have corrected one of these.
+  useEffect(() => {
+    if (!isOnDevice) void refetch();
+  }, [isOnDevice, refetch, snapshot?.updatedAt]);
   if (!isOnDevice && !data) return { data, error, refetch };
 
   const fetched = isOnDevice

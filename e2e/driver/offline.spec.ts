@@ -1,3 +1,4 @@
+import { monthOf } from '@berlina/domain/core/time';
 import { listMyExpenses, startJob } from '@berlina/domain/driving/endpoints';
 import { getJob } from '@berlina/domain/jobs/endpoints';
 import { passengers } from '@berlina/domain/registries/endpoints';
@@ -9,7 +10,7 @@ import { attachReceipt, cutNetwork, typeInto } from '../support/driving';
 import { expect, submitSignIn, test } from '../support/journey';
 
 const expensesOf = async ({ driver, today }) =>
-  (await driver.call(listMyExpenses, { query: { month: today.slice(0, 7) } })).items;
+  (await driver.call(listMyExpenses, { query: { month: monthOf(today) } })).items;
 
 async function addFuel(page, amount: string) {
   await press(page, 'Add an expense');

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { updateBillingSettings } from '@berlina/domain/billing/settings';
-import { shiftMonth } from '@berlina/domain/core/time';
-import { closeJob, startJob } from '@berlina/domain/driving/endpoints';
 import { listQuotes } from '@berlina/domain/billing/quotes';
+import { updateBillingSettings } from '@berlina/domain/billing/settings';
+import { monthOf, shiftMonth } from '@berlina/domain/core/time';
+import { closeJob, startJob } from '@berlina/domain/driving/endpoints';
 import { pasteRequest } from '@berlina/domain/requests/endpoints';
 import { tap } from '@berlina/server/test/test-company';
 
@@ -101,7 +101,7 @@ test('a draft is edited, issued, downloaded and undone with a credit note', asyn
 });
 
 test('month end drafts an invoice for each client, then issues and mails them', async ({ company, openAs }) => {
-  const pickupAt = `${shiftMonth(company.today.slice(0, 7), -1)}-15T10:00`;
+  const pickupAt = `${shiftMonth(monthOf(company.today), -1)}-15T10:00`;
   for (const client of [{ name: 'Hotel Aurora', email: 'hotel@example.test' }, { name: 'Studio Neri' }]) {
     await company.addClosedJob({ clientId: (await company.addClient(client)).id, pickupAt, priceCents: 10_000 });
   }

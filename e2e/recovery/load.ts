@@ -13,7 +13,7 @@ import { tap, type TestCompany, type TestMember } from '@berlina/server/test/tes
 
 const DRIVERS_PER_COMPANY = 4;
 const TRIPS_PER_DRIVER = 12;
-const MOST_TRIES = 300;
+const MAX_TRIES = 300;
 
 export interface Trip {
   driver: TestMember;
@@ -39,7 +39,7 @@ export async function prepareLoad(companies: TestCompany[]) {
 
   /** Repeats a call that got no answer or a 5xx, as the driver's queue does by itself and the office by hand. */
   async function insist<E extends Endpoint>(member: TestMember, endpoint: E, input: CallInput<E>): Promise<ReplyOf<E>> {
-    for (let tries = 0; tries < MOST_TRIES; tries++) {
+    for (let tries = 0; tries < MAX_TRIES; tries++) {
       const answer = await member
         .send(endpoint, input)
         .then(async (response) => ({ status: response.status, text: await response.text() }))

@@ -26,6 +26,8 @@ export function atHand<Data>(data: Data): Query<Data> {
   return { data, error: null, refetch: () => undefined };
 }
 
+export const itemsOf = <Item>({ items }: { items: Item[] }): Item[] => items;
+
 export interface PagedQuery<Item> extends Query<Item[]> {
   loadMore: () => void;
   isOfEarlierSearch: boolean;

@@ -7,7 +7,7 @@ import type { AddressSearch, KnownAddress, LastPrice, PricedRoute } from '@berli
 
 import { useServices } from '@/hooks/use-services';
 
-import { type Query, useReply } from './hooks';
+import { itemsOf, type Query, useReply } from './hooks';
 
 // Only office screens use these hooks, and the server gives the office its own view.
 const officeJobsIn = ({ items }: { items: unknown[] }): OfficeJob[] => items as OfficeJob[];
@@ -42,7 +42,7 @@ export function useOfficeJob(id: string): Query<OfficeJob> {
 }
 
 export function useJobHistory(id: string): Query<HistoryEntry[]> {
-  return useReply(listJobHistory, { params: { id } }, { select: ({ items }) => items });
+  return useReply(listJobHistory, { params: { id } }, { select: itemsOf });
 }
 
 export function useKnownAddresses(query: AddressSearch): KnownAddress[] {

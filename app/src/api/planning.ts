@@ -22,7 +22,7 @@ import {
 import { vehicles } from '@berlina/domain/registries/endpoints';
 import type { Vehicle } from '@berlina/domain/registries/schemas';
 
-import { type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
+import { itemsOf, type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
 
 /** Gives any day of the month its count, zero included. */
 type MonthCounts = (day: string) => DayCount;
@@ -55,11 +55,11 @@ export function useSuggestedCrews(id: string): Query<ReplyOf<typeof suggestCrews
 }
 
 export function useFleet(): Query<Vehicle[]> {
-  return useReply(vehicles.list, { query: { limit: 500 } }, { select: ({ items }) => items });
+  return useReply(vehicles.list, { query: { limit: 500 } }, { select: itemsOf });
 }
 
 export function useAbsences(): Query<ReplyOf<typeof listAbsences>['items']> {
-  return useReply(listAbsences, {}, { select: ({ items }) => items });
+  return useReply(listAbsences, {}, { select: itemsOf });
 }
 
 export function useAbsence(id: string): Query<ReplyOf<typeof getAbsence>> {

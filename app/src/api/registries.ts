@@ -17,9 +17,7 @@ import type { Entry, EntryOf, EntryValues, RegistryName, RegistrySearch } from '
 import { useOnline, useServices } from '@/hooks/use-services';
 
 import { cacheKeyOf } from './cache';
-import { type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
-
-const itemsOf = <Item>({ items }: { items: Item[] }): Item[] => items;
+import { itemsOf, type PagedQuery, type Query, usePagedReply, useReply } from './hooks';
 
 /** The entries that are kept on the device. The office's cache fetches them, not this hook. */
 function useKeptEntries<Name extends RegistryName>(registry: Name): EntryOf[Name][] | undefined {

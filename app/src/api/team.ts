@@ -6,10 +6,10 @@ import type { TeamMember } from '@berlina/domain/accounts/team';
 
 import { useServices } from '@/hooks/use-services';
 
-import { type Query, useReply } from './hooks';
+import { itemsOf, type Query, useReply } from './hooks';
 
 export function useMembers(): Query<TeamMember[]> {
-  return useReply(listMembers, {}, { select: ({ items }) => items });
+  return useReply(listMembers, {}, { select: itemsOf });
 }
 
 /** Whoever can be put on a job, drivers first. */

@@ -2,7 +2,6 @@ import { inBothLanguages } from '@berlina/domain/core/language';
 
 export const common = inBothLanguages({
   en: {
-    add: 'Add',
     back: 'Back',
     call: 'Call %{name}',
     cancel: 'Cancel',
@@ -46,7 +45,6 @@ export const common = inBothLanguages({
     crashed: 'This screen ran into a problem. Everything you saved is safe.',
   },
   it: {
-    add: 'Aggiungi',
     back: 'Indietro',
     call: 'Chiama %{name}',
     cancel: 'Annulla',

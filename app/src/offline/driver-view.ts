@@ -58,7 +58,7 @@ export function viewOf(snapshot: StoredSnapshot | null, entries: OutboxEntry[], 
     const steps = close && isOpen(job.status) ? held.filter(isProgress) : [];
     if (close?.vehicleId) odometers[close.vehicleId] = Math.max(odometers[close.vehicleId] ?? 0, close.endKm);
     jobs.set(job.id, {
-      ...steps.reduce((sofar, step) => withProgress(sofar, step, step.at), job),
+      ...steps.reduce((soFar, step) => withProgress(soFar, step, step.at), job),
       crossing,
       isWithOffice: held.length > 0,
       hasNewVehicle: Boolean(snapshot?.newVehicle.includes(job.id)),

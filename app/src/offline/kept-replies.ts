@@ -11,7 +11,7 @@ import type { Shelf } from './member-storage';
 
 const PREFIX = 'reply:';
 // Android stores 6 MB in all and 2 MB under one key, and an office member's own driving needs room too.
-const MOST_CHARACTERS = { inAll: 3_000_000, inOne: 1_500_000 };
+const MAX_CHARACTERS = { inAll: 3_000_000, inOne: 1_500_000 };
 
 export interface KeptCall {
   endpoint: Endpoint;
@@ -66,7 +66,7 @@ export function createKeptReplies({ api, replies, shelf, wanted }: Parts): KeptR
     const stored = { ...fetched, askedAt };
     offerToScreens(call, stored);
     const size = JSON.stringify(stored).length;
-    const fits = size <= Math.min(room, MOST_CHARACTERS.inOne);
+    const fits = size <= Math.min(room, MAX_CHARACTERS.inOne);
     await (fits ? shelf.write(name, stored) : shelf.remove(name));
     known.set(name, { etag: fetched.etag, size: fits ? size : 0 });
   }
@@ -76,7 +76,7 @@ export function createKeptReplies({ api, replies, shelf, wanted }: Parts): KeptR
     const unwanted = [...known.keys()].filter((name) => !calls.some((call) => nameOf(call) === name));
     for (const name of unwanted) await shelf.remove(name).then(() => known.delete(name));
 
-    let room = MOST_CHARACTERS.inAll;
+    let room = MAX_CHARACTERS.inAll;
     for (const call of calls) {
       const name = nameOf(call);
       if (!upToDate.has(name) && !isStopped()) {

@@ -1,13 +1,13 @@
-import { MAX_PINGS_PER_CALL, type Ping, PING_INTERVAL_MS, sendLocations } from '@berlina/domain/driving/endpoints';
 import type { ReplyOf } from '@berlina/domain/core/endpoint';
 import { isProblem } from '@berlina/domain/core/problem';
+import { MAX_PINGS_PER_CALL, type Ping, PING_INTERVAL_MS, sendLocations } from '@berlina/domain/driving/endpoints';
 
 import type { DriverParts } from './driver-store';
 import { createLane, type Lane } from './lane';
 
 const KEY = 'pings';
 // About 100 hours of driving. Past that the oldest go, so that positions never crowd out an action.
-const MOST_KEPT = 3000;
+const MAX_KEPT = 3000;
 // Android reports on the interval itself, give or take a moment.
 const LEEWAY_MS = 5000;
 
@@ -56,7 +56,7 @@ export function createPingQueue(
           Math.abs(Date.parse(ping.at) - Date.parse(last.at)) < PING_INTERVAL_MS - LEEWAY_MS
         )
           return false;
-        await storage.unsent.write(KEY, { last: ping, waiting: [...waiting, ping].slice(-MOST_KEPT) });
+        await storage.unsent.write(KEY, { last: ping, waiting: [...waiting, ping].slice(-MAX_KEPT) });
         return true;
       });
       if (isDue) await lane.run();

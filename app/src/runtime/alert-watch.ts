@@ -11,14 +11,14 @@ import type { MemberStorage } from '@/offline/member-storage';
 
 import type { Services } from './services';
 
-const MOST_SHOWN_APART = 4;
+const MAX_SHOWN_APART = 4;
 
 function notificationsFor(alerts: Alert[], { preferences, session }: Services): LocalNotification[] {
   const { language } = preferences.getState();
   const { membership } = session.getState();
   if (!membership) return [];
 
-  if (alerts.length > MOST_SHOWN_APART) {
+  if (alerts.length > MAX_SHOWN_APART) {
     const t = translators[language];
     const title = t('alerts.several.title', { count: alerts.length });
     return [{ id: 'alerts', title, body: t('alerts.several.body'), path: '/alerts' }];

@@ -1,6 +1,6 @@
 import { listMembers } from '@berlina/domain/accounts/endpoints';
 import { type Endpoint, type InputOf, topic } from '@berlina/domain/core/endpoint';
-import { dayIn, HOUR_MS, shiftDay, shiftMonth } from '@berlina/domain/core/time';
+import { dayIn, HOUR_MS, monthOf, shiftDay, shiftMonth } from '@berlina/domain/core/time';
 import { listJobsOfDay } from '@berlina/domain/jobs/endpoints';
 import { countJobsOfMonth, getAttention, listAbsences, listJobsOfConcern } from '@berlina/domain/planning/endpoints';
 import { countEntries } from '@berlina/domain/registries/endpoints';
@@ -29,7 +29,7 @@ function officeCalls(today: string): KeptCall[] {
     call(listMembers, {}),
     { ...call(listRequests, { query: { status: 'pending' } }), isPaged: true },
     call(getRequestSummary, {}),
-    ...[0, 1, -1].map((offset) => call(countJobsOfMonth, { query: { month: shiftMonth(today.slice(0, 7), offset) } })),
+    ...[0, 1, -1].map((offset) => call(countJobsOfMonth, { query: { month: shiftMonth(monthOf(today), offset) } })),
     call(getAttention, {}),
     { ...call(listJobsOfConcern, {}), isPaged: true },
     call(listAbsences, {}),

@@ -14,7 +14,7 @@ import type { MemberStorage } from '@/offline/member-storage';
 import type { Services } from './services';
 
 const NOTIFIED = 'notified-requests';
-const MOST_REMEMBERED = 100;
+const MAX_REMEMBERED = 100;
 
 async function notifyOnce(unopened: RequestGlance[], services: Services, { cache }: MemberStorage): Promise<void> {
   const notified = (await cache.read<string[]>(NOTIFIED)) ?? [];
@@ -32,7 +32,7 @@ async function notifyOnce(unopened: RequestGlance[], services: Services, { cache
       path: `/requests/${request.id}`,
     });
   }
-  await cache.write(NOTIFIED, [...arrivals.map(({ id }) => id), ...notified].slice(0, MOST_REMEMBERED));
+  await cache.write(NOTIFIED, [...arrivals.map(({ id }) => id), ...notified].slice(0, MAX_REMEMBERED));
 }
 
 /** Tells an office member of each request that nobody has opened. It shares its reply with the tab's badge. */

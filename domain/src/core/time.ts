@@ -18,6 +18,10 @@ export function dayOf(wallTime: string): string {
   return wallTime.slice(0, 10);
 }
 
+export function monthOf(day: string): string {
+  return day.slice(0, 7);
+}
+
 export function clockOf(wallTime: string): string {
   return wallTime.slice(11, 16);
 }
@@ -37,7 +41,7 @@ export function daysBetween(from: string, to: string): number {
 export function shiftMonth(month: string, months: number): string {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);
-  return first.toISOString().slice(0, 7);
+  return monthOf(first.toISOString());
 }
 
 /** Monday to Sunday of the week that holds `day`. */

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { dayIn, dayOf, shiftDay, shiftMonth } from '@berlina/domain/core/time';
+import { dayIn, dayOf, monthOf, shiftDay, shiftMonth } from '@berlina/domain/core/time';
 import type { DriverAction } from '@berlina/domain/driving/actions';
 import {
   type DriverSnapshot,
@@ -38,7 +38,7 @@ export async function takeSnapshot(db: Db, caller: Caller, knownDigests: string[
   const { companyId, memberId, company } = caller;
   const today = dayIn(company.timeZone);
   const firstDay = shiftDay(today, -SNAPSHOT_DAYS_BACK);
-  const expensesFrom = shiftMonth(today.slice(0, 7), -1);
+  const expensesFrom = shiftMonth(monthOf(today), -1);
 
   const jobs = await findDriverJobs(
     db,

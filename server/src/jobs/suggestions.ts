@@ -3,7 +3,7 @@ import type { AddressSearch, KnownAddress, LastPrice, PricedRoute } from '@berli
 import type { Caller } from '../core/access';
 import { type Db, sql } from '../core/database';
 
-const MOST_ADDRESSES = 8;
+const MAX_ADDRESSES = 8;
 const CLIENT_JOBS_SEARCHED = 200;
 
 /** Earlier addresses that hold every typed word: those of the client's latest jobs, then the company's most used. */
@@ -28,10 +28,10 @@ export async function suggestAddresses(db: Db, companyId: string, search: Addres
       from visited, lateral (select * from addresses where company_id = ${companyId} and folded = visited.folded limit 1) a
       where ${matches}
       union all
-      (select address, lat, lng, false, uses from addresses a where ${matches} order by uses desc limit ${MOST_ADDRESSES})
+      (select address, lat, lng, false, uses from addresses a where ${matches} order by uses desc limit ${MAX_ADDRESSES})
     )
     select address, lat, lng, bool_or(used_by_client) as used_by_client from found group by address, lat, lng
-    order by sum(uses) filter (where used_by_client) desc nulls last, max(uses) desc, address limit ${MOST_ADDRESSES}`);
+    order by sum(uses) filter (where used_by_client) desc nulls last, max(uses) desc, address limit ${MAX_ADDRESSES}`);
 }
 
 /** The latest price of this route: to this client before any other, and in this direction before the way back. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { shiftDay } from '@berlina/domain/core/time';
+import { monthOf, shiftDay } from '@berlina/domain/core/time';
 import { addExpense, closeJob, reportArrival, sendLocations, startJob } from '@berlina/domain/driving/endpoints';
 import { cancelJob, getJob, listJobHistory } from '@berlina/domain/jobs/endpoints';
 import {
@@ -95,7 +95,7 @@ test('the monthly report adds up a driver’s and a vehicle’s work, and settli
   await owner.call(correctExpense, { params: { id }, body: { ...fuel, amountCents: 4550 } });
   await owner.call(enterExpense, { body: { jobId: job.id, type: 'toll', amountCents: 740, paidBy: 'company' } });
 
-  const month = today.slice(0, 7);
+  const month = monthOf(today);
   const rows = async (by) => (await owner.call(getMonthlyReport, { query: { month, by } })).items;
   expect(await rows('vehicle')).toMatchObject([
     { name: job.vehiclePlate, jobs: 1, minutes: 90, km: 107, totalCents: 5290 },

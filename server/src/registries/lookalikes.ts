@@ -1,14 +1,14 @@
 import { join } from 'sql-template-tag';
 
-import { nameKey, withoutLegalForm } from '@berlina/domain/registries/names';
 import { fieldsOf } from '@berlina/domain/registries/fields';
+import { nameKey, withoutLegalForm } from '@berlina/domain/registries/names';
 import { type Entry, type EntryValues, titleOf } from '@berlina/domain/registries/schemas';
 
 import { type Db, sql } from '../core/database';
 import { resembles } from './search';
 import { selectEntries, type Shelf } from './sql';
 
-const MOST_OFFERED = 5;
+const MAX_OFFERED = 5;
 
 const exactColumns = [
   ['plate', sql`e.plate`],
@@ -23,7 +23,7 @@ async function sharingAnIdentifier(db: Db, shelf: Shelf, values: EntryValues): P
     .filter(([field]) => values[field] && fieldsOf[shelf.registry].includes(field))
     .map(([field, column]) => sql`${column} = ${values[field]}`);
   if (matches.length === 0) return [];
-  return db.all(selectEntries(shelf, sql`(${join(matches, ' or ')}) limit ${MOST_OFFERED}`));
+  return db.all(selectEntries(shelf, sql`(${join(matches, ' or ')}) limit ${MAX_OFFERED}`));
 }
 
 async function namedAlike(db: Db, shelf: Shelf, name: string): Promise<Entry[]> {
@@ -44,5 +44,5 @@ export async function findLookalikes(db: Db, shelf: Shelf, values: EntryValues):
     sharingAnIdentifier(db, shelf, values),
     values.name ? namedAlike(db, shelf, values.name) : [],
   ]);
-  return [...new Map(found.flat().map((entry) => [entry.id, entry])).values()].slice(0, MOST_OFFERED);
+  return [...new Map(found.flat().map((entry) => [entry.id, entry])).values()].slice(0, MAX_OFFERED);
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { dayIn } from '@berlina/domain/core/time';
+import { dayIn, monthOf } from '@berlina/domain/core/time';
 import { listBusyVehicles, listJobsOf, listMonthsOf } from '@berlina/domain/registries/activity';
 import {
   countEntries,
@@ -87,7 +87,7 @@ export function registryRoutes(server: Server, parts: Parts): void {
   for (const registry of ['suppliers', 'vehicles'] as const) {
     server.route({
       ...listMonthsOf(registry),
-      handler: async ({ caller, params, query: { until = dayIn(caller.company.timeZone).slice(0, 7) } }) =>
+      handler: async ({ caller, params, query: { until = monthOf(dayIn(caller.company.timeZone)) } }) =>
         wholeList(await findMonths(db, caller, registry, params.id, until)),
     });
   }

@@ -1,7 +1,7 @@
 import { type Db, sql } from '../core/database';
 import { matchingClient } from './views';
 
-const MOST_LISTED = 30;
+const MAX_LISTED = 30;
 const POINTS = { reference: 8, thread: 6, customer: 3, passenger: 3, date: 2, flight: 2 };
 
 interface LikelyJob {
@@ -38,7 +38,7 @@ export function rankJobs(db: Db, companyId: string, requestId: string, search = 
     ) aboard
     where ${search} = '' or strpos(fold(concat_ws(' ', j.reference, (select name from clients where id = j.client_id),
       aboard.names, j.pickup_address, j.dropoff_address)), fold(${search})) > 0
-    order by points desc, j.pickup_at < now(), j.pickup_at limit ${MOST_LISTED}`);
+    order by points desc, j.pickup_at < now(), j.pickup_at limit ${MAX_LISTED}`);
 }
 
 /** Offers a job only when the message singles it out: one tap on a guess could cancel somebody else's car. */

@@ -11,7 +11,7 @@ import { type Db, sql } from '../core/database';
 import type { Settings } from '../core/settings';
 import { queueMail } from '../mail/queue-mail';
 
-const MOST_LISTED = 20;
+const MAX_LISTED = 20;
 
 const words = inBothLanguages({
   en: {
@@ -55,7 +55,7 @@ async function remindCompany(tx: Db, settings: Settings, companyId: string): Pro
     const say = words[language];
     const formats = createFormats(language, company);
     const facts = requests
-      .slice(0, MOST_LISTED)
+      .slice(0, MAX_LISTED)
       .map((request): [string, string] => [
         say.kinds[request.kind],
         [senderOf(request), tripLine(request.parsed, formats)].filter(Boolean).join('\n'),

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { shiftDay } from '@berlina/domain/core/time';
+import { monthOf, shiftDay } from '@berlina/domain/core/time';
 
 import { height, radius } from '@/constants/layout';
 import { useToday } from '@/hooks/use-clock';
@@ -29,7 +29,7 @@ export function DateSheet({ title, value, onPick, onClose }: Props): ReactElemen
   const palette = useAppPalette();
   const formats = useFormats();
   const today = useToday();
-  const [month, setMonth] = useState((value || today).slice(0, 7));
+  const [month, setMonth] = useState(monthOf(value || today));
 
   const pick = (day: string): void => {
     onClose();

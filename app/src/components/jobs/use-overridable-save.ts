@@ -6,7 +6,7 @@ import { NOT_SAVED } from '@/components/forms/use-editor';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useExplain, useTranslate } from '@/hooks/use-translate';
 
-const MOST_LISTED = 3;
+const MAX_LISTED = 3;
 
 type OverridableSave = <Saved>(save: (overrides: Overrides) => Promise<Saved>) => Promise<Saved | typeof NOT_SAVED>;
 
@@ -35,7 +35,7 @@ export function useOverridableSave(): OverridableSave {
         return t('jobWarnings.busy', { count: second ? 2 : 1, first, second, reference, when, pickupAddress });
       }),
     ];
-    const rest = lines.splice(MOST_LISTED);
+    const rest = lines.splice(MAX_LISTED);
     if (rest.length > 0) lines.push(t('jobWarnings.more', { count: rest.length }));
     return { title: t('jobWarnings.conflict'), message: lines.join('\n\n'), confirmLabel: t('jobWarnings.override') };
   }

@@ -1,3 +1,4 @@
+import { monthOf } from '@berlina/domain/core/time';
 import type { DayCount } from '@berlina/domain/planning/overview';
 
 import { useMonthCounts } from '@/api/planning';
@@ -14,7 +15,7 @@ interface DaySummary {
 export function useDaySummary(day: string): DaySummary {
   const t = useTranslate();
   const formats = useFormats();
-  const count = useMonthCounts(day.slice(0, 7)).data?.(day);
+  const count = useMonthCounts(monthOf(day)).data?.(day);
   const parts = [
     formats.day(day, 'full'),
     count && t('job.count', { count: count.jobs }),

@@ -19,7 +19,7 @@ import { useTranslate } from '@/hooks/use-translate';
 
 import { useEntryWords } from './use-entry-words';
 
-const MOST_SUGGESTED = 4;
+const MAX_SUGGESTED = 4;
 
 const keyboards: Partial<Record<FieldName, ComponentProps<typeof TextField>['kind']>> = {
   phone: 'phone',
@@ -51,7 +51,7 @@ function CategorySuggestions({ registry, editor: { form } }: Pick<Props, 'regist
   const typed = fold(useWatch({ control: form.control, name: 'category' }) ?? '');
   const suggested = useCategories(registry === 'vehicles' ? registry : 'suppliers')
     .filter((category) => fold(category).includes(typed) && fold(category) !== typed)
-    .slice(0, MOST_SUGGESTED);
+    .slice(0, MAX_SUGGESTED);
   if (suggested.length === 0) return null;
 
   return (

@@ -1,13 +1,13 @@
+import { joinAddress } from '@berlina/domain/registries/address';
 import { fieldsOf } from '@berlina/domain/registries/fields';
 import { nameKey } from '@berlina/domain/registries/names';
 import type { EntryValues, RegistryName } from '@berlina/domain/registries/schemas';
-import { joinAddress } from '@berlina/domain/registries/address';
 
 import type { StoredValues } from '../sql';
 import { type ImportRecord, UNIQUE_FIELDS } from './records';
 
 // Keeps matching linear when thousands share a name. Their phone, email or address still finds each.
-const MOST_UNDER_ONE_KEY = 20;
+const MAX_UNDER_ONE_KEY = 20;
 const NO_ADDRESS = { street: null, postcode: null, town: null, province: null };
 
 export type Known = StoredValues & { archived?: boolean };
@@ -37,7 +37,7 @@ export class EntryIndex {
   add(entry: Known): void {
     for (const key of keysOf(entry)) {
       const sharing = this.byKey.get(key) ?? [];
-      if (sharing.length < MOST_UNDER_ONE_KEY) this.byKey.set(key, [...sharing, entry]);
+      if (sharing.length < MAX_UNDER_ONE_KEY) this.byKey.set(key, [...sharing, entry]);
     }
   }
 

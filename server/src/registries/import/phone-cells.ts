@@ -1,14 +1,14 @@
 import { type CountryCode, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
 
 const LONGEST_NUMBER = 15;
-const MOST_IN_A_CELL = 5;
+const MAX_IN_A_CELL = 5;
 
 /** A slash or a dash parts two numbers only when the digits are too many for one: "0332/814276" is one. */
 function numbersIn(cell: string): string[] {
   return cell
-    .split(/:::|[;,|\n]/, MOST_IN_A_CELL)
+    .split(/:::|[;,|\n]/, MAX_IN_A_CELL)
     .flatMap((part) =>
-      part.replace(/\D/g, '').length > LONGEST_NUMBER ? part.split(/\/| [-–] |\p{L}+/u, MOST_IN_A_CELL) : part,
+      part.replace(/\D/g, '').length > LONGEST_NUMBER ? part.split(/\/| [-–] |\p{L}+/u, MAX_IN_A_CELL) : part,
     );
 }
 

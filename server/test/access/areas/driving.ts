@@ -1,3 +1,4 @@
+import { monthOf } from '@berlina/domain/core/time';
 import {
   actionEndpoints,
   addExpense,
@@ -26,7 +27,7 @@ export const area: Area = {
     const report = { ...fuel, expenseId, startKm: 100, endKm: 200 };
     return [
       sample(getSnapshot),
-      sample(listMyExpenses, { query: { month: today.slice(0, 7) } }),
+      sample(listMyExpenses, { query: { month: monthOf(today) } }),
       sample(getReceipt, { params: receipt.params }),
       sample(uploadReceipt, { ...receipt, raw: new Blob([tinyPng], { type: 'image/png' }) }),
       sample(sendLocations, { body: { jobId: params.id, lat: 45.46, lng: 9.19, at: tap().at } }),

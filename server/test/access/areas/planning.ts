@@ -1,4 +1,4 @@
-import { shiftDay } from '@berlina/domain/core/time';
+import { monthOf, shiftDay } from '@berlina/domain/core/time';
 import {
   countJobsOfMonth,
   createAbsence,
@@ -27,7 +27,7 @@ export const area: Area = {
     const body = { driverId: driver.id, firstDay, lastDay: shiftDay(today, 3), reason: 'sick' } as const;
     const params = { id: (await owner.call(createAbsence, { body })).id };
     return [
-      sample(countJobsOfMonth, { query: { month: firstDay.slice(0, 7) } }),
+      sample(countJobsOfMonth, { query: { month: monthOf(firstDay) } }),
       sample(getAttention),
       sample(listJobsOfConcern),
       sample(searchJobs, { query: { q: PRIVATE } }),

@@ -1,3 +1,4 @@
+import { monthOf } from '@berlina/domain/core/time';
 import { addExpense, startJob } from '@berlina/domain/driving/endpoints';
 import { cancelJob } from '@berlina/domain/jobs/endpoints';
 import * as records from '@berlina/domain/records/endpoints';
@@ -19,7 +20,7 @@ export const area: Area = {
     await owner.call(cancelJob, { params: crossed, body: {} });
     await driver.call(startJob, { params: crossed, body: { ...tap(), startKm: 1 } });
 
-    const query = { month: today.slice(0, 7), by: 'driver', driverId: driver.id };
+    const query = { month: monthOf(today), by: 'driver', driverId: driver.id };
     return [
       sample(getKeptEntries),
       sample(records.getJobRecord, { params: closed }),

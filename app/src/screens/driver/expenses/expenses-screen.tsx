@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { dayIn } from '@berlina/domain/core/time';
+import { dayIn, monthOf } from '@berlina/domain/core/time';
 import { listMyExpenses } from '@berlina/domain/driving/endpoints';
 
 import { atHand, type Query, useReply } from '@/api/hooks';
@@ -53,7 +53,7 @@ function nearestFirst(jobs: MyJob[], now: number): MyJob[] {
 export function ExpensesScreen(): ReactElement {
   const t = useTranslate();
   const { formats, member } = useSignedIn();
-  const [month, setMonth] = useState(useToday().slice(0, 7));
+  const [month, setMonth] = useState(monthOf(useToday()));
   const [draft, setDraft] = useState<ExpenseDraft | null>(null);
   const expenses = useMonthExpenses(month);
   const jobs = nearestFirst(useDriverState('jobs'), useNow());

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { type Period, periodOfMonth } from '@berlina/domain/billing/to-invoice';
-import { shiftMonth } from '@berlina/domain/core/time';
+import { monthOf, shiftMonth } from '@berlina/domain/core/time';
 
 import { DateSheet } from '@/components/common/date-sheet';
 import { MonthStepper } from '@/components/common/month-stepper';
@@ -13,7 +13,7 @@ import { useTranslate } from '@/hooks/use-translate';
 
 /** Last month, until another period is chosen. */
 export function usePeriod(): [Period, (period: Period) => void] {
-  return useState(periodOfMonth(shiftMonth(useToday().slice(0, 7), -1)));
+  return useState(periodOfMonth(shiftMonth(monthOf(useToday()), -1)));
 }
 
 interface DayBoxProps {
@@ -44,7 +44,7 @@ export function PeriodPicker({
   const { from, to } = period;
   return (
     <>
-      <MonthStepper month={to.slice(0, 7)} onChange={(month) => onChange(periodOfMonth(month))} />
+      <MonthStepper month={monthOf(to)} onChange={(month) => onChange(periodOfMonth(month))} />
       <FieldRow>
         <DayBox
           label={t('billing.from')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
+import { monthOf, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
 import { useMonthCounts } from '@/api/planning';
 import { Button } from '@/components/common/button';
@@ -40,7 +40,7 @@ export function CalendarScreen(): ReactElement {
   const [movedTo, setMovedTo] = useState<string | null>(null);
 
   const day = movedTo ?? today;
-  const month = day.slice(0, 7);
+  const month = monthOf(day);
   const isWeek = span === 'week';
   const [monday = day] = weekOf(day);
   const weekName = [monday, shiftDay(monday, 6)].map((end) => formats.day(end, 'short')).join(' – ');

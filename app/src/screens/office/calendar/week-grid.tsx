@@ -19,7 +19,7 @@ import { useFormats } from '@/hooks/use-signed-in';
 import { useExplain, useTranslate } from '@/hooks/use-translate';
 import { useWide } from '@/hooks/use-wide';
 
-const MOST_SHOWN = 30;
+const MAX_SHOWN = 30;
 
 function WeekJob({ job, isColumn }: { job: OfficeJob; isColumn: boolean }): ReactElement {
   const t = useTranslate();
@@ -53,7 +53,7 @@ function WeekDay({ day, isColumn, onPress }: { day: string; isColumn: boolean; o
   const isToday = useToday() === day;
   const { data, error } = useJobsOfDay(day, useIsFocused());
   const jobs = data?.filter(({ status }) => status !== 'cancelled');
-  const hidden = (jobs?.length ?? 0) - MOST_SHOWN;
+  const hidden = (jobs?.length ?? 0) - MAX_SHOWN;
   const wait = error ? explain(error) : t('common.loading');
 
   return (
@@ -64,7 +64,7 @@ function WeekDay({ day, isColumn, onPress }: { day: string; isColumn: boolean; o
           {jobs ? t('job.count', { count: jobs.length }) : wait}
         </Text>
       </View>
-      {jobs?.slice(0, MOST_SHOWN).map((job) => (
+      {jobs?.slice(0, MAX_SHOWN).map((job) => (
         <WeekJob key={job.id} job={job} isColumn={isColumn} />
       ))}
       {hidden > 0 && (

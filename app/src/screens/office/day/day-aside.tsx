@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { monthOf } from '@berlina/domain/core/time';
+
 import { Card } from '@/components/common/card';
 import { MonthStepper } from '@/components/common/month-stepper';
 import { AwayCard } from '@/components/planning/away-card';
@@ -9,7 +11,7 @@ import { space } from '@/constants/layout';
 
 /** Beside the list on a large screen: the month at a glance, and who is away. */
 export function DayAside({ date, onPick }: { date: string; onPick: (day: string) => void }): ReactElement {
-  const [month, setMonth] = useState(date.slice(0, 7));
+  const [month, setMonth] = useState(monthOf(date));
   return (
     <ScrollView style={styles.aside} contentContainerStyle={styles.cards}>
       <Card>

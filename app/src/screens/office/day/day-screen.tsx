@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { day } from '@berlina/domain/core/fields';
-import { daysBetween, shiftDay } from '@berlina/domain/core/time';
+import { daysBetween, monthOf, shiftDay } from '@berlina/domain/core/time';
 
 import { useJobsOfDay } from '@/api/jobs';
 import { useStepsLeft } from '@/api/planning';
@@ -106,7 +106,7 @@ export function DayScreen({ route }: ScreenProps<'Day'>): ReactElement {
               footer={steps && (isFirstVisit || date === today) ? <FirstStepsCard steps={steps} /> : undefined}
             />
           </Stack>
-          {isRoomy && <DayAside key={date.slice(0, 7)} date={date} onPick={goTo} />}
+          {isRoomy && <DayAside key={monthOf(date)} date={date} onPick={goTo} />}
         </Row>
       )}
     </Screen>

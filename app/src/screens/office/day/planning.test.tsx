@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { Problem } from '@berlina/domain/core/problem';
+import { monthOf } from '@berlina/domain/core/time';
 import { listJobsOfDay, updateJob } from '@berlina/domain/jobs/endpoints';
 import { suggestedCrew } from '@berlina/domain/planning/crews';
 import { countJobsOfMonth, getFirstSteps, suggestCrews } from '@berlina/domain/planning/endpoints';
@@ -51,7 +52,7 @@ test('says why a crew clashes, and never assigns over a colleague’s change', a
 
 test('opens Day from the month grid', async () => {
   const { server, open } = prepareApp('office');
-  const day = `${today.slice(0, 7)}-15`;
+  const day = `${monthOf(today)}-15`;
   server.answer(countJobsOfMonth, listOf({ day, jobs: 3, unassigned: 1 }));
   server.answer(listJobsOfDay, ({ query }) => (query.date === day ? listOf(anUnassignedJob()) : listOf()));
   await open('calendar');

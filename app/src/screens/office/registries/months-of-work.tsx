@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { shiftMonth } from '@berlina/domain/core/time';
+import { monthOf, shiftMonth } from '@berlina/domain/core/time';
 import { type MonthOfWork, MONTHS_SHOWN, type WorkingRegistry } from '@berlina/domain/registries/activity';
 
 import { useMonthsOfWork } from '@/api/registries';
@@ -19,7 +19,7 @@ import { useTranslate } from '@/hooks/use-translate';
 export function MonthsOfWork({ registry, id }: { registry: WorkingRegistry; id: string }): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
-  const thisMonth = useToday().slice(0, 7);
+  const thisMonth = monthOf(useToday());
   const [{ month, until }, setView] = useState({ month: thisMonth, until: thisMonth });
   const months = useMonthsOfWork(registry, id, until);
   const chosen = months.data?.find((work) => work.month === month);

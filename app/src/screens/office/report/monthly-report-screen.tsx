@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { monthOf } from '@berlina/domain/core/time';
 import { exportMonthlyReport, getMonthlyReport } from '@berlina/domain/records/endpoints';
 import { type ReportSubject, reportSubject } from '@berlina/domain/records/schemas';
 
-import { useReply } from '@/api/hooks';
+import { itemsOf, useReply } from '@/api/hooks';
 import { Button } from '@/components/common/button';
 import { CardList } from '@/components/common/card-list';
 import { EmptyState } from '@/components/common/empty-state';
@@ -19,10 +20,10 @@ import { ReportCard, ReportTotals } from './report-cards';
 export function MonthlyReportScreen(): ReactElement {
   const t = useTranslate();
   const { api, device } = useServices();
-  const [month, setMonth] = useState(useToday().slice(0, 7));
+  const [month, setMonth] = useState(monthOf(useToday()));
   const [by, setBy] = useState<ReportSubject>('driver');
   const input = { query: { month, by } };
-  const rows = useReply(getMonthlyReport, input, { select: ({ items }) => items });
+  const rows = useReply(getMonthlyReport, input, { select: itemsOf });
 
   const exportCsv = async (): Promise<void> =>
     device.documents.share(await api.download(exportMonthlyReport, input, `${t(`report.by.${by}`)} ${month}.csv`));

@@ -7,6 +7,7 @@ import { BarChart } from '@/components/common/bar-chart';
 import { Button } from '@/components/common/button';
 import { Card, HeroCard } from '@/components/common/card';
 import { Detail, Details, Fact, Facts } from '@/components/common/facts';
+import { HeroFigure } from '@/components/common/hero-figure';
 import { IconCircle, Initials } from '@/components/common/icon-circle';
 import { Rule } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
@@ -16,9 +17,8 @@ import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { SettleSheet } from './settle-sheet';
-import { HeroFigure } from '@/components/common/hero-figure';
 
-const MOST_BARS = 6;
+const MAX_BARS = 6;
 
 export function ReportTotals({ rows }: { rows: ReportRow[] }): ReactElement {
   const t = useTranslate();
@@ -33,7 +33,7 @@ export function ReportTotals({ rows }: { rows: ReportRow[] }): ReactElement {
   return (
     <HeroCard>
       <HeroFigure label={t('report.driven')} value={formats.km(sumOf('km'))} />
-      <BarChart bars={bars.slice(0, MOST_BARS)} />
+      <BarChart bars={bars.slice(0, MAX_BARS)} />
       <Rule />
       <Facts>
         <Fact label={t('report.jobs')} value={formats.number(sumOf('jobs'))} />

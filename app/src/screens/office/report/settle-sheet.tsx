@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { isOwedToDriver, totalOf } from '@berlina/domain/driving/expense-totals';
 import { listExpenses, settleExpenses } from '@berlina/domain/records/endpoints';
 
-import { useReply, useWrite } from '@/api/hooks';
+import { itemsOf, useReply, useWrite } from '@/api/hooks';
 import { Button } from '@/components/common/button';
 import { CardList } from '@/components/common/card-list';
 import { EmptyState } from '@/components/common/empty-state';
@@ -27,7 +27,7 @@ export function SettleSheet({ driverId, name, month, onClose }: Props): ReactEle
   const t = useTranslate();
   const { money } = useFormats();
   const settling = useWrite(settleExpenses);
-  const expenses = useReply(listExpenses, { query: { driverId, month } }, { select: ({ items }) => items });
+  const expenses = useReply(listExpenses, { query: { driverId, month } }, { select: itemsOf });
   const unsettled = expenses.data?.filter(({ settled }) => !settled) ?? [];
   const owedCents = totalOf(unsettled.filter(isOwedToDriver));
 

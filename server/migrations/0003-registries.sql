@@ -56,7 +56,8 @@ create table clients (
   unique (company_id, id)
 );
 create index on clients (company_id, archived, title_words, id);
-create index clients_search on clients using gin (company_id, search_text gin_trgm_ops, typo_keys);
+create index clients_search on clients
+using gin (company_id, search_text gin_trgm_ops, title_words gin_trgm_ops, typo_keys);
 create index on clients (company_id, phone) where phone is not null;
 create index on clients (company_id, email) where email is not null;
 create index on clients (company_id, vat_number) where vat_number is not null;
@@ -79,7 +80,8 @@ create table passengers (
   foreign key (company_id, client_id) references clients (company_id, id)
 );
 create index on passengers (company_id, archived, title_words, id);
-create index passengers_search on passengers using gin (company_id, search_text gin_trgm_ops, typo_keys);
+create index passengers_search on passengers
+using gin (company_id, search_text gin_trgm_ops, title_words gin_trgm_ops, typo_keys);
 create index on passengers (company_id, phone) where phone is not null;
 create index on passengers (company_id, email) where email is not null;
 create index on passengers (company_id, client_id) where client_id is not null;

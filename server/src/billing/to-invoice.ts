@@ -56,9 +56,9 @@ export function findClientsToInvoice(
   return db.all(sql`
     select c.id, c.name, count(*) as job_count, count(*) - count(${jobAmount}) as unpriced_count,
       coalesce(sum(${jobAmount}), 0) as net_cents
-    from jobs j join clients c on c.id = j.client_id
+    from jobs j cross join lateral (select id, name from clients where id = j.client_id offset 0) c
     where j.company_id = ${caller.companyId} and ${isToInvoice} and ${condition}
-    group by c.id order by fold(c.name), c.id limit ${limit}`);
+    group by c.id, c.name order by fold(c.name), c.id limit ${limit}`);
 }
 
 export async function searchClientsToInvoice(

@@ -37,7 +37,13 @@ function statementsOn(connection: pg.Pool | pg.PoolClient): Db {
   const all = async <Row>({ text, values }: Sql): Promise<Row[]> => {
     const { fields, rows } = await connection.query({ text, values, rowMode: 'array' });
     const keys = fields.map(({ name }) => camelCase(name));
-    return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+    // Filling copies of one object is several times quicker than building each from its entries.
+    const blank: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
+    return rows.map((cells) => {
+      const row = { ...blank };
+      keys.forEach((key, index) => (row[key] = cells[index]));
+      return row as Row;
+    });
   };
   return {
     all,
@@ -51,13 +57,13 @@ function statementsOn(connection: pg.Pool | pg.PoolClient): Db {
   };
 }
 
+// Our queries read a few rows of one company through an index. Compiling one or starting workers for it takes longer
+// than running it, and at a spinning disk's page cost the planner would rather read every company's rows.
+export const CONNECTION_OPTIONS =
+  '-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 export function openDatabase(connectionString: string): Database {
-  // Compiling a query takes longer than any of ours takes to run.
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: 10_000,
-    options: '-c jit=off -c timezone=UTC',
-  });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, options: CONNECTION_OPTIONS });
   // A lost connection fails the statement that needed it, and the pool replaces it. Unheard, it would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (connection) => connection.on('error', ignore));

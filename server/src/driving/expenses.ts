@@ -12,12 +12,15 @@ import { insertHistory } from '../jobs/sql';
 const FIELDS = ['type', 'amountCents', 'paidBy'] as const;
 const NO_EXPENSE = { type: null, amountCents: null, paidBy: null };
 
+/** A condition on `e`. Without `offset 0` the planner may list every company's receipts to answer it. */
+export const hasReceipt = sql`exists (select from receipts where company_id = e.company_id and expense_id = e.id offset 0)`;
+
 /** The company's expenses that meet a condition on `e`, oldest first. */
 export function findExpenses(db: Db, companyId: string, condition: Sql): Promise<DriverExpense[]> {
   return db.all(sql`
     select e.id, e.job_id, e.driver_id, e.type, e.amount_cents, e.paid_by, e.created_at,
       e.settled_at is not null as settled, (select reference from jobs where id = e.job_id) as job_reference,
-      exists (select from receipts where company_id = e.company_id and expense_id = e.id) as has_receipt
+      ${hasReceipt} as has_receipt
     from expenses e where e.company_id = ${companyId} and (${condition}) order by e.created_at, e.id`);
 }
 

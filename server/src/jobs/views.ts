@@ -4,6 +4,7 @@ import type { DriverJob, OfficeJob } from '@berlina/domain/jobs/schemas';
 import type { Caller } from '../core/access';
 import { type Db, type Sql, sql } from '../core/database';
 
+// `offset 0` keeps each name a look-up by key. Left to itself, the planner reads every company's to show one day.
 function selectJobs({ companyId, company }: Caller, ownColumns: Sql, condition: Sql, order: Sql): Sql {
   return sql`
     select j.id, j.reference, j.status, j.client_id, c.name as client_name,
@@ -14,9 +15,9 @@ function selectJobs({ companyId, company }: Caller, ownColumns: Sql, condition: 
       j.start_km, j.end_km, j.started_at, j.arrived_at, j.boarded_at, j.closed_at,
       j.payment_method, j.paid, j.no_show, j.driver_note, aboard.passengers, ${ownColumns}
     from jobs j
-    join clients c on c.id = j.client_id
-    left join members d on d.id = j.driver_id
-    left join vehicles v on v.id = j.vehicle_id
+    cross join lateral (select name, phone from clients where id = j.client_id offset 0) c
+    left join lateral (select name, phone from members where id = j.driver_id offset 0) d on true
+    left join lateral (select plate, model, licence_number from vehicles where id = j.vehicle_id offset 0) v on true
     cross join lateral (
       select coalesce(array_agg(p.id order by jp.position), '{}') as ids,
         coalesce(json_agg(

@@ -7,34 +7,23 @@ import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { findOfficeJobs } from '../jobs/views';
+import { isAmong, isClientNamed, nameHolds, patternFor } from '../registries/named';
 import { lastJobShown, pageOfJobs, type PageWanted } from './job-pages';
 
 const MOST_WORDS = 8;
-const FEW = 1000;
+// A shorter word has no trigram to look up, so by itself it would read the whole history.
+const isIndexed = (word: string): boolean => word.replace(/[^\p{L}\d]/gu, '').length >= 3;
 
-/**
- * A condition on `j`: the word is in its own text, its client's name or a passenger's.
- * Few matching names are spelt out as ids, so that the planner can tell a rare word, which it looks up in the
- * indexes, from a common one, for which it reads jobs in order until the page is full.
- */
+/** A condition on `j`: the word is in its own text, its client's name or a passenger's. */
 async function mentioning(db: Db, companyId: string, word: string): Promise<Sql> {
-  const pattern = sql`'%' || squash(${word}) || '%'`;
-  // An entry's search text is indexed, and begins with its name.
-  const named = sql`named.company_id = ${companyId} and named.search_text like ${pattern}
-    and split_part(named.search_text, ' ', 1) like ${pattern}`;
-  const aboard = sql`job_passengers jp join passengers named on named.id = jp.passenger_id
-    where jp.company_id = ${companyId} and ${named}`;
-
-  const { clientIds, jobIds } = await db.one<{ clientIds: string[]; jobIds: string[] }>(sql`
-    select array(select id from clients named where ${named} limit ${FEW + 1}) as client_ids,
-      array(select jp.job_id from ${aboard} limit ${FEW + 1}) as job_ids`);
-  const ofClient =
-    clientIds.length > FEW
-      ? sql`exists (select from clients named where ${named} and named.id = j.client_id)`
-      : sql`j.client_id = any(${clientIds})`;
-  const ofPassenger =
-    jobIds.length > FEW ? sql`exists (select from ${aboard} and jp.job_id = j.id)` : sql`j.id = any(${jobIds})`;
-  return sql`(j.search_text like ${pattern} or ${ofClient} or ${ofPassenger})`;
+  const jobsOfPassengers = sql`
+    select jp.job_id from job_passengers jp join passengers named on named.id = jp.passenger_id
+    where jp.company_id = ${companyId} and ${nameHolds(companyId, word)}`;
+  const [ofClient, ofPassenger] = await Promise.all([
+    isClientNamed(db, companyId, sql`j.client_id`, word),
+    isAmong(db, sql`j.id`, jobsOfPassengers),
+  ]);
+  return sql`(j.search_text like ${patternFor(word)} or ${ofClient} or ${ofPassenger})`;
 }
 
 /** Jobs that mention every word: today's and the coming ones in order, then past ones from the latest. */
@@ -48,8 +37,9 @@ export async function findJobsMatching(
   const words = [...new Set(q.split(/[\s,]+/))].filter((word) => /[\p{L}\d]/u.test(word)).slice(0, MOST_WORDS);
   if (words.length === 0) return pageOfJobs([], limit);
 
-  const conditions = await Promise.all(words.map((word) => mentioning(db, companyId, word)));
   const midnight = sql`day_start(${dayIn(company.timeZone)}, ${company.timeZone})`;
+  const withinReach = words.some(isIndexed) ? sql`true` : sql`j.pickup_at > ${midnight} - interval '1 year'`;
+  const conditions = await Promise.all(words.map((word) => mentioning(db, companyId, word)));
 
   function findSide(side: Sql, beyond: Sql, direction: Sql): Promise<OfficeJob[]> {
     const order = sql`order by j.pickup_at ${direction}, j.reference ${direction}`;
@@ -63,7 +53,7 @@ export async function findJobsMatching(
   const hasComingLeft = last ? sql`(${midnight}, '') <= ${last}` : sql`true`;
   const sides = await Promise.all([
     findSide(sql`j.pickup_at >= ${midnight} and ${hasComingLeft}`, sql`>`, sql`asc`),
-    findSide(sql`j.pickup_at < ${midnight}`, sql`<`, sql`desc`),
+    findSide(sql`j.pickup_at < ${midnight} and ${withinReach}`, sql`<`, sql`desc`),
   ]);
   return pageOfJobs(sides.flat(), limit);
 }

@@ -29,6 +29,18 @@ export function isJobOf({ registry, companyId }: Shelf, id: string): Sql {
   }[registry];
 }
 
+/** The same for an open job. It starts from the company's open jobs, which are few however long the entry's history. */
+function isOpenJobOf(shelf: Shelf, id: string): Sql {
+  const isTheirs =
+    shelf.registry === 'passengers'
+      ? sql`exists (select from job_passengers where job_id = j.id and passenger_id = ${id} offset 0)`
+      : isJobOf(shelf, id);
+  return sql`j.id = any(array(
+    select j.id from (select * from jobs j where j.company_id = ${shelf.companyId} and ${isOpen} offset 0) j
+    where ${isTheirs}
+  ))`;
+}
+
 export async function findEntryJobs(
   db: Db,
   caller: Caller,
@@ -40,16 +52,19 @@ export async function findEntryJobs(
     companyId,
     company: { timeZone },
   } = caller;
-  const isUpcoming = sql`${isOpen} and (j.status = 'started' or j.pickup_at >= day_start(${dayIn(timeZone)}, ${timeZone}))`;
-  const [period, beyond, direction] =
-    when === 'upcoming' ? [isUpcoming, sql`>`, sql`asc`] : [sql`not (${isUpcoming})`, sql`<`, sql`desc`];
+  const isStillDue = sql`(j.status = 'started' or j.pickup_at >= day_start(${dayIn(timeZone)}, ${timeZone}))`;
+  const shelf = { registry, companyId };
+  const [isWanted, beyond, direction] =
+    when === 'upcoming'
+      ? [sql`${isOpenJobOf(shelf, id)} and ${isStillDue}`, sql`>`, sql`asc`]
+      : [sql`${isJobOf(shelf, id)} and not (${isOpen} and ${isStillDue})`, sql`<`, sql`desc`];
   const lastId = readCursor(cursor, jobId);
   const lastPickup = sql`(select pickup_at from jobs where company_id = ${companyId} and id = ${lastId})`;
 
   const jobs = await findOfficeJobs(
     db,
     caller,
-    sql`${isJobOf({ registry, companyId }, id)} and ${period} and j.passenger_count > ${passengersOver}
+    sql`${isWanted} and j.passenger_count > ${passengersOver}
       ${lastId ? sql`and (j.pickup_at, j.id) ${beyond} (${lastPickup}, ${lastId})` : empty}`,
     sql`order by j.pickup_at ${direction}, j.id ${direction} limit ${limit + 1}`,
   );
@@ -99,7 +114,6 @@ export function findBusyVehicles(db: Db, caller: Caller): Promise<VehicleToday[]
 export async function tellDriversOf(tx: Db, shelf: Shelf, id?: string): Promise<void> {
   const drivers = await tx.all<{ memberId: string }>(sql`
     select distinct j.driver_id as member_id from jobs j
-    where j.company_id = ${shelf.companyId} and j.driver_id is not null and ${isOpen}
-      and ${id ? isJobOf(shelf, id) : sql`true`}`);
+    where j.company_id = ${shelf.companyId} and j.driver_id is not null and ${id ? isOpenJobOf(shelf, id) : isOpen}`);
   for (const { memberId } of drivers) await announce(tx, { companyId: shelf.companyId, memberId, topics: ['jobs'] });
 }

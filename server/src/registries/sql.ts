@@ -57,13 +57,21 @@ export function findEntry<Name extends RegistryName>(db: Db, shelf: Shelf<Name>,
   return db.one(selectEntries(shelf, sql`e.id = ${id}`));
 }
 
-/** The current or the archived entries in alphabetical order, fetched a batch at a time. */
-export async function* everyEntry(db: Db, shelf: Shelf, archived: boolean): AsyncGenerator<Entry> {
+/** The current or the archived entries that meet a condition on `e`, in alphabetical order and a batch at a time. */
+export async function* everyEntry(
+  db: Db,
+  shelf: Shelf,
+  archived: boolean,
+  condition = sql`true`,
+): AsyncGenerator<Entry> {
   let last: SortedEntry | undefined;
   do {
     const after = last ? sql`and (e.title_words, e.id) > (${last.titleWords}, ${last.id})` : empty;
     const batch: SortedEntry[] = await db.all(
-      selectEntries(shelf, sql`e.archived = ${archived} ${after} order by e.title_words, e.id limit ${BATCH_SIZE}`),
+      selectEntries(
+        shelf,
+        sql`e.archived = ${archived} and ${condition} ${after} order by e.title_words, e.id limit ${BATCH_SIZE}`,
+      ),
     );
     yield* batch;
     last = batch[BATCH_SIZE - 1];

@@ -4,6 +4,7 @@ import type { Expense } from '@berlina/domain/jobs/schemas';
 
 import type { Caller } from '../../core/access';
 import { type Db, empty, sql } from '../../core/database';
+import { hasReceipt } from '../../driving/expenses';
 import { pickedUpBetween } from '../../jobs/views';
 import { findInvoices, type StoredInvoice } from '../invoices/sql';
 import { type DailyTakings, findDailyTakings } from '../takings/sql';
@@ -36,7 +37,7 @@ export function expensesIn({ db, caller: { company }, from, to }: Books): AsyncI
     db.all(sql`
       select e.id, e.type, e.amount_cents, e.paid_by, e.created_at::text as exact_time,
         (e.created_at at time zone ${company.timeZone})::date as date, j.reference, d.name as driver_name, v.plate,
-        exists (select from receipts where company_id = e.company_id and expense_id = e.id) as has_receipt
+        ${hasReceipt} as has_receipt
       from expenses e join jobs j on j.id = e.job_id join members d on d.id = e.driver_id
       left join vehicles v on v.id = j.vehicle_id
       where e.company_id = ${company.id} and e.created_at < day_start(${to}::date + 1, ${company.timeZone})

@@ -4,8 +4,9 @@ import type { Quote, QuoteSearch, QuoteSummary } from '@berlina/domain/billing/q
 import type { Page } from '@berlina/domain/core/endpoint';
 
 import type { Caller } from '../../core/access';
-import { type Db, empty, sql } from '../../core/database';
+import { type Db, empty, type Sql, sql } from '../../core/database';
 import { pageFrom, readCursor } from '../../core/paging';
+import { isClientNamed } from '../../registries/named';
 import { lastMailing } from '../documents/mail';
 
 export function findQuote(db: Db, caller: Caller, id: string): Promise<Quote> {
@@ -13,6 +14,12 @@ export function findQuote(db: Db, caller: Caller, id: string): Promise<Quote> {
     select q.*, c.name as client_name, c.email as client_email,
       coalesce(c.payment_method, 'invoice') as client_payment_method, ${lastMailing(sql`q.mail_id`)}
     from quotes q join clients c on c.id = q.client_id where q.company_id = ${caller.companyId} and q.id = ${id}`);
+}
+
+/** A condition on `q`. */
+async function numberedOrNamed(db: Db, { companyId }: Caller, text: string): Promise<Sql> {
+  const number = /^\d{1,9}$/.test(text) ? Number(text) : null;
+  return sql`(q.number = ${number} or ${await isClientNamed(db, companyId, sql`q.client_id`, text)})`;
 }
 
 export async function searchQuotes(db: Db, caller: Caller, search: QuoteSearch): Promise<Page<QuoteSummary>> {
@@ -23,7 +30,7 @@ export async function searchQuotes(db: Db, caller: Caller, search: QuoteSearch):
     from quotes q join clients c on c.id = q.client_id
     where q.company_id = ${caller.companyId}
       ${clientId ? sql`and q.client_id = ${clientId}` : empty}
-      ${q ? sql`and (q.number::text = ${q} or strpos(fold(c.name), fold(${q})) > 0)` : empty}
+      ${q ? sql`and ${await numberedOrNamed(db, caller, q)}` : empty}
       ${after ? sql`and q.number < ${after}` : empty}
     order by q.number desc limit ${limit + 1}`);
   return pageFrom(rows, limit, (last) => last.number);

@@ -8,6 +8,7 @@ import type { Db } from '../../core/database';
 import { everyEntry, type Shelf } from '../sql';
 import type { Layout } from './columns';
 import { changesTo, EntryIndex, type Known, overlay } from './matching';
+import { mayMatchOneOf } from './shortlist';
 import { type Fault, type ImportRecord, readRecords } from './records';
 import { inTurns } from './table';
 
@@ -26,9 +27,9 @@ export interface ImportPlan {
 
 /** Gives each passenger the client that their row names, where exactly one has that name. */
 async function linkClients(db: Db, companyId: string, records: ImportRecord[]): Promise<void> {
-  if (!records.some(({ clientName }) => clientName)) return;
+  const mayMatch = mayMatchOneOf(records.flatMap(({ clientName }) => (clientName ? { name: clientName } : [])));
   const idByName = new Map<string, string | null>();
-  for await (const client of everyEntry(db, { registry: 'clients', companyId }, false)) {
+  for await (const client of everyEntry(db, { registry: 'clients', companyId }, false, mayMatch)) {
     const key = nameKey(titleOf(client));
     idByName.set(key, idByName.has(key) ? null : client.id);
   }
@@ -50,7 +51,10 @@ export async function planImport(db: Db, shelf: Shelf, layout: Layout, companyCo
   if (registry === 'passengers') await linkClients(db, companyId, records);
 
   const index = new EntryIndex();
-  for (const archived of [false, true]) for await (const entry of everyEntry(db, shelf, archived)) index.add(entry);
+  const mayMatch = mayMatchOneOf(records.map(({ given }) => given));
+  for (const archived of [false, true]) {
+    for await (const entry of everyEntry(db, shelf, archived, mayMatch)) index.add(entry);
+  }
   const holding = (record: ImportRecord, candidates: Known[]): Known | undefined =>
     candidates.find((entry) => changesTo(registry, entry, record).length === 0);
 

@@ -74,7 +74,14 @@ const demoPassengers = [
 ];
 
 const demoSuppliers = [
-  { name: 'Lario Limousine', category: 'Partner NCC', email: 'booking@lario.test', phone: '031 555 0190', licenceNumber: 'No. 64, Como', notes: 'Covers the lake. Two vans and a minibus.' },
+  {
+    name: 'Lario Limousine',
+    category: 'Partner NCC',
+    email: 'booking@lario.test',
+    phone: '031 555 0190',
+    licenceNumber: 'No. 64, Como',
+    notes: 'Covers the lake. Two vans and a minibus.',
+  },
   { name: 'Officina Lambrate', category: 'Workshop', email: 'info@lambrate.test', phone: '02 5550 1877' },
   { name: 'Autolavaggio Isola', category: 'Car wash', phone: '02 5550 1904' },
 ];
@@ -109,7 +116,9 @@ export async function seedRegistries({ owner, today }: DemoTeam): Promise<DemoRe
     },
   ];
   const madeClients = await Promise.all(demoClients.map((body) => owner.call(clients.create, { body })));
-  const sold = await owner.call(vehicles.create, { body: { plate: 'EZ204BN', model: 'Lancia Thema', seats: 4, odometerKm: 311_800 } });
+  const sold = await owner.call(vehicles.create, {
+    body: { plate: 'EZ204BN', model: 'Lancia Thema', seats: 4, odometerKm: 311_800 },
+  });
   await owner.call(vehicles.archive, { params: sold });
   return {
     clients: madeClients,

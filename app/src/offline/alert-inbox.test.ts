@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { memoryStorage } from '@berlina/dev/stand-ins/memory-storage';
@@ -33,6 +33,7 @@ describe('the socket', () => {
       }
     },
   );
+  afterAll(() => void vi.unstubAllGlobals());
   afterEach(() => void vi.useRealTimers());
 
   async function listenAs({ token }: Pick<TestMember, 'token'>) {

@@ -1,19 +1,15 @@
 import { z } from 'zod';
 
 import { MAX_INVOICE_JOBS } from '@berlina/domain/billing/invoices';
-import {
-  type BillableJob,
-  type BillableSearch,
-  type ClientToInvoice,
-  periodOfMonth,
-} from '@berlina/domain/billing/to-invoice';
+import type { BillableJob, BillableSearch, ClientToInvoice } from '@berlina/domain/billing/to-invoice';
 import type { Page } from '@berlina/domain/core/endpoint';
 import { id, type search, text } from '@berlina/domain/core/fields';
+import { monthOf } from '@berlina/domain/core/time';
 
 import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { pageFrom, readCursor } from '../core/paging';
-import { findOfficeJob, pickedUpBetween } from '../jobs/views';
+import { findOfficeJob, pickedUpIn } from '../jobs/views';
 import { isInTakings, isToInvoice, jobAmount, jobVatRate, wasPaidOnTheSpot } from './job-places';
 
 /** The oldest jobs that meet a condition on `j`: as many as one invoice holds. */
@@ -39,8 +35,8 @@ export async function searchBillableJobs(db: Db, caller: Caller, wanted: Billabl
     findBillableJobs(db, caller, sql`j.client_id = ${wanted.clientId} and ${condition}`);
 
   if (wanted.paidJobId) {
-    const { from, to } = periodOfMonth((await findOfficeJob(db, caller, wanted.paidJobId)).pickupAt.slice(0, 7));
-    return find(sql`${isInTakings} and ${pickedUpBetween(caller, from, to)}`);
+    const { pickupAt } = await findOfficeJob(db, caller, wanted.paidJobId);
+    return find(sql`${isInTakings} and ${pickedUpIn(caller, monthOf(pickupAt))}`);
   }
   const drafted = wanted.draftId ? await find(sql`j.invoice_id = ${wanted.draftId}`) : [];
   return [...drafted, ...(await find(isToInvoice))];

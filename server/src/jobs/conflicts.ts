@@ -5,6 +5,7 @@ import { MAX_DURATION_MINUTES } from '@berlina/domain/jobs/plan';
 import { type Sql, sql } from '../core/database';
 import type { Work } from '../core/work';
 import { findAbsencesOfCrew } from '../planning/absences';
+import { isOpenJob } from './views';
 
 /** When a job takes place. `pickupAt` has an offset, and `id` is there once the job is stored. */
 interface Slot {
@@ -21,7 +22,7 @@ export function clashesWith({ id, pickupAt, durationMinutes }: Slot): Sql {
   const end = sql`${start} + make_interval(mins => ${durationMinutes ?? 0})`;
   // The first range decides nothing, but lets an index leave the rest of the history alone.
   return sql`(
-    j.status in ('unassigned', 'assigned', 'started') and j.id is distinct from ${id ?? null}::uuid
+    ${isOpenJob} and j.id is distinct from ${id ?? null}::uuid
     and j.pickup_at between ${start} - make_interval(mins => ${MAX_DURATION_MINUTES}) and ${end} + interval '1 hour'
     and (
       j.pickup_at between ${start} - interval '1 hour' and ${start} + interval '1 hour'

@@ -1,3 +1,4 @@
+import { periodOfMonth } from '@berlina/domain/billing/to-invoice';
 import { Problem } from '@berlina/domain/core/problem';
 import type { DriverJob, OfficeJob } from '@berlina/domain/jobs/schemas';
 
@@ -77,4 +78,12 @@ export async function lockJob(tx: Db, caller: Caller, id: string): Promise<Offic
 /** A condition on `j`: picked up on these days, both included, in the company's zone. */
 export function pickedUpBetween({ company: { timeZone } }: Caller, firstDay: string, lastDay: string): Sql {
   return sql`j.pickup_at >= day_start(${firstDay}, ${timeZone}) and j.pickup_at < day_start(${lastDay}::date + 1, ${timeZone})`;
+}
+
+/** A condition on `j`: neither closed nor cancelled. */
+export const isOpenJob = sql`j.status in ('unassigned', 'assigned', 'started')`;
+
+export function pickedUpIn(caller: Caller, month: string): Sql {
+  const { from, to } = periodOfMonth(month);
+  return pickedUpBetween(caller, from, to);
 }

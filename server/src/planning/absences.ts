@@ -5,7 +5,7 @@ import { type Absence, type AbsenceForm, isOfCrew } from '@berlina/domain/planni
 
 import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
-import { findOfficeJobs } from '../jobs/views';
+import { findOfficeJobs, isOpenJob } from '../jobs/views';
 
 /** `pickupAt` is an instant: it carries its offset. */
 type Slot = Pick<JobPlan, 'pickupAt' | 'durationMinutes'>;
@@ -23,7 +23,7 @@ export function leftStranded({ company: { timeZone } }: Caller): Sql {
   const start = sql`day_start(a.first_day, ${timeZone})`;
   return sql`
     j.company_id = a.company_id and (j.driver_id = a.driver_id or j.vehicle_id = a.vehicle_id)
-    and j.status in ('unassigned', 'assigned', 'started')
+    and ${isOpenJob}
     and j.pickup_at > ${start} - make_interval(mins => ${MAX_DURATION_MINUTES})
     and j.pickup_at < day_start(a.last_day + 1, ${timeZone})
     and j.pickup_at + make_interval(mins => coalesce(j.duration_minutes, 1)) > ${start}`;

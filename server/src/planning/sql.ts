@@ -1,18 +1,16 @@
-import { shiftDay, shiftMonth } from '@berlina/domain/core/time';
 import type { DayCount, FirstSteps } from '@berlina/domain/planning/overview';
 
 import type { Caller } from '../core/access';
 import { type Db, sql } from '../core/database';
-import { pickedUpBetween } from '../jobs/views';
+import { pickedUpIn } from '../jobs/views';
 
 export function countByDay(db: Db, caller: Caller, month: string): Promise<DayCount[]> {
-  const lastDay = shiftDay(`${shiftMonth(month, 1)}-01`, -1);
   return db.all(sql`
     select (j.pickup_at at time zone ${caller.company.timeZone})::date as day, count(*) as jobs,
       count(*) filter (where j.status = 'unassigned') as unassigned
     from jobs j
     where j.company_id = ${caller.companyId} and j.status <> 'cancelled'
-      and ${pickedUpBetween(caller, `${month}-01`, lastDay)}
+      and ${pickedUpIn(caller, month)}
     group by 1 order by 1`);
 }
 

@@ -1,11 +1,10 @@
-import { shiftDay, shiftMonth } from '@berlina/domain/core/time';
 import type { ReportQuery } from '@berlina/domain/records/endpoints';
 import type { ReportRow } from '@berlina/domain/records/schemas';
 
 import type { Caller } from '../core/access';
 import { type Db, sql } from '../core/database';
 import { spentIn } from '../driving/expenses';
-import { pickedUpBetween } from '../jobs/views';
+import { pickedUpIn } from '../jobs/views';
 
 /** An expense on a job that has since lost its vehicle comes in a row with no name. */
 export function findMonthlyReport(db: Db, caller: Caller, { month, by }: ReportQuery): Promise<ReportRow[]> {
@@ -33,7 +32,7 @@ export function findMonthlyReport(db: Db, caller: Caller, { month, by }: ReportQ
         j.end_km - j.start_km as km, null as type, 0 as cents, false as owed
       from jobs j
       where j.company_id = ${caller.companyId} and j.status = 'closed' and ${ofJob} is not null
-        and ${pickedUpBetween(caller, `${month}-01`, shiftDay(`${shiftMonth(month, 1)}-01`, -1))}
+        and ${pickedUpIn(caller, month)}
       union all
       select ${ofExpense}, 0, 0, e.type, e.amount_cents, e.paid_by = 'driver' and e.settled_at is null
       from expenses e where e.company_id = ${caller.companyId} and ${spentIn(caller, month)}

@@ -14,10 +14,8 @@ import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { announce } from '../core/live';
 import { pageFrom, readCursor } from '../core/paging';
-import { findOfficeJobs, pickedUpBetween } from '../jobs/views';
+import { findOfficeJobs, isOpenJob, pickedUpBetween } from '../jobs/views';
 import type { Shelf } from './sql';
-
-const isOpen = sql`j.status in ('unassigned', 'assigned', 'started')`;
 
 /** A condition on `j`: the job has this entry in it. */
 export function isJobOf({ registry, companyId }: Shelf, id: string): Sql {
@@ -36,7 +34,7 @@ function isOpenJobOf(shelf: Shelf, id: string): Sql {
       ? sql`exists (select from job_passengers where job_id = j.id and passenger_id = ${id} offset 0)`
       : isJobOf(shelf, id);
   return sql`j.id = any(array(
-    select j.id from (select * from jobs j where j.company_id = ${shelf.companyId} and ${isOpen} offset 0) j
+    select j.id from (select * from jobs j where j.company_id = ${shelf.companyId} and ${isOpenJob} offset 0) j
     where ${isTheirs}
   ))`;
 }
@@ -57,7 +55,7 @@ export async function findEntryJobs(
   const [isWanted, beyond, direction] =
     when === 'upcoming'
       ? [sql`${isOpenJobOf(shelf, id)} and ${isStillDue}`, sql`>`, sql`asc`]
-      : [sql`${isJobOf(shelf, id)} and not (${isOpen} and ${isStillDue})`, sql`<`, sql`desc`];
+      : [sql`${isJobOf(shelf, id)} and not (${isOpenJob} and ${isStillDue})`, sql`<`, sql`desc`];
   const lastId = readCursor(cursor, jobId);
   const lastPickup = sql`(select pickup_at from jobs where company_id = ${companyId} and id = ${lastId})`;
 
@@ -105,7 +103,7 @@ export function findBusyVehicles(db: Db, caller: Caller): Promise<VehicleToday[]
     select j.vehicle_id, bool_or(j.status = 'started') as on_job,
       wall_time(min(j.pickup_at) filter (where j.status <> 'started'), ${timeZone}) as next_pickup_at
     from jobs j
-    where j.company_id = ${caller.companyId} and j.vehicle_id is not null and ${isOpen}
+    where j.company_id = ${caller.companyId} and j.vehicle_id is not null and ${isOpenJob}
       and (j.status = 'started' or ${pickedUpBetween(caller, today, today)})
     group by j.vehicle_id`);
 }
@@ -114,6 +112,6 @@ export function findBusyVehicles(db: Db, caller: Caller): Promise<VehicleToday[]
 export async function tellDriversOf(tx: Db, shelf: Shelf, id?: string): Promise<void> {
   const drivers = await tx.all<{ memberId: string }>(sql`
     select distinct j.driver_id as member_id from jobs j
-    where j.company_id = ${shelf.companyId} and j.driver_id is not null and ${id ? isOpenJobOf(shelf, id) : isOpen}`);
+    where j.company_id = ${shelf.companyId} and j.driver_id is not null and ${id ? isOpenJobOf(shelf, id) : isOpenJob}`);
   for (const { memberId } of drivers) await announce(tx, { companyId: shelf.companyId, memberId, topics: ['jobs'] });
 }

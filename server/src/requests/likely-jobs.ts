@@ -1,4 +1,5 @@
 import { type Db, sql } from '../core/database';
+import { isOpenJob } from '../jobs/views';
 import { matchingClient } from './views';
 
 const MAX_LISTED = 30;
@@ -26,7 +27,7 @@ export function rankJobs(db: Db, companyId: string, requestId: string, search = 
       + case (j.pickup_at at time zone m.time_zone)::date = (m.parsed ->> 'date')::date
           when true then ${POINTS.date} when false then -(m.kind = 'cancellation')::int else 0 end as points
     from message m
-    join jobs j on j.company_id = ${companyId} and j.status in ('unassigned', 'assigned', 'started')
+    join jobs j on j.company_id = ${companyId} and ${isOpenJob}
     cross join lateral (
       select bool_or(o.message_id = any(m.thread)) as in_thread, bool_or(o.sender = m.sender) as same_sender
       from booking_requests o

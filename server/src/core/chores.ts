@@ -70,11 +70,13 @@ export async function startChores(chores: Chore[], parts: Parts, log: FastifyBas
   const report = (error: Error): undefined => void log.error({ cause: error.message }, 'chores interrupted');
 
   async function supervise(runner: Runner | undefined): Promise<void> {
-    while (!stopping.signal.aborted) {
-      await Promise.race([runner?.promise ?? wait(RESTART_MS), stopped]);
-      if (!stopping.signal.aborted) runner = await startRunner(chores, parts, log).catch(report);
+    for (;;) {
+      // Not `runner.promise`, which never settles once a second result has failed to be stored.
+      await Promise.race([runner ? once(runner.events, 'pool:gracefulShutdown') : wait(RESTART_MS), stopped]);
+      await runner?.stop().catch(report);
+      if (stopping.signal.aborted) return;
+      runner = await startRunner(chores, parts, log).catch(report);
     }
-    await runner?.stop().catch(report);
   }
 
   const supervising = supervise(await startRunner(chores, parts, log));

@@ -68,6 +68,8 @@ test('keeps a logo, and refuses one that is damaged or too large', async () => {
   const wide = Buffer.from(tinyPng);
   wide.writeUInt32BE(30_000, 16);
   expect(await owner.refusal(uploadLogo, asPng(tinyPng.subarray(0, 45)))).toMatchObject({ code: 'not_a_picture' });
+  const twoHeaders = Buffer.concat([tinyPng.subarray(0, 33), tinyPng.subarray(8)]);
+  expect(await owner.refusal(uploadLogo, asPng(twoHeaders))).toMatchObject({ code: 'not_a_picture' });
   expect(await owner.refusal(uploadLogo, asPng(wide))).toMatchObject({ code: 'logo_too_large' });
   expect(await owner.refusal(uploadLogo, asPng(Buffer.alloc(MAX_LOGO_BYTES + 1)))).toMatchObject({ status: 413 });
 

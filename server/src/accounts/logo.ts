@@ -1,3 +1,4 @@
+import { inflateSync } from 'node:zlib';
 import { imageSize } from 'image-size';
 import { PNG } from 'pngjs';
 
@@ -8,10 +9,24 @@ import { type Db, sql } from '../core/database';
 import { pictureTypeOf } from '../core/pictures';
 
 const LONGEST_SIDE = 2000;
+// Eight bytes a pixel is the most that a PNG can have, and a ninth covers what each row adds.
+const MOST_UNPACKED_BYTES = 9 * LONGEST_SIDE ** 2;
+
+/** The library would unpack any amount of interlaced data, and believe a second header that we haven't measured. */
+function checkUnpackedSize(png: Buffer): void {
+  const packed: Buffer[] = [];
+  for (let start = 8; start < png.length; start += 12 + png.readUInt32BE(start)) {
+    const kind = png.toString('latin1', start + 4, start + 8);
+    if (kind === 'IHDR' && start > 8) throw new Error('A second header');
+    if (kind === 'IDAT') packed.push(png.subarray(start + 8, start + 8 + png.readUInt32BE(start)));
+  }
+  inflateSync(Buffer.concat(packed), { maxOutputLength: MOST_UNPACKED_BYTES });
+}
 
 /** Written afresh, because a damaged PNG would otherwise fail only later, inside each invoice. */
 function soundPng(bytes: Buffer): Buffer {
   try {
+    checkUnpackedSize(bytes);
     return PNG.sync.write(PNG.sync.read(bytes));
   } catch {
     throw new Problem('not_a_picture');
@@ -22,6 +37,7 @@ export async function saveLogo(db: Db, companyId: string, body: unknown): Promis
   const mediaType = pictureTypeOf(body);
   const bytes = body as Buffer;
   const { width, height } = imageSize(bytes);
+  if (width * height === 0) throw new Problem('not_a_picture');
   if (Math.max(width, height) > LONGEST_SIDE) throw new Problem('logo_too_large');
 
   await db.run(sql`

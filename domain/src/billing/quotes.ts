@@ -57,6 +57,9 @@ export type QuoteSummary = z.infer<typeof quoteSummary>;
 const quote = quoteSummary.extend({
   lines: z.array(line),
   notes: z.string().nullable(),
+  /** From the request that it answers, for the job that it becomes. */
+  requestFlight: z.string().nullable(),
+  requestNotes: z.string().nullable(),
   clientEmail: z.string().nullable(),
   clientPaymentMethod: officeJob.shape.paymentMethod,
 });

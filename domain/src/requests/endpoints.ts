@@ -5,7 +5,7 @@ import { search } from '../core/fields';
 import { bookingRequest, corrections, pastedText, rejection, requestJob, requestSummary, tray } from './schemas';
 import { mailboxForm, requestSources } from './sources';
 
-const reads = { access: 'office', topics: ['requests', 'jobs', 'registries'] } as const;
+const reads = { access: 'office', topics: ['requests', 'jobs', 'registries', 'billing'] } as const;
 const writes = { access: 'office', topics: ['requests'] } as const;
 const forOwners = { access: 'owner', topics: ['requests'] } as const;
 

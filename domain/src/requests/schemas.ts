@@ -54,6 +54,8 @@ export const bookingRequest = z.object({
   duplicate: z.boolean(),
   /** A later change or cancellation from the same sender, which is best read first. */
   followUpId: z.string().nullable(),
+  /** The latest quote that was written for it. */
+  quoteId: z.string().nullable(),
   opened: z.boolean(),
   rejectReason: z.string().nullable(),
   reply: z.enum(['queued', 'delayed', 'sent', 'failed']).nullable(),

@@ -55,6 +55,7 @@ async function findRequests(db: Db, caller: Caller, chosen: Sql, rawText: Sql): 
       ${rawText} as raw_text, r.language, r.message_id, r.thread, r.unreadable, r.parsed, r.highlights, r.notes,
       r.business_domain, client.id as client_id, client.name as client_name, r.job_id, r.return_job_id,
       r.reject_reason, ${isDuplicate} as duplicate, (${followUp}) as follow_up_id,
+      (select id from quotes where request_id = r.id order by number desc limit 1) as quote_id,
       r.opened_at is not null and not (${failureUnseen}) as opened,
       case when ${replyFailed} then 'failed' when m.status = 'queued' and m.tries > 0 then 'delayed' else m.status end as reply
     from (select * from booking_requests r where r.company_id = ${caller.companyId} ${chosen}) r

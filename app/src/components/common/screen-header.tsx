@@ -30,7 +30,7 @@ export function ScreenHeader({ title, overline, actions }: HeaderProps): ReactEl
       {!isTab && <Button round look="surface" icon="chevron-left" label={t('common.back')} onPress={goBack} />}
       <Stack gap="none" grow>
         {isTab && (
-          <Text variant="small" colour="secondary" numberOfLines={1}>
+          <Text variant="small" colour="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {overline || '\u00A0'}
           </Text>
         )}

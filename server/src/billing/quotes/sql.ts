@@ -12,8 +12,10 @@ import { lastMailing } from '../documents/mail';
 export function findQuote(db: Db, caller: Caller, id: string): Promise<Quote> {
   return db.one(sql`
     select q.*, c.name as client_name, c.email as client_email,
+      r.parsed ->> 'flight' as request_flight, r.notes as request_notes,
       coalesce(c.payment_method, 'invoice') as client_payment_method, ${lastMailing(sql`q.mail_id`)}
-    from quotes q join clients c on c.id = q.client_id where q.company_id = ${caller.companyId} and q.id = ${id}`);
+    from quotes q join clients c on c.id = q.client_id left join booking_requests r on r.id = q.request_id
+    where q.company_id = ${caller.companyId} and q.id = ${id}`);
 }
 
 /** A condition on `q`. */

@@ -39,6 +39,7 @@ function aRequest(details: Partial<BookingRequest> = {}): BookingRequest {
     returnJob: null,
     duplicate: false,
     followUpId: null,
+    quoteId: null,
     opened: false,
     rejectReason: null,
     reply: null,

@@ -34,6 +34,8 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
       pickupAddress: quote.pickupAddress ?? '',
       dropoffAddress: quote.dropoffAddress,
       passengerCount: quote.passengerCount ?? 1,
+      flightNumber: quote.requestFlight,
+      notes: quote.requestNotes,
       paymentMethod: clientPaymentMethod,
       priceCents: quotedPrice(quote, clientPaymentMethod),
       officeNotes: quoteTitle(quote, language),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { toWallTime } from '@berlina/domain/core/time';
@@ -19,8 +20,9 @@ export function Flags({ request }: { request: BookingRequest }): ReactElement {
   const t = useTranslate();
   const explain = useExplain();
   const desk = useDesk();
+  const navigation = useNavigation();
   const now = toWallTime(useNow(), useSignedIn().company.timeZone);
-  const { kind, duplicate, followUpId, unreadable, parsed } = request;
+  const { kind, duplicate, followUpId, quoteId, unreadable, parsed } = request;
   const isPast = parsed.date !== null && `${parsed.date}T${parsed.time ?? '24'}` < now;
 
   return (
@@ -38,6 +40,14 @@ export function Flags({ request }: { request: BookingRequest }): ReactElement {
       {unreadable !== null && <Banner tone="warning" message={t(`requests.unreadable.${unreadable}`)} />}
       {kind === 'booking' && returnsTooEarly(parsed) && (
         <Banner tone="warning" message={explain(new Problem('return_before_outward'))} />
+      )}
+      {quoteId !== null && (
+        <Banner
+          tone="gold"
+          icon="file-edit-outline"
+          message={t('requests.quoted')}
+          onPress={() => navigation.navigate('Quote', { quoteId })}
+        />
       )}
       {followUpId !== null && (
         <Banner tone="warning" message={t('requests.followUp')} onPress={() => desk.open(followUpId)} />

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -67,10 +67,10 @@ function QuestionPanel({
   const t = useTranslate();
   return (
     <Panel label={title} onClose={() => answer(false)}>
-      <View style={styles.question}>
+      <ScrollView contentContainerStyle={styles.question}>
         <SectionTitle title={title} />
         {message ? <Text colour="secondary">{message}</Text> : null}
-      </View>
+      </ScrollView>
       <Button tall look={destructive ? 'danger' : 'gold'} label={confirmLabel} onPress={() => answer(true)} />
       <Button label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
     </Panel>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/layout';
@@ -7,6 +7,7 @@ import { useTranslate } from '@/hooks/use-translate';
 import { Button } from './button';
 import { Row, Stack } from './layout';
 import { OverlayHost } from './overlay-host';
+import { hideFailure } from './overlays';
 import { Panel } from './panel';
 import { SectionTitle } from './section-title';
 
@@ -22,6 +23,8 @@ interface Props extends PropsWithChildren {
 /** Open for as long as it is mounted. iOS shows a second sheet only if it is rendered inside the first. */
 export function Sheet({ title, onClose, footer, fixed, children }: Props): ReactElement {
   const t = useTranslate();
+  // A failure from before would seem to be this sheet's.
+  useEffect(() => hideFailure(), []);
   return (
     <Panel label={title} onClose={onClose} tall={fixed} above={<OverlayHost />}>
       <SectionTitle title={title}>

@@ -5,7 +5,7 @@ export const entry = inBothLanguages({
     message: 'Message %{name}',
     write: 'Email %{name}',
     days: { one: '1 day', other: '%{count} days' },
-    andMore: 'and %{count} more',
+    andMore: { one: 'and one more', other: 'and %{count} more' },
     showMore: 'Show more',
     noPassengers: 'No passengers belong to this client yet.',
     jobs: {
@@ -57,7 +57,7 @@ export const entry = inBothLanguages({
     message: 'Invia un messaggio a %{name}',
     write: 'Scrivi un’email a %{name}',
     days: { one: '1 giorno', other: '%{count} giorni' },
-    andMore: 'e altri %{count}',
+    andMore: { one: 'e un altro', other: 'e altri %{count}' },
     showMore: 'Mostra altri',
     noPassengers: 'Questo cliente non ha ancora passeggeri.',
     jobs: {

@@ -156,7 +156,7 @@ export const requests = inBothLanguages({
     otherClient: 'Un altro cliente',
     chooseJob: 'Scegli il servizio',
     otherJob: 'Scegli un altro servizio',
-    searchJobs: 'Cerca riferimento, nome o indirizzo',
+    searchJobs: 'Cerca n., nome o indirizzo',
     noOpenJobs: 'Nessun servizio aperto corrisponde.',
     confirm: { booking: 'Conferma', change: 'Applica modifica', cancellation: 'Annulla servizio', other: 'Conferma' },
     confirmed: {

@@ -84,6 +84,7 @@ export function InvoicesTab({ tabs }: { tabs: ReactElement }): ReactElement {
   return (
     <DocumentList
       query={usePagedReply(listInvoices, { query: { q, show } })}
+      asked={`${show} ${q}`}
       Card={InvoiceCard}
       Detail={InvoiceDetail}
       onOpen={(invoiceId) => navigate('Invoice', { invoiceId })}

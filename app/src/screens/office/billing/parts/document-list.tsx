@@ -16,6 +16,8 @@ export interface DetailProps {
 
 interface Props<Item> extends PropsWithChildren {
   query: PagedQuery<Item>;
+  /** Names the search and the filter. When they change, their newest result shows beside the list. */
+  asked: string;
   Card: ComponentType<ListedProps<Item>>;
   Detail: ComponentType<DetailProps>;
   /** On a phone, where the detail is a screen of its own. */
@@ -26,10 +28,15 @@ interface Props<Item> extends PropsWithChildren {
 
 /** Quotes or invoices under its children. A wide screen shows one beside the list: at first, the newest. */
 export function DocumentList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { Card, Detail, onOpen, children, ...list } = props;
+  const { Card, Detail, onOpen, asked, children, ...list } = props;
   const isWide = useWide();
   const [chosenId, setChosenId] = useState<string>();
   const [goneId, setGoneId] = useState<string>();
+  const [answered, setAnswered] = useState(asked);
+  if (answered !== asked && !list.query.isOfEarlierSearch) {
+    setAnswered(asked);
+    setChosenId(goneId);
+  }
   const newest = list.query.data?.find(({ id }) => id !== goneId);
   if (newest && chosenId === goneId) setChosenId(newest.id);
 

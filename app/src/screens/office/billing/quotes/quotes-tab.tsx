@@ -26,6 +26,7 @@ export function QuotesTab({ tabs, add }: { tabs: ReactElement; add: Action }): R
   return (
     <DocumentList
       query={usePagedReply(listQuotes, { query: { q } })}
+      asked={q}
       Card={QuoteCard}
       Detail={QuoteDetail}
       onOpen={(quoteId) => navigation.navigate('Quote', { quoteId })}

@@ -26,6 +26,10 @@ describe('dates, in a message of Wednesday 13 January 2027', () => {
     ['A car from Via Maggio 15', { date: null, pickup: 'Via Maggio 15' }],
     ['Please answer by 20 January. We need a car on 2 February.', { date: '2027-02-02' }],
     ['We come in March, and need a car on the 9th', { date: '2027-03-09' }],
+    ['Friday 07.10 from Via Po 2', { date: '2027-01-15', time: '07:10' }],
+    ['We leave on 3 March and land at Linate at 00:25 on 4 March', { date: '2027-03-04' }],
+    ['Message: a car on 4 May at 9am\n\nDate: 13/01/2027\nTime: 09:58', { date: '2027-05-04', time: '09:00' }],
+    ['Date: 13/01/2027\nTime: 18:00\nPickup: Via Po 2\nNotes: I reach Tokyo on 14 January', { date: '2027-01-13' }],
     ['Ordine n. 41 del 13/01/27\n\nAuto per sab 6 feb', { date: '2027-02-06' }],
     ['We fly on 3 March and land at Linate the next morning at 7:05', { date: '2027-03-04', time: '07:05' }],
   ]);
@@ -62,6 +66,17 @@ describe('what is in doubt stays blank', () => {
     ['Saremo 3 o 4 persone', { passengers: null }],
     ['Collect us from our hotel in Rome', { pickup: null }],
     ['Pickup: to be confirmed', { pickup: null }],
+    ['Un van una domenica di novembre', { date: null }],
+    ['The wedding is on 12 June. We need a car the day before at 3pm.', { date: null, time: '15:00' }],
+    ['Sabato notte alle 2.30 da Via Po 2', { date: null, time: '02:30' }],
+    ['Da Via Po 2 a Linate, devo essere in aeroporto alle 9.30', { time: null }],
+    ['From Via Po 2 to Teatro Regio, where I speak at 18:00', { time: null }],
+    ['We land at Linate at 10:00; please come 45 minutes after landing', { time: null }],
+    ['A van from Rome to Siena', { pickup: null, dropoff: 'Siena' }],
+    ['From Via Po 2 to Linate or Malpensa', { pickup: 'Via Po 2', dropoff: null }],
+    ['We fly BA178 to London and connect to BA562', { flight: null }],
+    ['A car for 4 people, possibly 5', { passengers: null }],
+    ['Domani serve una macchina. Ci sarà anche Paolo Gatti.\n\nSaluti\nAnna Neri', { name: null }],
   ]);
 });
 
@@ -75,6 +90,12 @@ describe('places', () => {
     ],
     ['Da Via Natale Battaglia 6 a Via del Corso 12', { pickup: 'Via Natale Battaglia 6', dropoff: 'Via del Corso 12' }],
     ['Collect me at Piazza Leonardo da Vinci 32, La Spezia', { pickup: 'Piazza Leonardo da Vinci 32, La Spezia' }],
+    ['Da Via Po 2, passando da Via Roma 5, fino a Malpensa', { pickup: 'Via Po 2', dropoff: 'Malpensa' }],
+    [
+      'Da Corso Umberto I 24 a Marina di Loano, pontile 3',
+      { pickup: 'Corso Umberto I 24', dropoff: 'Marina di Loano, pontile 3' },
+    ],
+    ['Biglietto\nPartenza: Roma Termini 13:27\nArrivo: Salerno 15:42', { pickup: 'Salerno', time: '15:42' }],
     ['From\tTo\nHotel Aurora\tLinate', { pickup: 'Hotel Aurora', dropoff: 'Linate' }],
     ['Partenza: Corso Italia 9, Lecce\nArrivo: Otranto', { pickup: 'Corso Italia 9, Lecce', dropoff: 'Otranto' }],
   ]);
@@ -91,6 +112,9 @@ describe('people', () => {
     ['My three brothers and I need a van', { passengers: 4 }],
     ['Passengers: Ann Lee, Tom Lee', { passengers: 2, name: 'Ann Lee' }],
     ['Il tenore Pavel Novak atterra domani.\n\nSaluti\nAnna Neri', { name: 'Pavel Novak' }],
+    ['Our dean, Ruth Kaye, is here. She needs a car.\n\nRegards,\nAnn Lee', { name: 'Ruth Kaye' }],
+    ['My friend Susan Clark recommended you. I need a car.\n\nRegards,\nAnn Lee', { name: 'Ann Lee' }],
+    ['A car for Ms Ann Lee KC', { name: 'Ann Lee' }],
     ['Transfer per Baia Verde alle 9', { name: null }],
     ['Our host is on 347 1234567, we are on +44 7400 123456', { phone: '+447400123456' }],
     ['Auto per il dott. Ferri Giorgio, cell. 347 1234567', { name: 'Giorgio Ferri', phone: '+393471234567' }],
@@ -125,6 +149,7 @@ test.each([
   ['Please disregard my request for the 20th', 'cancellation'],
   ['On Friday we go to Hotel Aurora rather than Asti. Same flight.', 'change'],
   ['Ho cambiato numero. Mi serve una macchina venerdì alle 9 da Via Po 2 a Caselle.', 'booking'],
+  ['Same as last time, please', 'booking'],
   ['In allegato la fattura di dicembre', 'other'],
 ])('%j is of the kind %s', (text, kind) => {
   expect(read(text).kind).toBe(kind);

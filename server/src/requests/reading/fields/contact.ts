@@ -12,14 +12,23 @@ const THE_TRAVELLERS = wordIn(anyOf`${TRAVELLER}, his, her, their, suo, loro`);
 const A_THIRD_PARTYS = pattern`\b${THIRD_PARTY}\b[^\d,]{0,25}$`;
 const NOT_IN_TEXT = { start: 0, end: 0 };
 
+function isTravellers({ folded }: Scan, phone: Found<string>): boolean {
+  return THE_TRAVELLERS.test(before(folded, phone));
+}
+
 function readPhone(source: Scan): Found<string> | undefined {
   const phones = source.phones.filter(
     (phone) => fieldAt(source, phone)?.label !== 'unrelated' && !A_THIRD_PARTYS.test(before(source.folded, phone)),
   );
   const labelled = phones.filter((phone) => fieldAt(source, phone));
-  const isTravellers = (phone: Found<string>): boolean => THE_TRAVELLERS.test(before(source.folded, phone));
-  const likeliest = preferred(labelled.filter(isTravellers), labelled, phones.filter(isTravellers), phones);
-  const samePersons = likeliest.some(isTravellers) ? likeliest : [...likeliest, ...phones];
+  const travellers = phones.filter((phone) => isTravellers(source, phone));
+  const likeliest = preferred(
+    labelled.filter((phone) => travellers.includes(phone)),
+    labelled,
+    travellers,
+    phones,
+  );
+  const samePersons = likeliest.some((phone) => travellers.includes(phone)) ? likeliest : [...likeliest, ...phones];
   return samePersons.find((phone) => phone.isMobile) ?? likeliest[0];
 }
 
@@ -41,13 +50,22 @@ export function readContact(
   // When a person's message is passed on, it is that person who travels.
   const passedOn = parts.filter((part) => part.origin === 'forwarded' && !part.body.isTicket && writerName(part));
   const writers = [...passedOn.reverse(), ...parts];
-  const writer = writers.map(writerName).find(Boolean) ?? null;
-  const traveller = firstAnswer(sources, (source) => readTravellerName(source, places));
+  const names = writers.flatMap((part) => writerName(part) ?? []);
+  const taken = { places, writers: names.map(({ value }) => value) };
+  const told = sources.map((source) => ({ ...source, traveller: readTravellerName(source, taken) }));
+  const traveller = firstAnswer(told, (source) => source.traveller);
+  const [writer = null] = names;
+  const isWriter = traveller
+    ? writer?.value.split(' ').includes(traveller.value)
+    : told.every((source) => source.traveller === undefined);
+
+  const givesTravellers = sources.filter((source) => source.phones.some((phone) => isTravellers(source, phone)));
+  const ownWords = isWriter ? passedOn.slice(0, 1).flatMap((part) => [part.body, part.signature]) : [];
   return {
-    name:
-      !traveller || (writer && !isFullName(traveller.value) && writer.value.split(' ').includes(traveller.value))
-        ? writer
-        : traveller,
-    phone: firstAnswer([...sources, ...writers.map((part) => part.signature)], readPhone),
+    name: isWriter ? writer : traveller,
+    phone: firstAnswer(
+      [...givesTravellers, ...ownWords, ...sources, ...writers.map((part) => part.signature)],
+      readPhone,
+    ),
   };
 }

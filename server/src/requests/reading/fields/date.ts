@@ -4,15 +4,18 @@ import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
 import { type DateMention, weekdayOf } from '../mentions/dates';
 import type { Scan } from '../mentions/scan';
 import { after, before, cuesBefore, isWithin, paragraphAround, sentenceAround } from '../mentions/surroundings';
-import { pattern, type Span, wordIn } from '../patterns';
-import { NEXT_DAY, OPEN_DAY } from '../vocabulary/calendar';
+import { anyOf, pattern, type Span, wordIn } from '../patterns';
+import { NEXT_DAY, OPEN_DAY, PREVIOUS_DAY } from '../vocabulary/calendar';
 import { isInDoubt } from './doubt';
 
 const RANGE_START =
-  /(?:\b(?:from|dal|dall')(?: the)? ?(?:§{3,30}|\d\d?(?:st|nd|rd|th)?) (?:to|through|al|all')(?: the)? ?|(?<![\d:.])\d\d?-)$/;
+  /(?:\b(?:from|dal|dall')(?: the)? ?(?:§{3,30}|\d\d?(?:st|nd|rd|th|\.)?) (?:to|through|al|all')(?: the)? ?|(?<![\d:.])\d\d?-)$/;
 const NEARBY_DAYS = 10;
 const ON_NEXT_DAY = wordIn(NEXT_DAY);
+const ON_PREVIOUS_DAY = wordIn(PREVIOUS_DAY);
+const ON_ANOTHER_DAY = wordIn(anyOf`${PREVIOUS_DAY}, ${NEXT_DAY}`);
 const THEN_NEXT_DAY = pattern`^ (?:the|del|della|il|la) ${NEXT_DAY}`;
+const TIME_TO_DATE = /^ (?:(?:on|of|di|del|the) ){0,2}$/;
 const DAY_IS_OPEN = wordIn(OPEN_DAY);
 
 /** "The 9th", said of a fair on 12 March, is 9 March and not the coming 9th. */
@@ -49,10 +52,16 @@ function forTheCar({ folded }: Scan, dates: DateMention[]): DateMention[] {
   return preferred(besidesEvents.filter(asksForCar), dates.filter(asksForCar), besidesEvents);
 }
 
-/** The last date before the time, or the day after it in "we leave on 3 March and land the next morning at 7". */
-function dayLeadingTo({ folded }: Scan, time: Span, dates: DateMention[]): DateMention[] {
+/**
+ * The date in "at 7 on 4 March", or else the last one before the time, which is a day short in "we leave on 3 March and
+ * land the next morning at 7".
+ */
+function dayOfTime({ folded }: Scan, time: Span, dates: DateMention[]): DateMention[] {
+  const attached = dates.find(({ start }) => start > time.end && TIME_TO_DATE.test(folded.slice(time.end, start)));
+  if (attached) return [attached];
   const date = dates.findLast(({ start }) => start < time.start);
   if (!date) return [];
+  if (ON_PREVIOUS_DAY.test(folded.slice(date.end, time.start))) return [{ ...date, value: null }];
   const isDayBefore = ON_NEXT_DAY.test(folded.slice(date.end, time.start)) || THEN_NEXT_DAY.test(after(folded, time));
   return [date.value && isDayBefore ? { ...date, value: shiftDay(date.value, 1) } : date];
 }
@@ -73,11 +82,13 @@ export function readDate(
   };
   const withTime = near(sentenceAround);
   const labelled = dates.filter((date) => fieldAt(source, date));
-  if (withTime.length + labelled.length === 0 && DAY_IS_OPEN.test(source.folded)) return null;
+  const isOpen =
+    DAY_IS_OPEN.test(source.folded) || (time && dates.length > 0 && ON_ANOTHER_DAY.test(before(source.folded, time)));
+  if (withTime.length + labelled.length === 0 && isOpen) return null;
   return agreed(
     preferred(
-      time ? dayLeadingTo(source, time, withTime) : [],
-      withTime.slice(0, 1),
+      time ? dayOfTime(source, time, withTime) : [],
+      withTime,
       preferred(forTheCar(source, labelled), labelled).slice(0, 1),
       forTheCar(source, near(paragraphAround)),
       forTheCar(source, dates),

@@ -15,6 +15,7 @@ const CHANGES = wordIn(intents.CHANGES);
 const CHANGE_SUBJECT = wordIn(intents.CHANGE_SUBJECT);
 const CONTRASTS = wordIn(intents.CONTRASTS);
 const ALREADY_BOOKED = wordIn(intents.ALREADY_BOOKED);
+const HAS_A_BOOKING = wordIn(intents.HAS_A_BOOKING);
 const REPLACES = wordIn(intents.REPLACES);
 const REST_UNCHANGED = wordIn(intents.REST_UNCHANGED);
 const SUPPOSING = wordIn(intents.SUPPOSING);
@@ -87,7 +88,7 @@ function isAutomatic({ automation, sender }: Message, thread: Thread, { isForm, 
 /** "At 10 instead" changes a booking, but a whole new trip may also be wanted "instead of the train". */
 function impliesChange({ words, isReply, trip }: Evidence): boolean {
   if (!CONTRASTS.test(words)) return false;
-  if (isReply || (REPLACES.test(words) && REST_UNCHANGED.test(words))) return true;
+  if (isReply || (REPLACES.test(words) && (REST_UNCHANGED.test(words) || HAS_A_BOOKING.test(words)))) return true;
   if (trip.pickup && trip.dropoff) return false;
   return ALREADY_BOOKED.test(words) || !(trip.pickup ?? trip.dropoff);
 }
@@ -105,29 +106,29 @@ function isOfficeMatter({ trip, words, ownSubject, details, asks, goesSomewhere,
   const saysWhoTravels = Boolean(trip.passengers ?? trip.flight);
   if (SUPPLIERS_MATTER.test(words) && !saysWhoTravels && !asks) return true;
   if (OFFICE_MATTER.test(ownSubject) && !saysWhoTravels && !ORDERS.test(words)) return true;
-  if (asks && (isComingTrip || (goesSomewhere && details >= 3))) return false;
-  // A full booking may well mention its invoice, so only its subject can speak against it.
-  return OFFICE_MATTER.test(isComingTrip && details >= 4 ? ownSubject : words) && details < 5;
+  // A booking may well mention its invoice, so the word counts only where no trip is in sight.
+  const mayBeTrip = asks && (isComingTrip || (goesSomewhere && details >= 3));
+  return OFFICE_MATTER.test(words) && !mayBeTrip && details < 4 && !ASKS_FOR_A_CAR.test(words);
 }
 
-function onlyThanks({ isReply, words, asks }: Evidence): boolean {
-  return isReply && THANKING.test(words) && !asks && !ACCEPTS.test(words) && !/[\d?]/.test(words);
+/** Thanks for a quote may be a yes. */
+function onlyThanks({ isReply, words, asks, namesDay }: Evidence, subject: string): boolean {
+  const mayOrder = asks || namesDay || ASKS.test(subject) || ACCEPTS.test(words) || /[\d?]/.test(words);
+  return isReply && THANKING.test(words) && !mayOrder;
 }
 
-/** In doubt it is a booking, since one that lands under "Other" may be seen too late. */
+/** "Other" needs a sign that the message is no booking, since one that lands there may be seen too late. */
 export function readKind(message: Message, thread: Thread, trip: ParsedRequest): RequestKind {
   const evidence = evidenceOf(thread, trip);
-  const { words, details, asks, isComingTrip, namesDay } = evidence;
+  const { words, asks, isComingTrip, namesDay } = evidence;
   const subject = thread.subject.folded;
 
   if (isAutomatic(message, thread, evidence)) return 'other';
   if (states(CANCELS, words) || CANCELLATION_SUBJECT.test(subject)) return 'cancellation';
   if (isChange(evidence)) return 'change';
   if (evidence.isForm) return 'booking';
-  if (isOfficeMatter(evidence) || onlyThanks(evidence)) return 'other';
+  if (isOfficeMatter(evidence) || onlyThanks(evidence, subject)) return 'other';
 
   const answersConfirmation = thread.isReply && CONFIRMATION.test(subject);
-  if (answersConfirmation && !(isComingTrip && (namesDay || asks))) return 'change';
-  const signs = details + Number(asks) + Number(ABOUT_A_TRIP.test(words));
-  return signs >= 2 ? 'booking' : 'other';
+  return answersConfirmation && !(isComingTrip && (namesDay || asks)) ? 'change' : 'booking';
 }

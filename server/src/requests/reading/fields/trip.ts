@@ -1,9 +1,11 @@
-import { firstAnswer, type Found } from '../message/passage';
+import { type Answer, firstAnswer, type Found } from '../message/passage';
 import { onFirstLeg, type Scan } from '../mentions/scan';
+import { sentenceAround } from '../mentions/surroundings';
 import type { TimeMention } from '../mentions/times';
-import { pattern } from '../patterns';
-import { LATE_DAY } from '../vocabulary/calendar';
+import { anyOf, pattern, wordIn } from '../patterns';
+import { LATE_DAY, MIDNIGHT, NIGHT } from '../vocabulary/calendar';
 import { readDate } from './date';
+import { readFlight } from './flight';
 import { readPassengers } from './passengers/read-passengers';
 import { readReturn } from './return-trip';
 import { readRoute } from './route/read-route';
@@ -15,12 +17,21 @@ type Trip = Record<TextField, Found<string> | null> & { passengers: Found<number
 
 /** "Tonight" in the subject settles a "7.30" in the body. */
 const SAID_OF_LATE_DAY = pattern`^(?:[a-z]{4,9} )?(?<part>${LATE_DAY}|night)\b`;
+const AT_NIGHT = wordIn(anyOf`(?<!di )${NIGHT}, ${MIDNIGHT}, tonight, stasera`);
+const END_OF_EVENING = '03:30';
 
 function lateDayPartIn(scans: Scan[]): string | undefined {
   return scans
     .flatMap((source) => onFirstLeg(source, source.dates).map(({ start, end }) => source.folded.slice(start, end + 12)))
     .map((words) => SAID_OF_LATE_DAY.exec(words)?.groups?.part)
     .find(Boolean);
+}
+
+/** "Saturday night at 2" is Sunday to a calendar, and the writer may or may not have allowed for that. */
+function isPastMidnight({ folded }: Scan, time: Answer<string>): boolean {
+  if (!time || time.value >= END_OF_EVENING) return false;
+  const { start, end } = sentenceAround(folded, time);
+  return AT_NIGHT.test(folded.slice(start, end));
 }
 
 /** Each field comes from the first of the sources that speaks of it. */
@@ -41,7 +52,9 @@ function readLegs(scans: Scan[]): Trip {
   }));
   const time = firstAnswer(sources, (source) => source.time);
   const known = scans.flatMap((source) => onFirstLeg(source, source.dates));
-  const date = firstAnswer(sources, (source) => readDate(source, onFirstLeg(source, source.dates), source.time, known));
+  const date = firstAnswer(sources, (source) =>
+    isPastMidnight(source, source.time) ? null : readDate(source, onFirstLeg(source, source.dates), source.time, known),
+  );
   const returns = scans.map((source) => ({
     ...source,
     back: readReturn(source, { ...ends, date: date?.value, time: time?.value }),
@@ -52,7 +65,7 @@ function readLegs(scans: Scan[]): Trip {
     pickup,
     dropoff,
     passengers: firstAnswer(scans, readPassengers),
-    flight: firstAnswer(scans, (source) => onFirstLeg(source, source.flights)[0]),
+    flight: firstAnswer(scans, readFlight),
     returnDate: firstAnswer(returns, ({ back }) => back.date),
     returnTime: firstAnswer(returns, ({ back }) => back.time),
   };

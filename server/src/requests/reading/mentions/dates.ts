@@ -32,7 +32,7 @@ const FORMS = Object.values({
   '4 May': pattern`${START}${DAY}(?:\.? |-| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
   'May 4': pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
   '4/5': pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
-  'il 4.05': pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the|(?<!\d )am) ${DAY}[.-](?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
+  'il 4.05': pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the|(?<!\d )am) ${DAY}(?<likeTime>[.-])(?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
   'on 4.5.': pattern`\b(?:${WEEKDAY},?|on|on the|am) ${DAY}\.(?<month>[1-9])\.(?!\d)`,
   'Tuesday 4': pattern`\b${WEEKDAY},? (?:(?:${MORNING}|${LATE_DAY}|prossimo) )?\(?(?:the )?${DAY}${NOT_A_COUNT}`,
   'the 4th': pattern`\b(?:il |del |(?:del)?l'|giorno |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
@@ -47,6 +47,8 @@ const NEAR_DAY_NAMES = NEAR_DAYS.map(exactly);
 const LONE_MONTH = pattern`(?<!\b(?:was|were|drove|took|did|as|like|come(?= a)|stat[oaie])\b.{0,30})\b(?:in|ad?|this|next|\d\d?-\d\d?) (?<monthName>${MONTH})\b(?<=[a-z]{4}|in may)`;
 const IN_NEXT_WEEK = wordIn(NEXT_WEEK);
 const NOT_COMING = pattern`\b${PAST} §|§ (?:scors|passat)[oa]`;
+/** "A Sunday in November", "the Friday after Easter". */
+const SOME_SUCH_DAY = pattern`\b(?:una?|one|some|first|second|third|following|(?:prim|second|terz|ultim)[oa]|week on) §|§ (?:(?:in|of|di|ad?) ${MONTH}|week|after (?:next|easter|that|the \d)|before|successiv[oa]|dopo pasqua|in \w{1,5} weeks|[tf]ra \w{1,7} settimane)\b`;
 /** A day without a year that has just gone by is a slip or a past trip, not next year's. */
 const MAX_DAYS_AHEAD = 320;
 
@@ -81,6 +83,7 @@ function calendarDay({ groups }: Match, today: string): string | null {
 }
 
 function comingWeekday(weekday: number, today: string, sentence: string): string | null {
+  if (SOME_SUCH_DAY.test(sentence)) return null;
   if (IN_NEXT_WEEK.test(sentence)) return weekOf(shiftDay(today, 7)).find((day) => weekdayOf(day) === weekday) ?? null;
   const ahead = (weekday - weekdayOf(today) + 7) % 7;
   if (ahead === 0) return /next §|prossim[oa] §|§ prossim/.test(sentence) ? shiftDay(today, 7) : null;
@@ -103,6 +106,9 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
   if (day) {
     const date = calendarDay(match, today);
     const contradictsItself = date && weekdayName && weekdayOf(date) !== weekday;
+    // "Friday 07.10" gives the time, unless 7 October is a Friday.
+    if (weekdayName && match.groups.likeTime && (!date || contradictsItself))
+      return mentionOf({ ...match, end: start + weekdayName.length, groups: { weekday: weekdayName } }, folded, today);
     const value = contradictsItself ? null : date;
     if (month ?? monthName) return [{ start, end, form: 'full', value }];
     return [{ start, end, form: 'day', value, day: Number(day), weekday: weekdayName ? weekday : undefined }];

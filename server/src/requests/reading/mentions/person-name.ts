@@ -20,8 +20,12 @@ const NEVER_A_NAME = exactly(
   anyOf`${TITLE}, ${PEOPLE}, ${ADULTS}, ${NUMBER_WORD}, and, with, con, the, tel, cell, mob, via, tbc, tba, just, only, solo, same, yes`,
 );
 const NO_PERSON = wordIn(
-  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^(?:il|the|san|santa), ^${FAREWELL}, ${AIRPORT}, freccia[a-z]{0,7}, trenitalia, airways, airlines, ryanair, easyjet, airport, aeroporto, station, stazione`,
+  anyOf`(?!villa$)${ORGANISATION}, ^${STREET}, ^(?:il|the|san|santa), ^${FAREWELL}, (?=[a-z]{4})${AIRPORT}, freccia[a-z]{0,7}, trenitalia, airways, airlines, ryanair, easyjet, airport, aeroporto, station, stazione`,
 );
+
+/** The letters of a rank or a degree: "DI Hans Gruber", "Ann Lee KC". */
+const WITH_LETTERS =
+  /^(?:[A-Z]{2,3} )?((?:\p{Lu}\p{Ll}[\p{L}'’-]{0,30} ){1,3}\p{Lu}\p{Ll}[\p{L}'’-]{0,30})(?: [A-Z]{2,3})?$/u;
 
 function capitalised(name: string): string {
   return name.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (initial) => initial.toUpperCase());
@@ -62,7 +66,7 @@ export function personNameAt(text: string, from: number, isKnownName = false): F
   }
   const name = text.slice(start, end);
   if (!/^\p{Lu}|^v[ao]n /u.test(name) || NO_PERSON.test(foldInPlace(name))) return undefined;
-  return { start, end, value: givenNameFirst(name.replace(/\p{Lu}{2,30}/gu, capitalised)) };
+  return { start, end, value: givenNameFirst(name.replace(WITH_LETTERS, '$1').replace(/\p{Lu}{2,30}/gu, capitalised)) };
 }
 
 /** A name that fills the text, however it is typed: "ROSSI, MARIO", "mario rossi", "Mario Rossi | Acme". */

@@ -1,7 +1,18 @@
 import { anyOf, exactly, pattern } from '../patterns';
 import { MONTH } from '../vocabulary/calendar';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
-import { AT, HUB, LINKED_NAME, PREMISES, STREET, STREET_SUFFIX, TO, TRAILING_VENUE } from '../vocabulary/places';
+import {
+  AT,
+  DOOR,
+  HUB,
+  LINKED_NAME,
+  LODGING,
+  PREMISES,
+  STREET,
+  STREET_SUFFIX,
+  TO,
+  TRAILING_VENUE,
+} from '../vocabulary/places';
 import { TOWN, TOWN_PREFIX } from '../vocabulary/towns';
 import { isAmong, type Word, wordsFrom } from './place-words';
 
@@ -10,6 +21,8 @@ export interface PlaceName {
   /** A street, a venue or an airport, where a bare name could also be a person's or a firm's. */
   isCertain: boolean;
   isTown: boolean;
+  /** The name seems to go on, in words that can't be told from the rest of the sentence. */
+  isCutShort: boolean;
 }
 
 /** What the words taken so far amount to. */
@@ -32,10 +45,14 @@ const LINKED = pattern`^${LINKED_NAME}\b`;
 const NAMES_NOTHING = exactly(anyOf`${PREMISES}, ${MONTH}, t[1-5]`);
 const FOLLOWS_ITS_NAME = exactly(TRAILING_VENUE);
 const A_HUB = exactly(HUB);
+const OPENS_ADDRESS = pattern`^(?:${STREET}|${LODGING}) `;
 const A_TOWN = exactly(TOWN);
 const OPENS_TOWN = exactly(TOWN_PREFIX);
 const ARTICLE = /^(?:il|lo|la|le|i|l'|the)$/;
 const CAPITALISED_ARTICLE = /^(?!I )\p{Lu}\p{Ll}{0,2}[ '’]\p{Lu}/u;
+const GOES_ON = /^(?: \p{Lu}[\p{L}'’]{0,20}| d['’]\p{L}{2,20}){1,3},? \d{1,3}[,.](?!\d)/u;
+/** "Berth 14", "Ingresso Nord": where in a large place. */
+const NAMED_DOOR = pattern`^(?:${DOOR}|ingresso|entrance|berth|banchina|pontile|padiglione|pavilion|hall) `;
 const POSTCODE = /^\d{5}$/;
 
 function soFar(words: Word[], last: Word): SoFar {
@@ -48,8 +65,7 @@ function soFar(words: Word[], last: Word): SoFar {
     words,
     last,
     hasStreet: words.some((word) => word.kind === 'street'),
-    isHub:
-      words[0]?.folded !== 'hotel' && !isAmong(words[0], 'street') && words.some((word) => A_HUB.test(word.folded)),
+    isHub: !OPENS_ADDRESS.test(words[0]?.rest ?? '') && words.some((word) => A_HUB.test(word.folded)),
     isUnnamed: words.every((word) => word.kind === 'venue'),
     awaitsName: isAmong(head, 'street') || isLeadingVenue,
   };
@@ -82,6 +98,7 @@ function afterComma({ last, hasStreet, isHub, isUnnamed }: SoFar, [, next, third
   if (!next || isUnnamed) return 0;
   const awaitsNumber = hasStreet && last.kind !== 'number';
   if (next.kind === 'number') return !COUNT.test(next.rest) && (POSTCODE.test(next.folded) || awaitsNumber) ? 2 : 0;
+  if (NAMED_DOOR.test(next.rest) && isAmong(third, 'name', 'number')) return 3;
   if (isHub && !hasStreet) return /^(?:terminal|t\d|molo)$/.test(next.folded) ? 2 : 0;
   if (next.isCapitalised && /^(?:la|le|l')$/.test(next.folded) && isAmong(third, 'name')) return 3;
   if (next.kind === 'name' || (next.isCapitalised && OPENS_TOWN.test(next.folded))) return 2;
@@ -105,6 +122,7 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
   const place = soFar(taken, last);
 
   if (DESCRIBES_VENUE.test(word.rest) && isAmong(next, 'venue')) return 2;
+  if (NAMED_DOOR.test(word.rest) && !place.isHub && !place.isUnnamed && isAmong(next, 'name')) return 2;
   switch (word.kind) {
     case 'name':
       return 1;
@@ -114,6 +132,7 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
     case 'street':
       return isAmong(next, 'name', 'hub', 'link', 'unknown', 'number') ? 1 : 0;
     case 'unknown':
+      if (ARTICLE.test(word.folded) && !isAmong(next, 'name', 'hub', 'unknown', 'venue', 'street')) return 0;
       return place.awaitsName && taken.slice(-3).some((each) => isAmong(each, 'street', 'venue')) ? 1 : 0;
     case 'link':
       return link(place, coming);
@@ -153,9 +172,16 @@ export function placeNameAt(
       ? word !== first && isAmong(word, 'name', 'hub', 'unknown', 'street', 'venue')
       : isAmong(word, 'name', 'hub', 'unknown') && !NAMES_NOTHING.test(word.folded);
   if (!taken.some(namesIt)) return undefined;
+  const end = taken.at(-1)?.end ?? from;
+  const isCertain = isNumbered || taken.some((word) => isAmong(word, 'street', 'venue', 'hub'));
+  // "Sarroch refinery" is not the town.
+  const describesNoun =
+    !isCertain && isAmong(words[length], 'unknown') && /^[,.\n]?$/.test(words[length + 1]?.folded ?? '');
+  const lacksItsNumber = !taken.some((word) => word.kind === 'number') && GOES_ON.test(text.slice(end, end + 80));
   return {
-    end: taken.at(-1)?.end ?? from,
+    end,
+    isCutShort: describesNoun || lacksItsNumber,
     isTown: taken.some((word) => A_TOWN.test(word.folded)),
-    isCertain: isNumbered || taken.some((word) => isAmong(word, 'street', 'venue', 'hub')),
+    isCertain,
   };
 }

@@ -21,7 +21,7 @@ const WORD = new RegExp(anyOf`
   (?:${STREET}|${VENUE}|${KNOWN_HUB})(?![a-z']),
   (?:st|ss|[a-z])\.(?= ?[a-z]),
   (?:d|l|de|un|[a-z]{1,2}ll)',
-  \d{1,5}(?:/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?,
+  \d{1,5}(?:°|/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?,
   [a-zß-ž][a-zß-ž\d]{0,30}(?:['-][a-z]{1,20}){0,3}'?,
   [^ ]`);
 const TRIP_WORD = anyOf`${CUES.collect}, ${CUES.carry}, ${CUES.arrive}, ${CUES.leave}, ${CUES.carrier}, ${CUES.stay}`;
@@ -30,7 +30,7 @@ const KINDS = [
   ['street', exactly(STREET)],
   ['venue', exactly(VENUE)],
   ['hub', exactly(anyOf`${KNOWN_HUB}, t[1-5]`)],
-  ['name', exactly(TOWN)],
+  ['name', exactly(anyOf`${TOWN}, \d{1,3}°`)],
   ['link', exactly(NAME_LINK)],
   ['number', /^\d{1,5}(?:\/?[a-z]|\/\d{1,3})?$/],
   ['plain', exactly(PLAIN)],
@@ -38,6 +38,8 @@ const KINDS = [
 const AFTER_STREET = pattern`^${STREET} (?:${NAME_LINK} ?)?$`;
 const AFTER_LODGING = /^(?:(?:hotel|resort|villa|ristorante|agriturismo) ){1,2}$/;
 const WRITTEN_AS_NAME = /^\p{Lu}(?:\p{Ll}{3}|\p{Ll}{1,2} \p{Lu})/u;
+/** The ordinal of "Corso Umberto I 24", and the district of Rome. */
+const NAME_IN_CAPITALS = /^(?:I,? (?:\d|d['’e]\b|Maggio)|EUR\b(?! ?\d))/;
 const PREPOSITION = exactly(anyOf`${TO}, ${AT}`);
 const ABOUT_LODGING = exactly(anyOf`${TRIP_WORD}, ${CUES.vehicle}, booking, reservation, lobby`);
 
@@ -56,6 +58,7 @@ export function wordsFrom(text: string, visible: string, from: number): Word[] {
     const listed = KINDS.find(([, words]) => words.test(folded))?.[0];
     const isName =
       !listed ||
+      NAME_IN_CAPITALS.test(text.slice(from + start, from + end + 12)) ||
       (listed === 'street' && stretch.endsWith('hotel ', start)) ||
       (listed === 'plain' && opensName(stretch.slice(0, start), folded, written));
     const kind = isCapitalised && isName ? 'name' : (listed ?? 'unknown');

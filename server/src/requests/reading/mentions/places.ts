@@ -9,7 +9,8 @@ import {
   DOOR,
   FROM,
   HUB,
-  KNOWN_HUB,
+  LODGING,
+  PLACE_WORD,
   PREMISES,
   STREET,
   STREET_SUFFIX,
@@ -33,16 +34,16 @@ const LEADS = ['from', 'to', 'at', 'arrow', 'dash', 'cue'] as const;
 const AT_ITS_DOOR = String.raw`(?:(?:the )?(?:main )?${DOOR}(?: \d\d?,| of| at| di| del| della| dell') ?)?`;
 const ON_THE_WAY = String.raw`${AT_ITS_DOOR}(?:${ARTICLE} ?){0,2}(?:(?:(?:${TOWN}|main|head|front|new) )?(?<premises>${PREMISES})(?: ${ARTICLE})?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
 const LEAD = pattern`(?:\b(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: (?:point|address|location))?(?: is| would be| will be| e| sara| sarebbe)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
-const LISTED_START = pattern`^(?:\d|(?:${STREET}|${VENUE}|${KNOWN_HUB}|${TOWN})(?![a-z]))`;
+const LISTED_START = pattern`^(?:\d|${PLACE_WORD}(?![a-z]))`;
 /** A sentence's first word has a capital letter without being a name. */
-const WORD_BEFORE_ADDRESS = pattern`^(?!(?:${TOWN}|${STREET}|${VENUE}) )[a-z]{2,20},? ${STREET} `;
+const WORD_BEFORE_ADDRESS = pattern`^(?!(?:${TOWN}|${STREET}|${VENUE}) )[a-z]{2,20}(?:,| in| at)? ${STREET} `;
 const UNLISTED_TOWN = pattern`(?<=\bda )(?!${PREMISES} )[a-z]{4,20} ${STREET} `;
-/** A person's role, a door of some place, or "porto" as a verb. */
-const NO_PLACE = pattern`^(?:${TRAVELLER}|${DOOR}|(?=porto )${CUES.carry})\b`;
+/** A person's role, a door of some place, "the plant at" an address, or "porto" as a verb. */
+const NO_PLACE = pattern`^(?:${TRAVELLER}|${DOOR}|${PREMISES} (?:at|in|on|di) ${STREET}|(?=porto )${CUES.carry})\b`;
 /** "Our Milan office in Via Dante". */
 const DESCRIBES_ADDRESS = pattern`^ ${PREMISES}(?:,| in| at| on)? \(?${STREET} `;
 const A_HUB = wordIn(HUB);
-const AN_ADDRESS = pattern`^(?:${STREET}|porto (?:cervo|rotondo|ercole|venere)) |\bhotel\b`;
+const AN_ADDRESS = pattern`^(?:${STREET}|${LODGING}|porto (?:cervo|rotondo|ercole|venere)) |\bhotel\b`;
 const A_STREET_OR_VENUE = wordIn(`(?:${STREET}|${VENUE}|(?<=\\d.{3,50})${STREET_SUFFIX})`);
 const MAX_STARTS = 250;
 

@@ -1,12 +1,9 @@
-import type { Found, Passage } from '../message/passage';
+import type { Passage } from '../message/passage';
 import { matchesOf, pattern, type Span, wordIn } from '../patterns';
 import { RETURN, SECOND_LEG } from '../vocabulary/cues';
+import { PLACE_WORD } from '../vocabulary/places';
+import type { Moments } from './asides';
 import { after, before, cuesBefore, cuesIn, isWithin, paragraphAround, sentenceAround } from './surroundings';
-
-interface Moments {
-  dates: Found<string | null>[];
-  times: Span[];
-}
 
 const RETURN_WORD = wordIn(RETURN);
 const OPENER = pattern`\b${RETURN}(?![a-z])|(?<=\n[^a-z\n]{0,4})(?<secondLeg>${SECOND_LEG})(?=[^a-z\n]{0,4}(?:\n|\d|[a-z]{3,9} \d))`;
@@ -14,6 +11,7 @@ const STARTS_LINE = /\n(?:[-•]|\d[.)])? ?$/;
 const CLAUSE_END = /,| e | and | con | with | poi | then /;
 /** Also said of a single trip that ends at home. */
 const TAKES_HOME = /^(?:riport|riaccompagn|(?:us|me|them) home|back|torn|rientrare)/;
+const A_PLACE = wordIn(PLACE_WORD);
 const MAX_OPENERS = 12;
 const MAX_HEADING = 30;
 
@@ -93,7 +91,7 @@ function listed({ folded }: Passage, { dates, times }: Moments): Span[] {
   return second ? [{ start: second.start, end: paragraphEnd(folded, entries.at(-1)?.end ?? 0) }] : [];
 }
 
-/** A sentence about a later day, once the first trip has its day and its time. */
+/** A sentence about a later day, once the first trip has its day, its time and a place. */
 function toldLater({ folded }: Passage, { dates, times }: Moments): Span[] {
   const firstTime = times.find((time) => {
     const cues = cuesBefore(folded, time);
@@ -105,7 +103,7 @@ function toldLater({ folded }: Passage, { dates, times }: Moments): Span[] {
   const { end } = sentenceAround(folded, firstTime);
   const firstDay = dates.findLast((date) => date.end <= end)?.value;
   const later = firstDay && dates.find((date) => date.start > end && date.value && date.value > firstDay);
-  return later ? [sentenceAround(folded, later)] : [];
+  return later && A_PLACE.test(folded.slice(0, later.start)) ? [sentenceAround(folded, later)] : [];
 }
 
 /** The parts of a passage that speak of the way back, or of a later trip. */

@@ -1,16 +1,17 @@
 import { rowsOf } from '../message/layout';
 import type { Line } from '../message/lines';
-import { fieldAt, type Found, type Passage, passageOf } from '../message/passage';
+import { type Found, type Passage, passageOf } from '../message/passage';
 import { anyOf, hide, matchesOf, pattern, type Span, wordIn } from '../patterns';
-import { DEADLINE, LAST_TIME, MONTH, THIS_TIME } from '../vocabulary/calendar';
+import { MONTH } from '../vocabulary/calendar';
 import { CUES, TICKET } from '../vocabulary/cues';
 import { NUMBER_WORD } from '../vocabulary/numbers';
 import { STREET } from '../vocabulary/places';
+import { withoutAsides } from './asides';
 import { type DateMention, datesIn } from './dates';
 import { flightsIn } from './flights';
 import { type PhoneMention, phonesIn } from './phones';
 import { returnStretches } from './return-stretches';
-import { after, before, isWithin } from './surroundings';
+import { isWithin } from './surroundings';
 import { type TimeMention, timesIn } from './times';
 
 /** A passage with everything in it that can be recognised by its shape. */
@@ -27,19 +28,10 @@ export interface Scan extends Passage {
 }
 
 const A_TICKET = wordIn(TICKET);
+const TIMETABLE = /\b(?:partenza|departure): [a-z][^\n]{2,40}\d\d\n(?:arrivo|arrival): [a-z][^\n]{2,40}\d\d\b/;
 const ABOUT_A_CAR = wordIn(anyOf`${CUES.vehicle}, ${CUES.collect}, ${CUES.carry}`);
 const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
 const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
-const AFTER_DEADLINE = pattern`\b${DEADLINE}:? (?:(?:the|il|le|al|alle|a|ore|le ore|alle ore) |l')?$`;
-const RECOLLECTION = pattern`^ ?${LAST_TIME}\b(?!.{0,200}\b${THIS_TIME}\b)`;
-const DATE_TO_TIME = /^,? (?:(?:at|alle|ore|h|-) ){0,2}$/;
-
-/** A deadline, a memory or a form's own stamp. "Until Sunday, when we leave" is none of those. */
-function isAside(passage: Passage, moment: Span): boolean {
-  const lead = before(passage.folded, moment);
-  const isDeadline = AFTER_DEADLINE.test(lead) && !/^, (?:when|quando) /.test(after(passage.folded, moment));
-  return isDeadline || RECOLLECTION.test(lead) || fieldAt(passage, moment)?.label === 'unrelated';
-}
 
 export function scan(lines: Line[], writtenOn: string, country: string): Scan {
   const passage = passageOf(rowsOf(lines));
@@ -49,16 +41,15 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
     visible = hide(visible, mentions);
     return mentions;
   };
-  const isAboutTrip = (mention: Span): boolean => !isAside(passage, mention);
 
   const phones = take(phonesIn(visible, country));
   const allDates = take(datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn));
-  const dates = allDates.filter((date) => isAboutTrip(date) && (date.value ?? writtenOn) >= writtenOn);
-  const deadlines = allDates.filter((date) => !isAboutTrip(date));
-  const endsDeadline = (time: Span): boolean =>
-    deadlines.some(({ end }) => end < time.start && DATE_TO_TIME.test(folded.slice(end, time.start)));
   const flights = take(flightsIn(passage, visible));
-  const times = take(timesIn(visible, folded)).filter((time) => isAboutTrip(time) && !endsDeadline(time));
+  const { dates, times } = withoutAsides(
+    passage,
+    { dates: allDates, times: take(timesIn(visible, folded)) },
+    writtenOn,
+  );
   return {
     ...passage,
     visible,
@@ -67,7 +58,7 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
     flights,
     phones,
     returnStretches: returnStretches(passage, { dates, times }),
-    isTicket: A_TICKET.test(folded) && !ABOUT_A_CAR.test(folded),
+    isTicket: (A_TICKET.test(folded) || (flights.length > 0 && TIMETABLE.test(folded))) && !ABOUT_A_CAR.test(folded),
   };
 }
 

@@ -24,7 +24,7 @@ const ALONE = String.raw`(?<![\d€$£+]|[a-gi-su-z]|\d[.,:/]|(?:€|eur|euro|ch
 const INTRODUCED = String.raw`(?<=(?:\b${BEFORE_HOUR}|@|\b(?:time|ora|orario):)[.:]? ?)`;
 
 /** An airline system's line gives the status, the departure and then the arrival: "HK1 0620 1030". */
-const AIRLINE_DEPARTURE = String.raw`\b(?:hk|dk|ss|kk|tk) ?\d \d{4} `;
+const AIRLINE_DEPARTURE = String.raw`\b(?:(?:hk|dk|ss|kk|tk) ?\d|[a-z]{3} ?${AIRPORT}) \d{4} `;
 
 /** Each under an example. Where two overlap, the earlier wins. */
 const FORMS = Object.values({
@@ -35,8 +35,8 @@ const FORMS = Object.values({
   '18:30': pattern`${ALONE}${HOUR}[:.he;']${MINUTE}(?::\d\d)?(?!\d|[./]\d)${NOT_A_COUNT}`,
   'mezzanotte e un quarto': pattern`\b(?:(?<past>half|quarter) past )?(?:(?<noon>${NOON})|${MIDNIGHT})\b${SPOKEN_MINUTES}`,
   'ore 14,30': pattern`${INTRODUCED}${HOUR}[, ]${MINUTE}\b${NOT_A_COUNT}`,
-  'ETA 1435': pattern`(?:${INTRODUCED}|(?<=(?:§|\b(?:eta|arr|dep|pu|p/u|pick ?up|lands|landing|arriving|arrives|time|airport|apt|${AIRPORT})):? )|\b(?=\d{4} ?(?:hrs?|h|lt)\b))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
-  'alle sei e mezza': pattern`(?:${INTRODUCED}|(?<=\ball')(?=una)|(?<=§ )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
+  'ETA 1435': pattern`(?:${INTRODUCED}|(?<=(?:§,?|\b(?:eta|arr|dep|pu|p/u|pick ?up|lands|landing|arriving|arrives|time|airport|apt|${AIRPORT})):? )|\b(?=\d{4} ?(?:hrs?|h|lt)\b))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
+  'alle sei e mezza': pattern`(?:${INTRODUCED}|(?<=\ball')(?=una)|(?<=[,?] )(?=[a-z]{3,7} e (?:mezz[ao]|un quarto)\b)|(?<=§ )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
   "six o'clock": pattern`\b(?<hour>[0-2]?\d|${NUMBER_WORD})(?=h\b(?<=\b${BEFORE_HOUR} \d\d?h)| o'?clock| (?:in the|di|del) (?:${MORNING}|${LATE_DAY}))`,
 });
 

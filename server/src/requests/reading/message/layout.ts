@@ -1,5 +1,7 @@
-import { matchesOf, type Span } from '../patterns';
+import { matchesOf, pattern, type Span } from '../patterns';
+import { MONTH } from '../vocabulary/calendar';
 import type { Label } from '../vocabulary/labels';
+import { AT, FROM, NAME_LINK, TO } from '../vocabulary/places';
 import { bareLabel, labelBeforeColon } from './labels';
 import type { Line, Piece } from './lines';
 import { preferred } from './passage';
@@ -9,9 +11,10 @@ export type Row = Piece[];
 
 /** Mail programs wrap prose at about 72 characters. */
 const WRAPPED = { from: 66, to: 82 };
-const TIMETABLE_ENTRY = /^(?:[a-z.]{1,10} )?\d\d?[:./]\d/;
+const TIMETABLE_ENTRY = pattern`^(?:[a-z.]{1,10} )?\d\d?(?:[:./]\d| ?${MONTH}\b)`;
 const OPENS_SENTENCE =
   /^(?:Return|Back|Outbound|Pick[- ]?up|Drop|We|Please|Thanks?|Andata|Ritorno|Rientro|Partenza|Ritiro|Arrivo|Siamo|Grazie)\b/;
+const LEFT_HANGING = pattern`(?:,| (?:${FROM}|${TO}|${AT}|${NAME_LINK}|the))$`;
 const PAIRED: (Label | undefined)[] = ['dropoff', 'when', 'phone', 'flight'];
 const MAX_COLUMNS = 20;
 const MAX_HEADING = 45;
@@ -61,7 +64,7 @@ function fieldsAcross(cells: Piece[]): Row[] | undefined {
   const rows: Row[] = [];
   let label: Piece | undefined;
   for (const cell of filled) {
-    const opensField: boolean = !label && bareLabel(cell.text) !== undefined;
+    const opensField: boolean = !label && (bareLabel(cell.text) !== undefined || cell.text.trimEnd().endsWith(':'));
     if (!opensField) rows.push(label ? field(label, partOf(cell, cell.text.startsWith(':') ? 1 : 0)) : [cell]);
     label = opensField ? cell : undefined;
   }
@@ -74,8 +77,12 @@ function continues(previous: Line | undefined, line: Line): boolean {
   if (labelBeforeColon(previous.folded) && !/^\p{Ll}/u.test(line.text)) return false;
   if (TIMETABLE_ENTRY.test(previous.folded) && TIMETABLE_ENTRY.test(line.folded)) return false;
   if (OPENS_SENTENCE.test(line.text)) return false;
+  const isMidSentence =
+    (/\p{L}$/u.test(previous.text) && /^[\p{Ll}\d]/u.test(line.text)) || LEFT_HANGING.test(previous.folded);
   const nextWord = line.folded.split(' ', 1).join('');
-  return previous.text.length <= WRAPPED.to && previous.text.length + nextWord.length >= WRAPPED.from;
+  return (
+    (isMidSentence || previous.text.length <= WRAPPED.to) && previous.text.length + nextWord.length >= WRAPPED.from
+  );
 }
 
 function isValue(line: Line): boolean {

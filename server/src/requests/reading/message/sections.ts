@@ -84,7 +84,12 @@ function attributionOpening(lines: Line[]): Opening | undefined {
     if (!ATTRIBUTION.test(foldInPlace(text))) continue;
     return { length, from: text.replace(/^.{0,80}\d[:.]\d\d(?:\s[AP]M)?,?/, ''), date: text, isForward: false };
   }
-  return undefined;
+  // In any other language: someone's address and a colon, above quoted lines.
+  const [first, ...rest] = lines;
+  const quotes = first && !first.isQuoted && rest.find((line) => line.folded)?.isQuoted;
+  return quotes && first.text.endsWith(':') && emailIn(first.text)
+    ? { length: 1, from: first.text, date: first.text, isForward: false }
+    : undefined;
 }
 
 export function splitSections(

@@ -33,6 +33,7 @@ export const NEAR_DAYS = [
 ];
 
 export const NEXT_DAY = anyOf`(?:next|following) (?:day|morning|evening), day after, (?:giorno|mattina|mattino|sera) (?:dopo|seguente|successiv[oa]), indomani`;
+export const PREVIOUS_DAY = anyOf`(?:day|evening|night) before, previous (?:day|evening), (?:giorno|sera) (?:prima|precedente), vigilia`;
 export const LATER_DAY = anyOf`days, weeks?, nights, giorni, settiman[ae], notti, date, data`;
 export const NEXT_WEEK = anyOf`next week, prossima settimana, settimana prossima`;
 export const PAST = anyOf`last, scors[oa], passat[oa], buona?, happy, nice, good, great, ogni, every`;
@@ -74,8 +75,8 @@ export const MINUTE_WORDS: Record<string, number> = {
 
 /** Directly before a date or time that is not the trip's. */
 export const DEADLINE = anyOf`
-  (?<!ready |ship |outside |reaches )by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
-  (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess)[oa],
+  (?<!ready |road |ship |outside |reaches )by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
+  (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess|creat)[oa](?: il)?,
   (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:(?<!lobby |crew )call|spoke|earlier|confirm|reply|know), (?:fattura|ordine|ordine di servizio|determina|delibera|contratto|offerta|preventivo|prot\.?|ricevuta|lettera|circolare) (?:(?:n|nr|num)[.°]? ?)?(?:[a-z]{0,4}[\d/-]{1,12} )?del, (?:e-?mail|message|letter|quote|quotation|invoice|call) of, last (?:year|time|month),?(?: on)?, (?:anno|mese) scorso,?, scorso (?:anno|mese),?, (?:ultima|altra|scorsa) volta,?`;
 export const UNSETTLED = anyOf`
   tbc, tbd, tba, to be (?:confirmed|advised|decided), da (?:definire|confermare|stabilire|comunicare), week of, settimana del, sometime, probably, maybe, perhaps, forse, probabilmente,
@@ -83,5 +84,6 @@ export const UNSETTLED = anyOf`
 export const OPEN_DAY = anyOf`
   non (?:[a-z]{2,8} ){1,2}ancora (?:[a-z]{4,10} )?(?:il giorno|la data|quale giorno|che giorno), (?:giorno|data) (?:e )?(?:ancora )?da (?:fissare|definire|decidere|stabilire),
   (?:haven't|have not|hasn't|not yet|don't|do not) (?:yet )?(?:decided|chosen|fixed|picked|settled|know) (?:on |yet )?(?:the|which|a|what) (?:exact )?(?:day|date)(?! (?:of|for) (?:the |our )?return)`;
+export const OPEN_TIME = anyOf`what time(?! ?:), (?:suggest|advise|recommend|propose) (?:a|the)(?: [a-z-]{3,8})? time, (?:che|quale) or(?:a|ario)(?! ?:), (?:ditemi|diteci|decidete|fate) voi`;
 export const LAST_TIME = anyOf`last (?:time|year|month|week), l'(?:ultima|altra) volta, la (?:scorsa volta|volta scorsa), l'anno scorso`;
 export const THIS_TIME = anyOf`this (?:time|year), now, but, so, again, need, like, stavolta, questa volta, quest'anno, ora, ma, quindi, di nuovo, serve, vorre(?:i|mmo)`;

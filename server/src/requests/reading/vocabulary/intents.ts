@@ -1,23 +1,24 @@
 import { anyOf } from '../patterns';
-import { VEHICLE } from './cues';
+import { CUES, VEHICLE } from './cues';
 
 const BOOKING = anyOf`${VEHICLE}, booking, reservation, order, job, trip, journeys?, run, services?, viaggio, tour, excursion, lift, gita, escursione, pick[- ]?up, prenotazione, ordine, ritiro`;
 
 export const CANCELS = anyOf`
   cancel, cancell?ing, call(?:ed)? off, scrap, (?:won't|will not|no longer) be (?:coming|travell?ing), can't make it, (?:trip|visit|meeting|wedding|it) is off, stand down, non si fa piu, no ${BOOKING} (?:is |will be )?(?:needed|required), no need for (?:the|a) ${BOOKING}, niente ${BOOKING}, lasci(?:ate|a|amo) (?:stare|perdere), rinunci(?:are|o|amo), (?:e|tutto) saltat[oa], stornare, ${BOOKING}(?: [^ \n]{1,16}){0,2} (?<!volo )(?:annullat|cancellat|disdett)[oa], non (?:partiamo|parto|veniamo|vengo|viene|parte|verra) piu, no longer (?:needs?|needed|required?), (?:won't|will not|don't|do not) (?:be )?(?:need(?:ing)?|requir(?:e|ing)) (?:the|a|our|your|either|any|that) ${BOOKING}, (?:won't|will not|shan't|shall not) be needing (?:it|you),
-  ${BOOKING}(?: [^ \n]{1,16}){0,2} (?:has been |is |was )cancell?ed, cancell?ed (?:this|the|their|his|her) ${BOOKING},
+  ${BOOKING}(?: [^ \n]{1,16}){0,2} (?:has been |is |was )cancell?ed, (?:cancell?ed|withdrawn) (?:this|the|their|his|her) ${BOOKING}, (?:will not|won't) (?:take place|go ahead), non avra luogo,
   annull(?:are|ate|iamo|o|a|arl[oa]|atel[oa]), cancell(?:are|ate|iamo|arl[oa]|atel[oa]), disdi(?:re|co|ciamo), non (?:mi |ci |gli |le )?(?:serve|servira|occorre) piu, non (?:ho|abbiamo) piu bisogno,
   ${BOOKING}(?: [^ \n]{1,16}){0,5} (?:e|stat[oa]|considerarsi) (?:annullat|cancellat|disdett)[oa], (?:considera|ritene)[rt]e (?:annullat|cancellat)[oa], (?:disregard|ignore|withdraw|forget|drop|delete|remove|release) (?:my|our|the|this|that) (?:request|booking|reservation|order), take (?:us|me|it|them) (?:off|out of) (?:the|your) (?:diary|list|schedule|books), non (?:tenete|tenga) conto, (?:togliere|togliete|eliminare|eliminate|liberare|liberate)(?: pure)? (?:la|il|l') ?${BOOKING}, revoc(?:a|are|hiamo), non se ne fa (?:piu )?(?:niente|nulla)`;
-export const CANCELLATION_SUBJECT = anyOf`cxl, cancell?ation, (?<!flight )cancell?ed, annullamento, cancellazione, disdetta, storno, (?<!volo )(?:annullat|cancellat)[oa]`;
+export const CANCELLATION_SUBJECT = anyOf`cxl, cancell?ation, annullamento, cancellazione, disdetta, storno, (?<!${CUES.carrier} )(?:cancell?ed|(?:annullat|cancellat)[oa])(?! ${CUES.carrier})`;
 
 export const CHANGES = anyOf`
-  amend(?:ed)?, reschedul(?:e|ed), postpone, modify, (?:change|move|update|push|bring forward|adjust|shift|correct)(?: [^ \n]{1,16}){0,3} (?:${BOOKING}|time|date|address|destination|drop[- ]?off|it),
+  amend(?:ed)?, reschedul(?:e|ed), postpone, modify, (?:changed?|moved?|updated?|push|bring forward|adjust|shift|correct)(?: [^ \n]{1,16}){0,3} (?:${BOOKING}|time|date|address|destination|drop[- ]?off|it),
   ${BOOKING}(?: [^ \n]{1,16}){0,2} (?:has|have|was)(?: been)? (?:changed|modified|updated|moved), new (?:pick[- ]?up )?time, (?:small|slight|one) change, (?:one more|an extra|add (?:an?|one|another)) (?:passenger|person|colleague|stop), si aggiung(?:e|ono), aggiungere, change of plans?, (?:changed|switched) (?:our |my )?(?:hotels?|flights?|plans), (?:ho|abbiamo|ha|hanno) (?:cambiato|anticipato|posticipato|spostato), running late, (?:is|been) delayed, now (?:land|arriv|leav)[a-z]{1,3}, (?:e|siamo|sono|viaggia) in ritardo, di ritardo, cambio di programma, correction,
   modific(?:are|ate|at[oa]|a), spost(?:are|ate|iamo|arl[oa]), anticip(?:are|iamo|ate|arl[oa]), posticip(?:are|iamo|ate|arl[oa]), rinviare, cambiare, correggere, aggiornare, variazione, rettific[ao], nuovo orario, make that, (?:will|we|i|they) now (?:need|be|have), (?:pushed|put) back, brought forward, (?:flight|train|meeting) (?:has|was)(?: been)? (?:changed|moved|retimed)`;
 /** A change only when the message also points to something already booked. */
 export const CONTRASTS = anyOf`instead, as booked, everything else, now on, al posto, stesso orario, (?:hours?|minutes|mins?|days?|bit|little|an?|come|it|up) (?:earlier|later), (?:ora|minuti) (?:prima|dopo|piu tardi), (?:are|is) (?:the )?same, rather than, anziche, invece (?:di|che|d[ae]l[a-z]{0,2}), e non (?:piu|alle|in), non piu, (?:stays?|remains?) the same, unchanged, invariat[oai]`;
-export const ALREADY_BOOKED = anyOf`(?:my|our|the) (?:booking|reservation), booked, confirmed, everything else, prenotat[oa], (?:la|mia|nostra|alla) prenotazione, confermat[oa], il resto`;
-export const REST_UNCHANGED = anyOf`same (?:flight|time|day|date|pick[- ]?up|train), everything else, the rest (?:is|stays), unchanged, stess[oa] (?:volo|ora|orario|treno), (?:tutto|per) il resto, invariat[oaie]`;
+export const HAS_A_BOOKING = anyOf`(?:my|our|the) (?:booking|reservation), (?:la|mia|nostra|alla) prenotazione`;
+export const ALREADY_BOOKED = anyOf`${HAS_A_BOOKING}, booked, confirmed, everything else, prenotat[oa], confermat[oa], il resto`;
+export const REST_UNCHANGED = anyOf`same (?:flight|time|day|date|pick[- ]?up|train), everything else, the rest (?:is|stays), unchanged, stess[oa] (?:volo|ora|orario|treno), (?:tutto|per) il resto, (?:orario|ora|destinazione) (?:resta|rimane), time (?:stays|remains), invariat[oaie]`;
 export const REPLACES = anyOf`instead, rather than, al posto d[a-z]{1,4}, anziche, invece (?:di|che|d[ae]l[a-z]{0,2}), non piu`;
 export const CONFIRMATION = anyOf`confirm(?:ed|ation), conferma(?:t[oa])?`;
 export const CHANGE_SUBJECT = anyOf`delay(?:ed)?, ritardo, (?<!(?:crew|climate|shift) )changed?, amendment, amended, modification, modified, updated, revised, cambio(?! (?:equipaggio|turno)), spostamento`;
@@ -36,5 +37,5 @@ export const SUPPLIERS_MATTER = anyOf`sara addebitat[oa], direct debit, road clo
 export const ASKS = anyOf`
   book, reserve, arrange, organi[sz]e, needs?, requires?, would like, quote, price, rates?, cost, (?:do|can|could|would) you, looking for, prezz[oi], cost[oi], tariff[ae], volevo, avete, potete, fate, availab[a-z]{2,5}, how much, pick (?:me|us|him|her|them) up, collect,
   prenot(?:are|o|i|ate), bisogno, serv(?:e|irebbe|ono), vorre(?:i|mmo), (?:ri)?chied(?:o|iamo), preventivo, disponibilita, quanto (?:costa|viene), prender[a-z]{1,2}, (?:can|could|may) (?:i|we) (?:have|get|order|ask for), (?:i|we)(?:'d| should) like, (?:i|we) want, please (?:send|meet|take), si (?:ri)?chiede, necessit(?:a|o|iamo), occorre, desider(?:o|erei|iamo)`;
-export const ACCEPTS = anyOf`go ahead, that works, let's do it, (?:please|i|we|to) (?:confirm|accept|book|proceed), book it, (?:is|that's|sounds) (?:fine|good|ok), conferm(?:o|iamo), accett(?:o|iamo), proced[a-z]{1,4}, va bene, prenot(?:o|ate|iamo)`;
+export const ACCEPTS = anyOf`go ahead, (?:i|we)(?:'ll| will) (?:take|go (?:with|for)), lock it in, (?:prendiamo|scegliamo) (?:il|la), that works, let's do it, (?:please|i|we|to) (?:confirm|accept|book|proceed), book it, (?:is|that's|sounds) (?:fine|good|ok), conferm(?:o|iamo), accett(?:o|iamo), proced[a-z]{1,4}, va bene, prenot(?:o|ate|iamo)`;
 export const ABOUT_A_TRIP = BOOKING;

@@ -13,7 +13,7 @@ export const OTHER_HEADER = anyOf`to, a, an, cc, reply-to, rispondi a, importanc
 
 export const GREETING = anyOf`dear, hi, hello, attn, gentile, gent\.m[oa], egregio, egr, car[oa], ciao, buongiorno, buonasera, salve`;
 export const FAREWELL = anyOf`
-  (?:(?:kind|best|warm|warmest|with) ){0,2}regards, best(?: wishes)?, (?:yours )?(?:sincerely|faithfully), cheers, greetings, warmly, br, rgds,
+  (?:(?:kind|best|warm|warmest|with) ){0,2}regards, best(?: wishes)?, (?:yours )?(?:sincerely|faithfully), cheers, (?:[a-z]{4,8} )?greetings(?: from [a-z ]{3,25})?, warmly, br, rgds,
   (?:(?:cordiali|distinti|cari|con i migliori) )?saluti, cordialmente, cordialita, un (?:caro |cordiale )?saluto, buon lavoro, buona (?:giornata|serata), a presto, baci, brgds, con osservanza, ossequi, all the best, yours(?: truly)?, un abbraccio`;
 export const THANKS = anyOf`(?:many |with )?thanks(?: a lot| a mil| so much| again| in advance)?, thank you(?: so much| very much| in advance)?, grazie(?: mille| in anticipo)?, ringrazio`;
 export const FOOTER = anyOf`

@@ -1,6 +1,7 @@
 import { anyOf } from '../patterns';
 import { VEHICLE } from './cues';
 import { GIVEN_NAME } from './given-names';
+import { TOWN } from './towns';
 
 export const STREET = anyOf`
   via, viale, v\.le, corso, c\.so, piazza, p\.z?za, piazzale, p\.le, piazzetta, largo, vicolo, vico, strada, ripa, riva, alzaia, lungo(?:mare|tevere|lago|dora), lungarno,
@@ -8,11 +9,14 @@ export const STREET = anyOf`
 
 export const STREET_SUFFIX = anyOf`street, st, road, rd, avenue, ave, square, lane, place, gardens, crescent`;
 
-const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, staz\., port, porto, molo, pier, aviation`;
+const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, autostazione, staz\., port, porto, molo, pier, aviation`;
+
+/** No station or airport, even when named for one. */
+export const LODGING = anyOf`hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, locanda, masseria, podere, fattoria, casale, tenuta, villa, dimora, residenza`;
 
 /** Stands before or after a name, and names no place alone. */
 export const VENUE = anyOf`
-  ${HUB_WORD}, hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, camping, campeggio, villaggio, locanda, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, masseria, podere, fattoria, casale, tenuta, cantina, villa, palazzo, castello, ristorante, restaurant, trattoria,
+  ${HUB_WORD}, ${LODGING}, camping, campeggio, villaggio, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, cantina, fortezza, palazzo, castello, ristorante, restaurant, trattoria,
   ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery, factory, plant, stadium, museum, university, clinic, castle, mall, palazzetto, palasport, cattedrale, santuario, cascina, trullo, baglio, chalet, rifugio, ostello, pensione, auditorium, autodromo, ippodromo, terme, scavi, municipio, politecnico, liceo, convento, cimitero, poliambulatorio, rsa, discoteca, pizzeria, circolo, imbarcadero, musei, prefettura, questura, ambasciata, consolato, ministero, collegio, conservatorio, accademia, caserma, scuola(?: media| elementare| primaria)?`;
 
 export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus, factory, plant, stadium, museum, clinic, castle, mall`;
@@ -26,10 +30,15 @@ const STATION = anyOf`centrale, termini, tiburtina, porta (?:nuova|susa|garibald
 export const KNOWN_HUB = anyOf`${AIRPORT}, ${STATION}`;
 export const HUB = anyOf`${HUB_WORD}, ${KNOWN_HUB}`;
 
+export const PLACE_WORD = anyOf`${STREET}, ${VENUE}, ${KNOWN_HUB}, ${TOWN}`;
+
+/** Before a place that the trip only passes, or avoids. */
+export const ON_THE_WAY_PAST = anyOf`stop(?:s|ping)?(?: off)?, passing, passando, sosta, tappa, fermata intermedia, not, non, instead of, rather than, anziche, invece che`;
+
 /** Lower-case words inside a name: Piazza della Vittoria. */
 export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', d', de', de, sul, sull', sulla, of, du, des, la, &`;
 /** Inside a name only straight after these: Teatro alla Scala, Ponte a Ema, Greve in Chianti. */
-export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), ${GIVEN_NAME} da, [a-z]{3,12} in chianti, [a-z]{3,15} (?:al|a|alla|ai) (?:lago|mare|monte|parco|colle|ponte|lambro|cremano|piano)(?! d[ie]| [a-z]{4})`;
+export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|fortezza|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), ${GIVEN_NAME} da, [a-z]{3,12} in chianti, [a-z]{3,15} (?:al|a|alla|ai) (?:lago|mare|monte|parco|colle|ponte|lambro|cremano|piano)(?! d[ie]| [a-z]{4})`;
 
 export const FROM = anyOf`from, out of, da, dal, dallo, dalla, dall'?, dalle, ex, between`;
 export const TO = anyOf`to, for, per, x, verso, until, towards, fino a(?:l|lla|ll')?, direzione`;

@@ -22,7 +22,8 @@ export function readOwnName(source: Passage, headerName: string | undefined, isS
   const known = wordsOf(headerName ?? '');
   // With no header to go by, what stands below the first name of a signature is a role or a firm.
   const signedByWriter = signed.filter(({ value }) => known.length > 0 || value.startsWith(signed[0]?.value ?? ''));
+  // A header may shorten the name: "Fede" signs as Federico.
   return [...introduced, ...signedByWriter, ...afterClosing].find(
-    ({ value }) => isFullName(value) && known.every((word) => wordsOf(value).includes(word)),
+    ({ value }) => isFullName(value) && known.every((short) => wordsOf(value).some((word) => word.startsWith(short))),
   );
 }

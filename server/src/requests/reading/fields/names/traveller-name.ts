@@ -1,13 +1,14 @@
-import { hasGivenName, isFullName, personNameAt, personNamed } from '../../mentions/person-name';
+import { hasGivenName, isFullName, personNamed } from '../../mentions/person-name';
 import type { Scan } from '../../mentions/scan';
 import { after, before } from '../../mentions/surroundings';
-import { type Answer, fieldAt, fieldsLabelled, type Found, type Passage } from '../../message/passage';
-import { anyOf, matchesOf, MAX_MENTIONS, pattern, wordIn } from '../../patterns';
+import { type Answer, fieldsLabelled, type Found, type Passage } from '../../message/passage';
+import { anyOf, matchesOf, pattern, wordIn } from '../../patterns';
 import { VEHICLE } from '../../vocabulary/cues';
 import type { Label } from '../../vocabulary/labels';
-import { OCCUPATION, TITLE, TRAVELLER, TRAVELS } from '../../vocabulary/people';
-import { AT, FROM, VENUE } from '../../vocabulary/places';
+import { OCCUPATION, REFERRAL, TITLE, TRAVELLER } from '../../vocabulary/people';
+import { AT, FROM } from '../../vocabulary/places';
 import { namesAfter } from './introduced-names';
+import { isSaidToTravel, strangersIn, travellerAmong } from './strangers';
 
 const NAMELY = String.raw`(?: on the day)?(?:'s| is| e| will be| sara| is called)?[,:]? \(?(?:il |la |l'|on\. |sen\. )?`;
 const BY_OCCUPATION = pattern`\b${OCCUPATION}${NAMELY}`;
@@ -15,7 +16,7 @@ const INTRODUCTION = pattern`\b${anyOf`
   ${TRAVELLER}${NAMELY},
   (?=${TITLE}[. ]),
   (?:${VEHICLE}|pick[- ]?up|collection|reservation|booking|book|following|below) for[ ],
-  (?:behalf of|per conto di)[ ]`}`;
+  (?:behalf of|per conto di|s?he(?:'s| is)|they(?:'re| are)|si tratta d(?:i|el|ella))[ ]`}`;
 /** "Auto per Punta Ala" names a place, and "auto per Anna Neri" a person. */
 const VEHICLE_FOR = pattern`\b${VEHICLE} per `;
 /** "Pick up Porta Nuova" names a place, and "pick up Ann Lee from" a person. */
@@ -23,12 +24,8 @@ const COLLECT = pattern`\b(?:pick up|collect|meet|fetch|prendere|prelevare|accog
 const CARRY = pattern`\b(?:take|drive|bring|portare|accompagnare) `;
 const WHERE_FROM = pattern`^,? (?:${FROM}\b|\()`;
 const WHERE_OR_WHEN = pattern`^ (?:(?:${FROM}|${AT}|to|ore)\b|\()`;
+const REFERS = wordIn(REFERRAL);
 const AIRLINE_STYLE = /(?<![A-Z])(?<last>[A-Z'-]{2,30})\/(?<first>[A-Z]{2,30}) (?:MRS?|MS|DR)\b/;
-const CAPITALISED_RUN = /(?<![\p{L}'’-]|\p{Lu}\p{L}{1,20} )\p{Lu}\p{Ll}/u;
-const TRAVELLING = pattern`^,? (?:\([^)]{1,60}\) )?${TRAVELS}\b`;
-const LEADS_TO_PHONE = /^(?: \(|,? \(?(?:cell|mob|mobile|tel)[.:]? )$/;
-const NO_PERSON_FOLLOWS = pattern`\b(?:${FROM}|${AT}|to|the|of|di|del|della|by|with|con|ship|nave|yacht|cruise|call|chiamate|chiamare|driver|autista),? ?$`;
-const A_VENUE = wordIn(VENUE);
 
 function labelledName(source: Passage, label: Label): Found<string> | undefined {
   return fieldsLabelled(source, label).flatMap(({ start, end, labelText }) => {
@@ -50,22 +47,6 @@ function ticketedName({ text }: Passage): Found<string> | undefined {
   })[0];
 }
 
-/** With nothing to introduce them: "Ann Lee lands at 9", or in mid-sentence "Ann Lee (+44 7400 123456)". */
-function unintroducedNames(source: Scan): Found<string>[] {
-  const { text, folded, phones } = source;
-  const names = matchesOf(CAPITALISED_RUN, text)
-    .slice(0, MAX_MENTIONS)
-    .flatMap(({ start }) => personNameAt(text, start) ?? [])
-    .filter((name) => isFullName(name.value) && !fieldAt(source, name))
-    .filter(
-      (name) => !A_VENUE.test(folded.slice(name.start, name.end)) && !NO_PERSON_FOLLOWS.test(before(folded, name)),
-    );
-  const hasPhone = (name: Found<string>): boolean =>
-    /[a-z] $/.test(before(folded, name)) &&
-    phones.some(({ start }) => LEADS_TO_PHONE.test(folded.slice(name.end, folded[start] === '(' ? start + 1 : start)));
-  return [...names.filter(({ end }) => TRAVELLING.test(folded.slice(end, end + 90))), ...names.filter(hasPhone)];
-}
-
 function toldNames(source: Scan): Found<string>[] {
   const goesOnToTrip = ({ end }: Found<string>): boolean => WHERE_OR_WHEN.test(source.folded.slice(end, end + 14));
   return [
@@ -74,30 +55,37 @@ function toldNames(source: Scan): Found<string>[] {
       (name) => hasGivenName(name.value) || WHERE_FROM.test(after(source.folded, name)),
     ),
     ...[COLLECT, CARRY].flatMap((verb) => namesAfter(verb, source)).filter(goesOnToTrip),
-  ]
-    .sort((a, b) => a.start - b.start)
-    .concat(unintroducedNames(source));
+  ].sort((a, b) => a.start - b.start);
 }
 
 /** "Mr Reid" may be "Thomas Reid" elsewhere in the message. */
-function inFull(name: Found<string>, { text }: Passage): Found<string> {
-  if (isFullName(name.value)) return name;
-  const given = matchesOf(/(?<=[,\p{Ll}] )\p{Lu}\p{Ll}{2,15} /u, text).find(({ end }) =>
-    text.startsWith(name.value, end),
-  );
-  return (given && personNameAt(text, given.start)) ?? name;
+function inFull(name: Found<string>, others: Found<string>[]): Found<string> {
+  return others.find(({ value }) => value.endsWith(` ${name.value}`)) ?? name;
 }
 
-/** The lead passenger, where the message names one. `places` are the trip's ends, which are nobody's name. */
-export function readTravellerName(source: Scan, places: string[]): Answer<string> {
+/**
+ * The lead passenger, where the message names one, and null where it names someone who may or may not be.
+ * `taken` are the names of the trip's ends and of the writer.
+ */
+export function readTravellerName(source: Scan, taken: Record<'places' | 'writers', string[]>): Answer<string> {
+  const isNoneOf = (names: string[]) => (name: Found<string>) => !names.some((other) => other.includes(name.value));
+  const isNoReferrer = (name: Found<string>): boolean =>
+    !REFERS.test(before(source.folded, name).slice(-30) + after(source.folded, name).slice(0, 40));
   const given = labelledName(source, 'firstName') ?? labelledName(source, 'name');
   const family = labelledName(source, 'lastName');
-  const told = toldNames(source).filter(({ value }) => !places.some((place) => place.includes(value)));
+  const strangers = strangersIn(source)
+    .filter(isNoReferrer)
+    .filter(isNoneOf([...taken.places, ...taken.writers]));
+  const told = [...toldNames(source), ...strangers.filter((name) => isSaidToTravel(source, name))]
+    .filter(isNoReferrer)
+    .filter(isNoneOf(taken.places))
+    .map((name) => inFull(name, strangers));
   return (
     labelledName(source, 'traveller') ??
     (given && family ? { ...given, value: `${given.value} ${family.value}` } : given) ??
     ticketedName(source) ??
-    told.map((name) => inFull(name, source)).find((name) => isFullName(name.value)) ??
-    told[0]
+    told.find((name) => isFullName(name.value)) ??
+    told[0] ??
+    travellerAmong(source, strangers)
   );
 }

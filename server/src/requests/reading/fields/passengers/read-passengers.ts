@@ -4,7 +4,7 @@ import { agreed, type Answer, fieldAt, fieldsLabelled, type Found, preferred } f
 import { pattern } from '../../patterns';
 import { VEHICLE } from '../../vocabulary/cues';
 import type { Label } from '../../vocabulary/labels';
-import { numberFrom } from '../../vocabulary/numbers';
+import { NUMBER_WORD, numberFrom } from '../../vocabulary/numbers';
 import {
   ADULTS,
   ALONE,
@@ -26,7 +26,8 @@ const TOTAL_AFTER = pattern`${COUNT} (?:${PEOPLE} |of (?:us|them) )?(?:in )?${TO
 const CONCLUSION = pattern`\b(?:so|quindi|that's|that makes|making) (?:in |that's )?${COUNT}(?: ${PEOPLE}| of (?:us|them))?(?=[.,)](?!\d)|\n|$)`;
 const SELF_INCLUDED = pattern`(?:\b(?:so|quindi|in) ${COUNT} (?:with|con) me\b)`;
 const ALL_INCLUDED = pattern`${COUNT}(?: ${PEOPLE}| of us)?,? \(?(?:(?:including|counting|compres[oa]|inclus[oa]) (?:me|myself|lui|lei|him|her)|me (?:included|compres[oa]|inclus[oa]))\b`;
-const PEOPLE_COUNT = pattern`${COUNT} ?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostri|ns) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
+const PEOPLE_COUNT = pattern`${COUNT}(?: sol[oa])?[ ']?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostri|ns) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
+const TRADE_COUNT = pattern`${COUNT} ${TRADESPEOPLE}\b`;
 const COUNT_AFTER_WORD = pattern`\b(?:pax|passengers|passeggeri|persone)[ :.nx]{1,4}${COUNT}${NOTHING_ELSE}`;
 const VEHICLE_FOR = pattern`\b${VEHICLE} (?:for|per|x) (?!una? )${COUNT}${NOTHING_ELSE}`;
 const TIMES_NAME = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){1,3} x ?${COUNT}${NOTHING_ELSE}`;
@@ -36,7 +37,11 @@ const GROUP = pattern`\b${WE_ARE} (?!una? )${COUNT}${NOTHING_ELSE}`;
 const SELF_AND_OTHERS = pattern`\b(?:me|myself|io|lui|lei|him|her) (?:plus|piu|\+|and|e) ?(?:i |le |altr[ie] |my )?(?:miei? )?(?!una? )${COUNT}${NOTHING_ELSE}`;
 const OTHERS_AND_SELF = pattern`${COUNT} (?:${COMPANIONS} (?:and (?:i|me|myself)|ed io)|(?!${EQUIPMENT} )[a-z]{3,12} (?:\+|plus|piu) (?:me|myself))\b(?!(?<!\bmy .{5,35}) (?:need|would|will|have|am))`;
 const PLUS_OTHERS = pattern`(?<=[a-z] )\+ ?${COUNT}${NOTHING_ELSE}`;
-const WITH_OTHERS = pattern`(?:\b(?:with|con|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi |le sue |n\. ?)?${COUNT} (?:[a-z]{3,10} |of (?:the|his|her) )?(?!pax|person|people|passe)(?:${COMPANIONS}|${TRADESPEOPLE})\b`;
+const WITH_OTHERS = pattern`(?:\b(?:(?:with|con)(?: me| him| her| lui| lei)?|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi |le sue |n\. ?)?${COUNT} (?:[a-z]{3,10} |of (?:the|his|her) )?(?!pax|person|people|passe)(?:${COMPANIONS}|${TRADESPEOPLE})\b`;
+const WITH_PARENTS =
+  /\b(?:(?:travel(?:ling)?|coming) with|me and|io e|(?:viaggio|vengo|parto) con) (?:my parents|i miei genitori)(?! (?:and|ed?)\b|, (?:my|mi[oa])\b)/;
+/** "4 people, possibly 5", "we are 12, but only 4 need the car". */
+const TAKEN_BACK = pattern`\b(?:possibly|maybe|perhaps|forse|magari|(?:but|ma) (?:only|solo)) (?:in )?(?!una? )(?:\d\d?|${NUMBER_WORD})${NOTHING_ELSE}`;
 const ONE = pattern`\b${ALONE}\b(?! (?:and|e|ed|plus) (?:${A_PARTNER}|\S{1,8} ${COMPANIONS}))`;
 const LISTED_PERSON = pattern`(?<=\n|: )(?<count>\d)[.)] ${TITLE}\b`;
 const BOTH_OF_US = pattern`\b(?:noi|us) ${COUNT}${NOTHING_ELSE}(?=[.,]| e | and |$)`;
@@ -101,12 +106,13 @@ function wordings(source: Scan): Record<string, Found<number | null>[]> {
     'Mr Lee x 2': counts(TIMES_NAME),
     '1. Mr Lee 2. Mrs Lee': counts(LISTED_PERSON).slice(-1),
     'Passengers: Ann Lee, Tom Lee': listedNames(source),
-    'just me': counts(ONE),
-    'my wife and I': smallParty(source),
+    'just me, or my wife and I': [...counts(ONE), ...smallParty(source)],
+    'me and my parents': counts(WITH_PARENTS, 2),
+    '5 importatori': wholeParties(source, counts(TRADE_COUNT)),
   };
 }
 
 export function readPassengers(source: Scan): Answer<number> {
   const answer = agreed(preferred(...Object.values(wordings(source))));
-  return answer?.value === 0 ? null : answer;
+  return answer && (answer.value === 0 || TAKEN_BACK.test(after(source.visible, answer))) ? null : answer;
 }

@@ -1,18 +1,32 @@
-import { placesIn } from '../../mentions/places';
+import { type PlaceMention, placesIn } from '../../mentions/places';
 import { onFirstLeg, type Scan } from '../../mentions/scan';
-import type { Answer } from '../../message/passage';
+import { before, isWithin, sentenceAround } from '../../mentions/surroundings';
+import { agreed, type Answer } from '../../message/passage';
+import { pattern } from '../../patterns';
+import { AT, FROM, ON_THE_WAY_PAST, TO } from '../../vocabulary/places';
+import { purposeOf } from '../time/purpose';
 import { labelledPlace } from './labelled-places';
 import { type Route, toldRoute } from './told-route';
+
+const NO_END = pattern`\b${ON_THE_WAY_PAST} (?:(?:${AT}|${FROM}|${TO}) ?)?(?:the )?$`;
 
 function firstBesides(other: Answer<string>, answers: Answer<string>[]): Answer<string> {
   return answers.find((answer) => answer === null || (answer && answer.value !== other?.value));
 }
 
-export function readRoute(source: Scan): Route {
-  const places = onFirstLeg(source, placesIn(source));
-  const told = toldRoute(source, places);
-  if (source.isTicket) return { pickup: told.pickup, dropoff: undefined };
+/** The car waits where a ticket ends, and never where it starts. */
+function ticketsEnd(source: Scan, places: PlaceMention[]): Answer<string> {
+  const arrival = source.times.find((time) => purposeOf(source, time) === 'arrival');
+  const line = arrival && sentenceAround(source.folded, arrival);
+  const stops = places.filter((place) => (place.isCertain || place.isTown) && place.cues[0] !== 'leave');
+  return agreed(stops.filter((place) => (line ? isWithin(line, place) : place.cues[0] === 'arrive')));
+}
 
+export function readRoute(source: Scan): Route {
+  const places = onFirstLeg(source, placesIn(source)).filter((place) => !NO_END.test(before(source.visible, place)));
+  if (source.isTicket) return { pickup: ticketsEnd(source, places), dropoff: undefined };
+
+  const told = toldRoute(source, places);
   const [from, to, arrival, hub, origin] = (['pickup', 'dropoff', 'arrival', 'hub', 'origin'] as const).map((label) =>
     labelledPlace(source, label, places),
   );
@@ -20,5 +34,5 @@ export function readRoute(source: Scan): Route {
   const openEnd = hub ?? arrival;
   // "Origin" comes last, since it may be where the flight starts.
   const pickup = firstBesides(to, to ? [from, openEnd, told.pickup, origin] : [from, told.pickup]);
-  return { pickup, dropoff: firstBesides(pickup, [to, from ? openEnd : undefined, told.dropoff]) };
+  return { pickup, dropoff: firstBesides(pickup, [to, from === undefined ? undefined : openEnd, told.dropoff]) };
 }

@@ -1,7 +1,8 @@
 import type { PlaceMention } from '../../mentions/places';
 import type { Scan } from '../../mentions/scan';
 import { type Answer, preferred } from '../../message/passage';
-import { wordsOf } from '../../patterns';
+import { pattern, wordsOf } from '../../patterns';
+import { PLACE_WORD } from '../../vocabulary/places';
 import { type Clue, cluesFrom, follows, isLedBy } from './clues';
 import { dropoffWordings, pickupWordings, type Wordings } from './wordings';
 
@@ -10,8 +11,15 @@ export interface Route {
   dropoff: Answer<string>;
 }
 
+const OR_ELSEWHERE = pattern`^,? (?:or|oppure|o) (?:[a-z']{1,5} ?){0,2}${PLACE_WORD}\b`;
+
 function plainest(wordings: Wordings, places: Clue[]): Clue[] {
   return preferred(...Object.values(wordings).map((fits) => places.filter(fits)));
+}
+
+/** "Linate or Malpensa". */
+function isOneOfTwo(place: Clue): boolean {
+  return OR_ELSEWHERE.test(place.wordsAfter) || / (?:or|oppure|o) (?:[a-z']{1,5} ?)?$/.test(place.wordsBefore);
 }
 
 /** The fullest of the names, when they all mean one place: "Linate" and "Linate Prime". */
@@ -22,6 +30,7 @@ function onePlace(candidates: Clue[]): Answer<string> {
   );
   const [fullest] = places.toSorted((a, b) => b.value.length - a.value.length);
   if (!fullest) return undefined;
+  if (fullest.isCutShort || isOneOfTwo(fullest)) return null;
   const words = new Set(wordsOf(fullest.value));
   return places.every((place) => wordsOf(place.value).every((word) => words.has(word))) ? fullest : null;
 }
@@ -44,6 +53,22 @@ function withTheirTowns({ text, visible }: Scan, mentions: PlaceMention[]): Plac
   return mentions.toSpliced(index, 2, { ...street, end: town.end, value: text.slice(street.start, town.end) });
 }
 
+/** With the destination known, the one address or station that is left is where the trip starts. */
+function mayBeStart(place: Clue): boolean {
+  if (follows(place, 'carry', 'event')) return false;
+  if (place.isHub) return isLedBy(place, 'at') || (isLedBy(place, 'from') && place.cues.includes('collect'));
+  return place.isAddress && /\d/.test(place.value) && isLedBy(place, 'at', 'dash', undefined);
+}
+
+function mayBeDestination(place: Clue): boolean {
+  return !place.isCarriers && (place.isCertain || (place.isTown && isLedBy(place, 'to')));
+}
+
+/** "Rome" or "our hotel in Rome" doesn't tell a driver where to wait. */
+function isTooWide(place: Clue): boolean {
+  return place.isVague || (!place.isCertain && !place.value.includes(' '));
+}
+
 /** The route as prose tells it. */
 export function toldRoute(source: Scan, mentions: PlaceMention[]): Route {
   const places = cluesFrom(withTheirTowns(source, mentions), source.visible);
@@ -55,24 +80,18 @@ export function toldRoute(source: Scan, mentions: PlaceMention[]): Route {
   );
   const dropoffs = plainest(dropoffWordings(pickups, fliesIn), elsewhere);
 
-  // With the destination known, the one street address that is left is where the trip starts.
-  const leftOver = places.filter(
-    (place) =>
-      place.isAddress &&
-      /\d/.test(place.value) &&
-      isLedBy(place, 'at', 'dash', undefined) &&
-      !follows(place, 'carry', 'event') &&
-      !dropoffs.includes(place),
-  );
-  // So is the station that a train is at, when the passengers go on to an address.
-  const hubs = places.filter((place) => place.isHub && place.isCarriers && isLedBy(place, 'at'));
-  const starts = preferred(
-    pickups,
-    dropoffs.some((place) => place.isCertain) ? leftOver : [],
-    dropoffs.some((place) => !place.isHub && follows(place, 'carry')) ? hubs : [],
-  );
+  const unexplained = elsewhere.filter((place) => !dropoffs.some(({ value }) => value.includes(place.value)));
+  const starts = preferred(pickups, dropoffs.length > 0 ? unexplained.filter(mayBeStart) : []);
+  // With no start in sight, a second place may be the destination, and the first one the start.
+  const isGuess =
+    starts.length === 0 &&
+    unexplained.some(mayBeDestination) &&
+    !dropoffs.some((place) => place.isCertain && follows(place, 'carry'));
+  // "From Via Po 2 to Alba for the Fiera del Tartufo" names two ends.
+  const hasRival = unexplained.some((place) => place.side === 'end' && !place.isCarriers);
+  const isContested = hasRival && !dropoffs.some((place) => place.side === 'end' || follows(place, 'carry'));
   return {
-    pickup: starts.length > 0 && starts.every((place) => place.isVague) ? null : onePlace(starts),
-    dropoff: onePlace(dropoffs),
+    pickup: starts.length > 0 && starts.every(isTooWide) ? null : onePlace(starts),
+    dropoff: (isGuess || isContested) && dropoffs.length > 0 ? null : onePlace(dropoffs),
   };
 }

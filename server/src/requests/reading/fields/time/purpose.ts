@@ -23,6 +23,10 @@ const ONCE_OVER = /\b(?:al termine|alla fine|at the end of|when .{3,30} (?:ends|
 /** "For the 9.05" is a train or a flight. */
 const NAMES_A_SERVICE = /\b(?:for|on|catch|catching|take|taking|get|getting) the $/;
 const THEREFORE = /§,? (?:so|quindi|percio|per cui) (?<reasoning>[a-z' ]{0,25})$/;
+const WHERE = /\b(?:where|dove|in time for|in tempo per)\b[^,]{0,60}$/;
+const DUE_THERE =
+  /(?<!\b(?:driver|car|you|autista|auto) )\b(?:(?:needs? to|ha(?:ve|s) to|must|wants? to) be (?=at|in|there)|(?:dev[oe]|dobbiamo|devono|dovr[a-z]{1,5}|per) (?:essere|trovar[mcs]i) (?=a|in|li\b|la\b))(?<rest>[^§]{0,80})$/;
+const BEGINS = /\b(?:inizio|start(?:ing)?) \D{0,15}$/;
 const UNTIL = /^ ?(?:-|to|alle(?: ore)?|a) ?$/;
 const SHORTEST_HIRE_HOURS = 2;
 
@@ -57,6 +61,14 @@ function isConclusion({ visible }: Scan, time: TimeMention): boolean {
   return reasoning !== undefined && cuesIn(reasoning).length === 0 && !/\b(?:there|li|la)\b/.test(reasoning);
 }
 
+/** "To the theatre, where she speaks at 6", "I must be there at 6". */
+function isAtDestination({ visible }: Scan, time: TimeMention): boolean {
+  const clause = WHERE.exec(before(visible, time))?.[0];
+  if (clause) return !cuesIn(clause).some((cue) => cue === 'vehicle' || cue === 'arrive');
+  const due = DUE_THERE.exec(before(visible, time))?.groups?.rest;
+  return due !== undefined && cuesIn(due).length === 0;
+}
+
 /** In a programme the time comes first and its purpose second: "08:20 Departure from…". */
 function purposeOfEntry({ visible }: Scan, time: TimeMention): Purpose | undefined {
   if (!OPENS_ENTRY.test(before(visible, time))) return undefined;
@@ -68,9 +80,12 @@ function purposeOfEntry({ visible }: Scan, time: TimeMention): Purpose | undefin
 /** "Leaves at 11" may be said of the car, or of a plane or a train. `earlier` are the cues before the verb. */
 function purposeOfDeparture(source: Scan, time: TimeMention, earlier: Cue[]): Purpose {
   const sentence = sentenceAround(source.folded, time);
-  const followsTime = source.times.some((other) => other.start >= sentence.start && other.end < time.start);
+  const followsCarriersTime = source.times.some(
+    (other) =>
+      other.start >= sentence.start && other.end < time.start && cuesBefore(source.folded, other).includes('carrier'),
+  );
   // The flight has had its time: "il volo è alle 11, partiamo alle 8".
-  if (followsTime && earlier.includes('carrier') && !earlier.includes('arrive')) return 'unstated';
+  if (followsCarriersTime && !earlier.includes('arrive')) return 'unstated';
 
   const subject = earlier.find((cue) => cue !== 'leave');
   const above = source.folded.slice(Math.max(0, time.start - 100), time.start);
@@ -79,7 +94,8 @@ function purposeOfDeparture(source: Scan, time: TimeMention, earlier: Cue[]): Pu
     isAfterFlight(source, time) ||
     BY_CARRIER.test(after(source.visible, time)) ||
     (!subject && !fieldAt(source, time) && CARRIER_ABOVE.test(above));
-  return isCarriers ? 'other' : 'unstated';
+  const isEvents = subject === 'event' && BEGINS.test(before(source.folded, time));
+  return isCarriers || isEvents ? 'other' : 'unstated';
 }
 
 export function purposeOf(source: Scan, time: TimeMention): Purpose {
@@ -90,7 +106,7 @@ export function purposeOf(source: Scan, time: TimeMention): Purpose {
   const named = NAMED_AFTER.exec(after(source.visible, time));
   if (named) return named.groups?.pickup ? 'pickup' : 'other';
   if (isConclusion(source, time)) return 'pickup';
-  if (NAMES_A_SERVICE.test(before(source.folded, time))) return 'other';
+  if (NAMES_A_SERVICE.test(before(source.folded, time)) || isAtDestination(source, time)) return 'other';
 
   const [nearest, ...earlier] = cuesBefore(source.folded, time).filter((cue) => cue !== 'stay');
   switch (nearest) {
@@ -99,7 +115,8 @@ export function purposeOf(source: Scan, time: TimeMention): Purpose {
     case 'arrive':
       return 'arrival';
     case 'event':
-      return earlier.includes('collect') && ONCE_OVER.test(before(source.folded, time)) ? 'pickup' : 'other';
+      if (!ONCE_OVER.test(before(source.folded, time))) return 'other';
+      return earlier.includes('collect') ? 'pickup' : 'unstated';
     case 'carrier':
       return earlier[0] === 'arrive' ? 'arrival' : 'carrier';
     case 'leave':

@@ -4,6 +4,7 @@ import { before, clauseAround, cuesBefore, isWithin, sentenceAround } from '../.
 import type { TimeMention } from '../../mentions/times';
 import { agreed, type Answer, fieldAt, type Found, preferred } from '../../message/passage';
 import { foldInPlace, pattern, type Span, wordIn } from '../../patterns';
+import { OPEN_TIME } from '../../vocabulary/calendar';
 import { CUES, ENDING, RETURN } from '../../vocabulary/cues';
 import { FLYING } from '../../vocabulary/flights';
 import { isInDoubt } from '../doubt';
@@ -19,13 +20,25 @@ export interface Ends {
 const ARRIVING = wordIn(CUES.arrive);
 const RETURNING = wordIn(`(?<!and |andata e )${RETURN}`);
 const FLIES = wordIn(FLYING);
-const WANTED_EARLIER = pattern`\b${CUES.collect} [^\n.]{0,25}\b(?:hours?|or[ae]) (?:before|earlier|prima)\b`;
+const LEFT_TO_OFFICE = pattern`\b(?:${CUES.collect} [^\n.]{0,25}\b(?:hours?|or[ae]) (?:before|earlier|prima)|${OPEN_TIME})\b`;
+const WANTED_LATER = pattern`\b(?:${CUES.collect}|come) [^\n.]{0,25}\b(?:hours?|minut(?:es|i)|or[ae]) (?:after|later|dopo)\b`;
+const AT_HOUR = /,? (?:at|alle ore|alle|ore) $/;
 const ENDS_AT = pattern`\b${ENDING}\b.{0,25}$`;
 /** "At 4" is 16:00 as likely as 04:00, unless there is a plane to catch. */
 const FIRST_PLAUSIBLE = { toHub: '03:30', elsewhere: '06:00' };
 
 function arrivesAt(place: string | undefined, { folded }: Scan, time: TimeMention): boolean {
   return place !== undefined && (before(folded, time).split(ARRIVING).at(-1)?.includes(foldInPlace(place)) ?? false);
+}
+
+/** "From Via Po 2 at 9" is the car's time, whatever else the sentence speaks of. */
+function followsStart(from: string | undefined, { folded }: Scan, time: TimeMention): boolean {
+  return (
+    isAddress(from ?? '') &&
+    before(folded, time)
+      .replace(AT_HOUR, '')
+      .endsWith(foldInPlace(from ?? ''))
+  );
 }
 
 /** The start of what the trip is for: a flight, a train, a dinner. */
@@ -63,14 +76,20 @@ export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends)
   const judged = times.map((written): Found<string | null> & { purpose: Purpose } => {
     const time = settledBy(appointments, written);
     const isUnsure = isInDoubt(source, time) || (time.isBare && time.value < firstPlausible);
-    const purpose = purposeOf(source, time);
+    const purpose = followsStart(from, source, time) ? 'pickup' : purposeOf(source, time);
     const arrivesElsewhere = purpose === 'arrival' && !startsAtHub && !arrivesAt(from, source, time);
     return { ...time, purpose: arrivesElsewhere ? 'other' : purpose, value: isUnsure ? null : time.value };
   });
   const purposes: Purpose[] = source.isTicket ? ['arrival'] : ['pickup', 'arrival', 'unstated'];
   if (startsAtHub && !endsAtHub && !source.isTicket) purposes.push('carrier');
   const candidates = preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)));
-  // In "it's at 9, come an hour before", the only time given is not the car's.
-  if (candidates[0]?.purpose === 'unstated' && WANTED_EARLIER.test(source.folded)) return null;
-  return agreed(closestToTrip(source, candidates, from));
+  // In "it's at 9, come an hour before" or "what time do you suggest?", the time given is not the car's.
+  if (candidates[0]?.purpose === 'unstated' && LEFT_TO_OFFICE.test(source.folded)) return null;
+  if (candidates[0]?.purpose === 'arrival' && WANTED_LATER.test(source.folded)) return null;
+
+  const time = agreed(closestToTrip(source, candidates, from));
+  if (!time || startsAtHub) return time;
+  // A trip starts with its pickup, so an earlier time that nothing explains has as good a claim.
+  const rivals = judged.filter(({ purpose, value }) => purpose === 'unstated' && value && value < time.value);
+  return agreed([time, ...closestToTrip(source, [time, ...rivals], from)]);
 }

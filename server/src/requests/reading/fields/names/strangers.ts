@@ -1,0 +1,48 @@
+import { hasGivenName, isFullName, personNameAt } from '../../mentions/person-name';
+import { placesIn } from '../../mentions/places';
+import type { Scan } from '../../mentions/scan';
+import { after, before, isWithin } from '../../mentions/surroundings';
+import { type Answer, fieldAt, type Found } from '../../message/passage';
+import { anyOf, exactly, matchesOf, pattern, wordIn } from '../../patterns';
+import { GREETING } from '../../vocabulary/mail';
+import { NOT_TRAVELLING, PARTNER, SOMEONE_ELSE_RIDES, TRAVELLER, TRAVELS } from '../../vocabulary/people';
+import { AT, FROM } from '../../vocabulary/places';
+
+type Name = Found<string>;
+
+const CAPITALISED_WORD = /(?<![\p{L}'’-])\p{Lu}\p{Ll}{1,20}/u;
+const PRECEDES_NAME = exactly(anyOf`${GREETING}, ${TRAVELLER}`);
+const NO_TRAVELLER_FOLLOWS = pattern`\b(?:${FROM}|${AT}|${GREETING}|${NOT_TRAVELLING}|to|the|of|di|del|della|by|ship|nave|yacht|cruise|call|chiamate|chiamare),? ?$`;
+const TRAVELLING = pattern`^,? (?:\([^)]{1,60}\) )?(?:${TRAVELS}|(?:and|with) (?:his|her)|(?:ed?|con|col) (?:il |la |su[oa] )?${PARTNER})\b`;
+const LEADS_TO_PHONE = /^(?:,? \(?|,? \(?(?:cell|mob|mobile|tel)[.:]? )$/;
+const SPEAKS_OF_ANOTHER = wordIn(SOMEONE_ELSE_RIDES);
+const SPEAKS_OF_ONE = /\b(?:s?he|him|his|her|suo (?:numero|cell|cellulare|telefono))\b/;
+const MAX_WORDS = 100;
+
+/** Every full name in running text that could be a passenger's, though no word introduces it as one. */
+export function strangersIn(source: Scan): Name[] {
+  const { text, folded } = source;
+  const places = placesIn(source).filter((place) => place.isCertain || place.isTown);
+  return matchesOf(CAPITALISED_WORD, text)
+    .slice(0, MAX_WORDS)
+    .filter(({ start, end }) => !PRECEDES_NAME.test(folded.slice(start, end)))
+    .flatMap(({ start }) => personNameAt(text, start) ?? [])
+    .filter((name, index, names) => name.start >= (names[index - 1]?.end ?? 0))
+    .filter((name) => isFullName(name.value) && !fieldAt(source, name))
+    .filter((name) => !places.some((place) => isWithin(place, name)))
+    .filter((name) => !NO_TRAVELLER_FOLLOWS.test(before(folded, name)));
+}
+
+/** "Ann Lee lands at 9", "Ann Lee and her son", or in mid-sentence "Ann Lee (+44 7400 123456)". */
+export function isSaidToTravel({ folded, phones }: Scan, name: Name): boolean {
+  const hasPhone = phones.some(({ start }) =>
+    LEADS_TO_PHONE.test(folded.slice(name.end, folded[start] === '(' ? start + 1 : start)),
+  );
+  return TRAVELLING.test(after(folded, name)) || (hasPhone && /[a-z][,.]? $/.test(before(folded, name)));
+}
+
+/** The only one that a later "she" can mean. Otherwise a stranger only casts doubt on the writer being the passenger. */
+export function travellerAmong({ folded }: Scan, strangers: Name[]): Answer<string> {
+  if (strangers.length === 1 && SPEAKS_OF_ONE.test(folded.slice(strangers[0]?.end))) return strangers[0];
+  return strangers.some(({ value }) => hasGivenName(value) || SPEAKS_OF_ANOTHER.test(folded)) ? null : undefined;
+}

@@ -1,0 +1,50 @@
+import { fieldAt, fieldsLabelled, type Passage } from '../message/passage';
+import { pattern, type Span, wordIn } from '../patterns';
+import { DEADLINE, LAST_TIME, THIS_TIME } from '../vocabulary/calendar';
+import { RETURN } from '../vocabulary/cues';
+import { PLACE_WORD } from '../vocabulary/places';
+import type { DateMention } from './dates';
+import { after, before, paragraphAround } from './surroundings';
+import type { TimeMention } from './times';
+
+export interface Moments {
+  dates: DateMention[];
+  times: TimeMention[];
+}
+
+const AFTER_DEADLINE = pattern`\b${DEADLINE}:? (?:(?:the|il|le|al|alle|a|ore|le ore|alle ore) |l')?$`;
+const RECOLLECTION = pattern`^ ?${LAST_TIME}\b(?!.{0,200}\b${THIS_TIME}\b)`;
+const DATE_TO_TIME = /^(?:,? (?:(?:at|alle|ore|h|-) ){0,2}|\n(?:time|ora): )$/;
+const RETURNING = wordIn(RETURN);
+const A_PLACE = wordIn(PLACE_WORD);
+
+/** A deadline or a memory. "Until Sunday, when we leave" is neither. */
+function isAside(passage: Passage, moment: Span): boolean {
+  const lead = before(passage.folded, moment);
+  const isDeadline = AFTER_DEADLINE.test(lead) && !/^, (?:when|quando) /.test(after(passage.folded, moment));
+  return isDeadline || RECOLLECTION.test(lead) || fieldAt(passage, moment)?.label === 'unrelated';
+}
+
+/** The day on which a form was filled in, standing apart from a message that speaks of another day. */
+function stampsAmong(passage: Passage, dates: DateMention[], writtenOn: string): DateMention[] {
+  const { folded } = passage;
+  if (dates.every((date) => date.value === writtenOn || RETURNING.test(before(folded, date)))) return [];
+  return dates.filter((date) => {
+    if (date.form !== 'full' || date.value !== writtenOn) return false;
+    const { start, end } = paragraphAround(folded, date);
+    const headsTrip = fieldsLabelled(passage, 'pickup').some((field) => field.start > date.start);
+    return !headsTrip && !A_PLACE.test(folded.slice(start, end));
+  });
+}
+
+/** The dates and times that may be a trip's. */
+export function withoutAsides(passage: Passage, all: Moments, writtenOn: string): Moments {
+  const coming = all.dates.filter((date) => !isAside(passage, date) && (date.value ?? writtenOn) >= writtenOn);
+  const asides = [...all.dates.filter((date) => isAside(passage, date)), ...stampsAmong(passage, coming, writtenOn)];
+  const endsAside = (time: Span): boolean =>
+    asides.some(({ end }) => end < time.start && DATE_TO_TIME.test(passage.folded.slice(end, time.start)));
+  return {
+    dates: coming.filter((date) => !asides.includes(date)),
+    times: all.times.filter((time) => !isAside(passage, time) && !endsAside(time)),
+  };
+}

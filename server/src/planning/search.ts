@@ -8,11 +8,10 @@ import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { findOfficeJobs } from '../jobs/views';
 import { isAmong, isClientNamed, nameHolds, patternFor } from '../registries/named';
+import { isIndexed } from '../registries/search';
 import { lastJobShown, pageOfJobs, type PageWanted } from './job-pages';
 
 const MOST_WORDS = 8;
-// A shorter word has no trigram to look up, so by itself it would read the whole history.
-const isIndexed = (word: string): boolean => word.replace(/[^\p{L}\d]/gu, '').length >= 3;
 
 /** A condition on `j`: the word is in its own text, its client's name or a passenger's. */
 async function mentioning(db: Db, companyId: string, word: string): Promise<Sql> {

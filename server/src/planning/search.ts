@@ -7,8 +7,7 @@ import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { findOfficeJobs } from '../jobs/views';
-import { isAmong, isClientNamed, nameHolds, patternFor } from '../registries/named';
-import { isIndexed } from '../registries/search';
+import { isAmong, isClientNamed, isIndexed, nameHolds, textHolds } from '../registries/named';
 import { lastJobShown, pageOfJobs, type PageWanted } from './job-pages';
 
 const MOST_WORDS = 8;
@@ -22,7 +21,7 @@ async function mentioning(db: Db, companyId: string, word: string): Promise<Sql>
     isClientNamed(db, companyId, sql`j.client_id`, word),
     isAmong(db, sql`j.id`, jobsOfPassengers),
   ]);
-  return sql`(j.search_text like ${patternFor(word)} or ${ofClient} or ${ofPassenger})`;
+  return sql`(${textHolds(sql`j.search_text`, word)} or ${ofClient} or ${ofPassenger})`;
 }
 
 /** Jobs that mention every word: today's and the coming ones in order, then past ones from the latest. */

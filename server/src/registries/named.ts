@@ -2,12 +2,20 @@ import { type Db, type Sql, sql } from '../core/database';
 
 const FEW = 1000;
 
-export const patternFor = (word: string): Sql => sql`'%' || nullif(squash(${word}), '') || '%'`;
+/** A shorter word has no trigram to look up. */
+export const isIndexed = (word: string): boolean => word.replace(/[^\p{L}\p{N}]/gu, '').length >= 3;
+
+/** A condition on a search text. Offered a word that it can't look up, the index would be read from end to end. */
+export function textHolds(text: Sql, word: string): Sql {
+  return isIndexed(word)
+    ? sql`${text} like '%' || squash(${word}) || '%'`
+    : sql`strpos(${text}, nullif(squash(${word}), '')) > 0`;
+}
 
 /** A condition on `named`. An entry's search text is indexed, and begins with its name. */
 export function nameHolds(companyId: string, word: string): Sql {
-  return sql`named.company_id = ${companyId} and named.search_text like ${patternFor(word)}
-    and split_part(named.search_text, ' ', 1) like ${patternFor(word)}`;
+  return sql`named.company_id = ${companyId} and ${textHolds(sql`named.search_text`, word)}
+    and ${textHolds(sql`split_part(named.search_text, ' ', 1)`, word)}`;
 }
 
 /**

@@ -7,6 +7,7 @@ import type { Entry, RegistrySearch } from '@berlina/domain/registries/schemas';
 
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { pageFrom, readCursor } from '../core/paging';
+import { textHolds } from './named';
 import { selectEntries, type Shelf, type SortedEntry } from './sql';
 
 const MAX_WORDS = 8;
@@ -21,14 +22,7 @@ function wordsOf(q: string): string[] {
   return text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu)?.slice(0, MAX_WORDS) ?? [];
 }
 
-/** A shorter word has no trigram to look up. */
-export const isIndexed = (word: string): boolean => word.replace(/[^\p{L}\p{N}]/gu, '').length >= 3;
-
-// Offered a word that it can't look up, the index would go unused for the other words too.
-const holds = (word: string): Sql =>
-  isIndexed(word)
-    ? sql`e.search_text like '%' || squash(${word}) || '%'`
-    : sql`strpos(e.search_text, squash(${word})) > 0`;
+const holds = (word: string): Sql => textHolds(sql`e.search_text`, word);
 const startsATitleWord = (word: string): Sql => sql`e.title_words like '%' || spaced_words(${word}) || '%'`;
 const nearlyHolds = (word: string): Sql =>
   MAY_HOLD_A_TYPO.test(word) ? sql`(${holds(word)} or e.typo_keys && typo_keys(${word}))` : holds(word);

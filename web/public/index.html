@@ -31,6 +31,11 @@
       input:focus-visible {
         outline: none;
       }
+      /* A covered screen keeps its size. Without one, its list would seem at its end and fetch page after page. */
+      [role='main'] [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #08101b;

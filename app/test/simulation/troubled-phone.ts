@@ -76,6 +76,7 @@ export async function startTroubledPhone(serverUrl: string, member: TestMember, 
         kill();
       },
     });
+    axios.defaults.adapter = overHttp;
     const device = {
       windows: singleWindow(),
       newId: randomUUID,

@@ -1,8 +1,12 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**'];
+
+// Side effects, libraries, our workspaces, the app's alias, then neighbours.
+const importGroups = [['^\\u0000'], ['^node:', '^@?\\w'], ['^@berlina/'], ['^@/'], ['^\\.']];
 
 /** Imports point one way: each workspace's source is barred from the ones above it. */
 function barImports(workspace, barred) {
@@ -34,8 +38,10 @@ export default defineConfig(
   },
   typescript.configs.strict,
   {
+    plugins: { 'import-sort': importSort },
     rules: {
       eqeqeq: 'error',
+      'import-sort/imports': ['error', { groups: importGroups }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-import-type-side-effects': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

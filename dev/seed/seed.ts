@@ -1,11 +1,11 @@
 import { sql } from '@berlina/server/core/database';
 
-import { seedPlanning } from './planning';
-import { seedRequests } from './requests';
 import { seedAlerts } from './alerts';
 import { seedBilling } from './billing';
 import { seedJobs } from './jobs';
+import { seedPlanning } from './planning';
 import { seedRegistries } from './registries';
+import { seedRequests } from './requests';
 import { type SeedTarget, seedTeam } from './team';
 
 /** Fills an empty database with a Milan company whose work lies around today, through the API as its people would. */

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-
 import { z } from 'zod';
 
 import { parsedRequest, requestKind } from '@berlina/domain/requests/reading';

@@ -4,9 +4,9 @@ import { disableMember } from '@berlina/domain/accounts/team';
 import { readMail } from '@berlina/server/test/mailbox';
 import { createTestCompany } from '@berlina/server/test/test-company';
 
+import { pressContaining } from '../support/controls';
 import { submitSignIn } from '../support/journey';
 import { scene } from '../support/scene';
-import { pressContaining } from '../support/controls';
 
 scene('signing in', null, async ({ page, say, shoot }) => {
   await shoot('sign-in');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { scene } from '../support/scene';
 import { pressContaining } from '../support/controls';
+import { scene } from '../support/scene';
 
 const closeSheet = (page: Page) => page.keyboard.press('Escape');
 

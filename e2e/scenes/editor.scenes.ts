@@ -1,7 +1,7 @@
 import { sql } from '@berlina/server/core/database';
 
-import { scene } from '../support/scene';
 import { pressContaining } from '../support/controls';
+import { scene } from '../support/scene';
 
 scene('new job', 'owner', async ({ page, say, shoot }) => {
   const tap = (english: string, italian: string) => pressContaining(page, say(english, italian));

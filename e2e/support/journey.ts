@@ -1,4 +1,4 @@
-import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page, test as base } from '@playwright/test';
 
 import { DEMO_PASSWORD } from '@berlina/dev/logins';
 import { createTestCompany, type TestCompany } from '@berlina/server/test/test-company';

@@ -3,10 +3,6 @@ import { Problem } from '@berlina/domain/core/problem';
 import { accountRoutes } from './accounts/routes';
 import { alertRoutes } from './alerts/routes';
 import { billingRoutes } from './billing/routes';
-import { planningRoutes } from './planning/routes';
-import { recordRoutes } from './records/routes';
-import { keptEntryRoutes } from './registries/kept-entries';
-import { requestRoutes } from './requests/routes';
 import { guardAccess } from './core/access';
 import { healthRoutes } from './core/health';
 import { announceWrites, liveRoutes } from './core/live-routes';
@@ -14,7 +10,11 @@ import type { Parts, Server } from './core/parts';
 import { apiHeaders } from './core/security-headers';
 import { drivingRoutes } from './driving/routes';
 import { jobRoutes } from './jobs/routes';
+import { planningRoutes } from './planning/routes';
+import { recordRoutes } from './records/routes';
+import { keptEntryRoutes } from './registries/kept-entries';
 import { registryRoutes } from './registries/routes';
+import { requestRoutes } from './requests/routes';
 
 export function addApiRoutes(api: Server, parts: Parts): void {
   api.addHook('onRoute', (route) => {

@@ -13,8 +13,8 @@ import type { Parts, Server } from './core/parts';
 import { securityHeaders } from './core/security-headers';
 import { appLinkRoutes } from './pages/app-links';
 import { pageAssetRoutes } from './pages/assets';
-import { registrationPages } from './pages/registration';
 import { bookingPages } from './pages/booking';
+import { registrationPages } from './pages/registration';
 
 export function buildServer(parts: Parts): Server {
   const { settings } = parts;

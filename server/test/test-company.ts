@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { seedCompany, type SeededMember, seedMember } from '@berlina/dev/seed/accounts';
+import { apiCaller } from '@berlina/dev/server/api-caller';
 import type { Company } from '@berlina/domain/accounts/schemas';
 import { dayIn, shiftDay } from '@berlina/domain/core/time';
 import { closeJob, startJob } from '@berlina/domain/driving/endpoints';
@@ -11,7 +12,6 @@ import { clients, vehicles } from '@berlina/domain/registries/endpoints';
 import { openSession } from '../src/accounts/sessions';
 import type { Caller } from '../src/core/access';
 import type { Db } from '../src/core/database';
-import { apiCaller } from '@berlina/dev/server/api-caller';
 
 export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;
 export type TestMember = TestCompany['owner'];

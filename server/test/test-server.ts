@@ -1,13 +1,13 @@
 import { afterAll } from 'vitest';
 
 import { DEV_SECRET } from '@berlina/dev/logins';
+import { apiCaller } from '@berlina/dev/server/api-caller';
 import { createScratchDatabase, dropDatabase } from '@berlina/dev/server/databases';
 import { startMailCatcher } from '@berlina/dev/server/mail-catcher';
 import type { Company } from '@berlina/domain/accounts/schemas';
 
 import { readSettings } from '../src/core/settings';
 import { startBerlina } from '../src/start';
-import { apiCaller } from '@berlina/dev/server/api-caller';
 import { createTestCompany } from './test-company';
 
 /**

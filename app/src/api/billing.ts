@@ -1,4 +1,3 @@
-import type { InputOf } from '@berlina/domain/core/endpoint';
 import { getInvoicePdf, getInvoiceXml, previewInvoice } from '@berlina/domain/billing/invoice-endpoints';
 import type { Invoice } from '@berlina/domain/billing/invoices';
 import { getQuotePdf, type Quote } from '@berlina/domain/billing/quotes';
@@ -11,6 +10,7 @@ import {
   xmlFileName,
 } from '@berlina/domain/billing/titles';
 import { exportForAccountant, type Period } from '@berlina/domain/billing/to-invoice';
+import type { InputOf } from '@berlina/domain/core/endpoint';
 import { HOUR_MS } from '@berlina/domain/core/time';
 
 import type { NamedFile } from '@/device/files';

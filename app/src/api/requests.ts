@@ -1,6 +1,6 @@
 import type { Endpoint, InputOf } from '@berlina/domain/core/endpoint';
 import { getRequest, getRequestSummary, listRequests } from '@berlina/domain/requests/endpoints';
-import type { bookingRequest, BookingRequest, RequestSummary, Tray } from '@berlina/domain/requests/schemas';
+import type { BookingRequest, bookingRequest, RequestSummary, Tray } from '@berlina/domain/requests/schemas';
 
 import { useServices } from '@/hooks/use-services';
 

@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 
-import type { Documents, Photos } from './files';
 import type { BackgroundWork, LocationTracker, Notifier } from './background';
+import type { Documents, Photos } from './files';
 import type { PushGateway } from './push-gateway';
 import type { KeyValueStore, SecretStore, Windows } from './storage';
-import type { CameraProps, RouteMapProps, ClockPickerProps } from './views';
+import type { CameraProps, ClockPickerProps, RouteMapProps } from './views';
 
 export type Unsubscribe = () => void;
 

@@ -4,9 +4,9 @@ import type { Device } from '@/device/device';
 import type { AlertInbox } from '@/offline/alert-inbox';
 import { eraseOtherCaches, type MemberStorage, memberStorage } from '@/offline/member-storage';
 
+import { watchAlerts } from './alert-watch';
 import { type Driving, startDriving } from './driving';
 import { keepRepliesFresh } from './live-updates';
-import { watchAlerts } from './alert-watch';
 import { keepOfficeData } from './office-cache';
 import { watchRequests } from './request-watch';
 import type { Services } from './services';

@@ -1,9 +1,9 @@
+import { translators } from '@/locales/translator';
 import type { AlertInbox } from '@/offline/alert-inbox';
 import type { DriverParts } from '@/offline/driver-store';
 import type { DriverSync } from '@/offline/driver-sync';
 import { type MyJob, runningJob } from '@/offline/driver-view';
 import { createPingQueue } from '@/offline/ping-queue';
-import { translators } from '@/locales/translator';
 
 import type { Services } from './services';
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { accountProblems } from '../accounts/problems';
+import { billingProblems } from '../billing/problems';
 import { drivingProblems } from '../driving/problems';
 import { jobProblems } from '../jobs/problems';
+import { planningProblems } from '../planning/problems';
 import { recordProblems } from '../records/problems';
 import { registryProblems } from '../registries/problems';
-import { billingProblems } from '../billing/problems';
-import { planningProblems } from '../planning/problems';
 import { requestProblems } from '../requests/problems';
 import type { Language } from './language';
 import type { ProblemDetails, ProblemList } from './problem-list';

@@ -18,7 +18,7 @@ import { doWork } from '../core/work';
 import { countAttempt, limits } from './attempts';
 import { editCompany, findCompany } from './company';
 import { companyArchive } from './export-company';
-import { saveLogo, findLogoDataUrl } from './logo';
+import { findLogoDataUrl, saveLogo } from './logo';
 import { checkOwnPassword } from './passwords';
 import { regionsIn } from './regions';
 

@@ -1,5 +1,5 @@
-import { isSameAddress, pinOf, readPlace, ROUTE_ENDS } from '@berlina/domain/jobs/places';
 import type { Pin, RouteEnd } from '@berlina/domain/jobs/places';
+import { isSameAddress, pinOf, readPlace, ROUTE_ENDS } from '@berlina/domain/jobs/places';
 import type { JobPlan } from '@berlina/domain/jobs/plan';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+import { fonts } from '../core/fonts';
 import type { Server } from '../core/parts';
 import { stylesheet } from './stylesheet';
-import { fonts } from '../core/fonts';
 
 const FONT_FILES = { 400: fonts.Outfit.normal, 500: fonts.Outfit.bold };
 

@@ -5,6 +5,7 @@ import { html } from '@berlina/domain/core/html';
 import { language, languageFrom } from '@berlina/domain/core/language';
 import { isProblem, Problem } from '@berlina/domain/core/problem';
 
+import { findLogo } from '../accounts/logo';
 import { type Db, sql } from '../core/database';
 import type { Parts, Server } from '../core/parts';
 import { securityHeaders } from '../core/security-headers';
@@ -14,7 +15,6 @@ import { words } from '../requests/booking-page/words';
 import { perVisitorAndCompany } from '../requests/intake-routes';
 import { findAddressee, storeRequest } from '../requests/store-request';
 import { sendPage } from './layout';
-import { findLogo } from '../accounts/logo';
 
 const visit = z.object({
   params: z.object({

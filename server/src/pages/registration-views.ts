@@ -6,9 +6,9 @@ import { describeProblem, type Problem } from '@berlina/domain/core/problem';
 
 import { regionsIn } from '../accounts/regions';
 import type { Registration } from '../accounts/register';
+import { fieldError, notice, type PageField, pageField, refusalNotice } from './forms';
 import { sendPage } from './layout';
 import { registrationWords } from './registration-words';
-import { fieldError, notice, pageField, type PageField, refusalNotice } from './forms';
 
 type FieldName = keyof typeof registrationWords.en.labels;
 

@@ -6,9 +6,9 @@ import type { BookingRequest, RequestSummary, Tray } from '@berlina/domain/reque
 
 import type { Caller } from '../core/access';
 import { type Db, empty, type Sql, sql } from '../core/database';
+import { containing } from '../core/like';
 import { pageFrom, readCursor } from '../core/paging';
 import { findOfficeJobs } from '../jobs/views';
-import { containing } from '../core/like';
 
 const LISTED_TEXT_LENGTH = 4000;
 

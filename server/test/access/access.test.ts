@@ -1,9 +1,10 @@
 import { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 
+import { apiCaller } from '@berlina/dev/server/api-caller';
+
 import { openSession } from '../../src/accounts/sessions';
 import { sql } from '../../src/core/database';
-import { apiCaller } from '@berlina/dev/server/api-caller';
 import { startTestServer } from '../test-server';
 import { type Area, PRICE_CENTS, PRIVATE } from './sample';
 

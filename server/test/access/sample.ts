@@ -1,6 +1,6 @@
+import type { CallInput } from '@berlina/dev/server/api-caller';
 import type { Endpoint } from '@berlina/domain/core/endpoint';
 
-import type { CallInput } from '@berlina/dev/server/api-caller';
 import type { TestCompany } from '../test-company';
 import type { startTestServer } from '../test-server';
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { height, radius, space } from '@/constants/layout';

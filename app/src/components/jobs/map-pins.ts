@@ -1,7 +1,7 @@
+import { ROUTE_ENDS } from '@berlina/domain/jobs/places';
 import type { SharedJob } from '@berlina/domain/jobs/schemas';
 
 import type { MapPin } from '@/device/views';
-import { ROUTE_ENDS } from '@berlina/domain/jobs/places';
 
 export function pinsOf(job: SharedJob): MapPin[] {
   return ROUTE_ENDS.flatMap((kind) => {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { z } from 'zod';
 
+import { formatPhone } from '@berlina/domain/core/phone';
 import { isProblem } from '@berlina/domain/core/problem';
 import { identity, registries, type RegistryEndpoints } from '@berlina/domain/registries/endpoints';
 import { type FieldName, fieldsOf } from '@berlina/domain/registries/fields';
 import { type Entry, entryForms, type EntryValues, type RegistryName } from '@berlina/domain/registries/schemas';
 import { settleEntry } from '@berlina/domain/registries/settle';
-import { formatPhone } from '@berlina/domain/core/phone';
 
 import { useWrite } from '@/api/hooks';
 import { useEntryChecks, useRememberEntry } from '@/api/registries';

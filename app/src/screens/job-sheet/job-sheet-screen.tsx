@@ -9,6 +9,7 @@ import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { Fact, Facts } from '@/components/common/facts';
 import { Ruled } from '@/components/common/layout';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { Screen } from '@/components/common/screen';
 import { Text } from '@/components/common/text';
 import { RouteRail } from '@/components/jobs/route-rail';
@@ -23,7 +24,6 @@ import { JobUnavailable } from '../driver/job-parts/job-unavailable';
 import { LastUpdate } from '../driver/job-parts/last-update';
 import { sheetContent, type SheetFact } from './job-sheet-content';
 import { jobSheetPage } from './job-sheet-page';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 function SheetFacts({ facts }: { facts: SheetFact[] }): ReactElement {
   return (

@@ -3,8 +3,8 @@ import type { Content, ContentText, CustomTableLayout, TDocumentDefinitions } fr
 import { amountOf } from '@berlina/domain/billing/money';
 import { lightPalette as colours } from '@berlina/domain/core/palette';
 
-import { caption, letterhead, MARGIN, TEXT_WIDTH } from './letterhead';
 import type { Fact } from '../../mail/letter';
+import { caption, letterhead, MARGIN, TEXT_WIDTH } from './letterhead';
 import type { Paper } from './paper';
 import { typeset } from './type';
 

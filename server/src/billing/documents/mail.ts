@@ -1,12 +1,12 @@
 import { pdfFileName } from '@berlina/domain/billing/titles';
 import { Problem } from '@berlina/domain/core/problem';
 
+import { findLogoDataUrl } from '../../accounts/logo';
 import { type Sql, sql } from '../../core/database';
 import type { Work } from '../../core/work';
 import { queueMail } from '../../mail/queue-mail';
 import type { Paper } from './paper';
 import { printPaper } from './print';
-import { findLogoDataUrl } from '../../accounts/logo';
 
 /** A `mail` column that says how the mail with this id fared. */
 export function lastMailing(mailId: Sql): Sql {

@@ -2,9 +2,8 @@ import type { Buyer, Line, Seller } from '@berlina/domain/billing/documents';
 import type { Totals } from '@berlina/domain/billing/money';
 import type { Formats } from '@berlina/domain/core/format';
 
-import type { DocumentWords } from './words';
-
 import type { Fact } from '../../mail/letter';
+import type { DocumentWords } from './words';
 
 /** What a quote, invoice or credit note says, in its client's language. Its PDF and its mail are both made from this. */
 export interface Paper extends Totals {

@@ -3,13 +3,13 @@ import pdfmake from 'pdfmake';
 
 import { pdfFileName } from '@berlina/domain/billing/titles';
 
+import { findLogoDataUrl } from '../../accounts/logo';
 import type { Caller } from '../../core/access';
 import type { Db } from '../../core/database';
 import { sendDownload } from '../../core/downloads';
+import { fonts } from '../../core/fonts';
 import { layOut } from './layout';
 import type { Paper } from './paper';
-import { findLogoDataUrl } from '../../accounts/logo';
-import { fonts } from '../../core/fonts';
 
 const fontFiles = Object.values(fonts).flatMap((family) => Object.values(family));
 pdfmake.setFonts(fonts);

@@ -3,13 +3,13 @@ import type { Readable } from 'node:stream';
 import { usesFatturaPa } from '@berlina/domain/billing/italian-tax';
 import { pdfFileName, xmlFileName } from '@berlina/domain/billing/titles';
 
+import { findLogoDataUrl } from '../../accounts/logo';
 import { streamZip, type ZipFiles } from '../../core/zip';
 import { invoicePaper } from '../documents/invoice-paper';
 import { printPaper } from '../documents/print';
 import { fatturaPaOf } from '../fatturapa/file';
 import { type Books, invoicesIn } from './rows';
 import { spreadsheetsOf } from './sheets';
-import { findLogoDataUrl } from '../../accounts/logo';
 
 export async function* invoiceFilesOf(books: Books): ZipFiles {
   const logo = await findLogoDataUrl(books.db, books.caller);

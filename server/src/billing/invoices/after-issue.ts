@@ -6,9 +6,9 @@ import { sql } from '../../core/database';
 import type { Work } from '../../core/work';
 import { invoicePaper } from '../documents/invoice-paper';
 import { mailPaper } from '../documents/mail';
-import { findInvoice, freeJobs } from './sql';
 import { lockBilling } from '../lock';
 import { takeNumber } from '../numbering';
+import { findInvoice, freeJobs } from './sql';
 
 export function checkNotFuture({ caller }: Work, day: string | null, field: string): void {
   if (day && day > dayIn(caller.company.timeZone)) throw new Problem('date_in_future', { field });

@@ -9,12 +9,12 @@ import { Problem } from '@berlina/domain/core/problem';
 import { sql } from '../../core/database';
 import type { Work } from '../../core/work';
 import { documentWords } from '../documents/words';
+import { lockBilling } from '../lock';
 import { findBuyer } from '../parties';
 import { findSettings } from '../settings';
 import { findBillableJobs } from '../to-invoice';
 import { composeInvoice } from './lines';
 import { findInvoice, freeJobs, type StoredInvoice } from './sql';
-import { lockBilling } from '../lock';
 
 async function emptyDraft({ tx, caller }: Work, id: string, version?: number): Promise<void> {
   const draft = await tx.one<InvoiceSummary>(sql`

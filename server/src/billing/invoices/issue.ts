@@ -7,11 +7,11 @@ import { dayIn, shiftDay } from '@berlina/domain/core/time';
 
 import { sql } from '../../core/database';
 import type { Work } from '../../core/work';
+import { lockBilling } from '../lock';
+import { takeNumber } from '../numbering';
 import { checkNotFuture, mailIssued } from './after-issue';
 import { lockJobs, writeDraft } from './drafts';
 import { findInvoice } from './sql';
-import { lockBilling } from '../lock';
-import { takeNumber } from '../numbering';
 
 /** The invoice that this very form has already made. */
 async function findRepeated(work: Work, form: InvoiceForm): Promise<Invoice | undefined> {

@@ -6,10 +6,10 @@ import { type Db, sql } from '../../core/database';
 import type { Work } from '../../core/work';
 import { pickedUpBetween } from '../../jobs/views';
 import { isToInvoice, jobAmount } from '../job-places';
+import { lockBilling } from '../lock';
 import { findBillableJobs, findClientsToInvoice } from '../to-invoice';
 import { writeDraft } from './drafts';
 import { findInvoiceSummaries } from './sql';
-import { lockBilling } from '../lock';
 
 /** The clients still to draft, and the drafts whose jobs all fall in the period. */
 export async function findMonthEnd(db: Db, caller: Caller, { from, to }: Period): Promise<MonthEnd> {

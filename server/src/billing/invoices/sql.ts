@@ -8,11 +8,11 @@ import { dayIn } from '@berlina/domain/core/time';
 
 import type { Caller } from '../../core/access';
 import { type Db, empty, type Sql, sql } from '../../core/database';
+import { containing } from '../../core/like';
 import { pageFrom, readCursor } from '../../core/paging';
 import { lastMailing } from '../documents/mail';
 import { findMissingDetails, type Parties } from '../fatturapa/parties';
 import { buyerJson, findSeller } from '../parties';
-import { containing } from '../../core/like';
 
 /** `forXml` has the frozen details, with those that were missing at issue as they have since been entered. */
 export type StoredInvoice = Invoice & { forXml: Parties };

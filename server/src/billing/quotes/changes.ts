@@ -17,8 +17,8 @@ import type { Work } from '../../core/work';
 import { addJob } from '../../jobs/save-job';
 import { mailPaper } from '../documents/mail';
 import { quotePaper } from '../documents/quote-paper';
-import { findQuote } from './sql';
 import { lockBilling } from '../lock';
+import { findQuote } from './sql';
 
 const formColumns = sql`
   client_id, quote_date, valid_until, trip_date, trip_time, pickup_address, dropoff_address, passenger_count, lines,

@@ -8,8 +8,8 @@ import type { Db } from '../../core/database';
 import { everyEntry, type Shelf } from '../sql';
 import type { Layout } from './columns';
 import { changesTo, EntryIndex, type Known, overlay } from './matching';
-import { mayMatchOneOf } from './shortlist';
 import { type Fault, type ImportRecord, readRecords } from './records';
+import { mayMatchOneOf } from './shortlist';
 import { inTurns } from './table';
 
 export interface Step extends Pick<PreviewRow, 'outcome' | 'match'> {

@@ -5,9 +5,9 @@ import { formatPhone } from '@berlina/domain/core/phone';
 import type { Problem } from '@berlina/domain/core/problem';
 import { type RequestField, requestLabels } from '@berlina/domain/requests/labels';
 
+import { fieldError, type PageField, pageField, refusalNotice } from '../../pages/forms';
 import { HONEYPOT, inputOf, REQUIRED_FIELDS, type TypedBooking } from './read-booking';
 import { words } from './words';
-import { fieldError, type PageField, pageField, refusalNotice } from '../../pages/forms';
 
 /** One company's page, in one language. */
 export interface BookingPage {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ListRow } from '@/components/common/list-row';
+import { useExpenseOrigin } from '@/components/driving/expense-parts';
 import { ReceiptSheet } from '@/components/driving/receipt-sheet';
 import { expenseIcons } from '@/components/jobs/expense-icons';
 import { useFormats } from '@/hooks/use-signed-in';
@@ -8,7 +9,6 @@ import { useTranslate } from '@/hooks/use-translate';
 import type { MyExpense } from '@/offline/driver-view';
 
 import type { ExpenseDraft } from './expense-sheet';
-import { useExpenseOrigin } from '@/components/driving/expense-parts';
 
 interface Props {
   expense: MyExpense;

@@ -8,6 +8,7 @@ import { expensePayer } from '@berlina/domain/jobs/schemas';
 
 import { Button } from '@/components/common/button';
 import type { Choice } from '@/components/common/choice-sheet';
+import { askToRemoveExpense, ExpenseTypeField } from '@/components/driving/expense-parts';
 import { FormSheet } from '@/components/forms/form-frames';
 import { AmountField } from '@/components/forms/number-fields';
 import { ChoiceField, SegmentedField } from '@/components/forms/picker-fields';
@@ -21,7 +22,6 @@ import type { Recording } from '@/offline/record-action';
 
 import { useDoneKey } from '../use-done-key';
 import { ReceiptField } from './receipt-field';
-import { askToRemoveExpense, ExpenseTypeField } from '@/components/driving/expense-parts';
 
 const expenseForm = expenseReport.extend({ jobId: id, expenseId: id.optional(), photoName: z.string().optional() });
 

@@ -6,13 +6,13 @@ import { expenseType } from '@berlina/domain/jobs/schemas';
 import { Card, HeroCard } from '@/components/common/card';
 import { Chip } from '@/components/common/chip';
 import { Fact, Facts } from '@/components/common/facts';
+import { HeroFigure } from '@/components/common/hero-figure';
 import { Row, Rule } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
 import { useDriverState } from '@/hooks/use-my-jobs';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyExpense } from '@/offline/driver-view';
-import { HeroFigure } from '@/components/common/hero-figure';
 
 export function MonthSummary({ expenses }: { expenses: MyExpense[] }): ReactElement {
   const t = useTranslate();

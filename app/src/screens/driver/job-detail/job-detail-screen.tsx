@@ -20,10 +20,10 @@ import { JobUnavailable } from '../job-parts/job-unavailable';
 import { LocationNote } from '../job-parts/location-consent';
 import { NextStepButton } from '../job-parts/next-step';
 import { OfficeChangeNotice } from '../job-parts/office-change-notice';
+import { CallOfficeButton } from './call-office-button';
 import { JobFacts, PaymentNotice } from './job-facts';
 import { PassengerList } from './passenger-list';
 import { RouteCard } from './route-card';
-import { CallOfficeButton } from './call-office-button';
 
 export function JobDetailScreen({ route: { params } }: ScreenProps<'MyJob'>): ReactElement {
   const t = useTranslate();

@@ -14,6 +14,7 @@ import { useReply, useWrite } from '@/api/hooks';
 import { Card } from '@/components/common/card';
 import { EmptyState } from '@/components/common/empty-state';
 import { showToast } from '@/components/common/overlays';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { Screen } from '@/components/common/screen';
 import { SectionTitle } from '@/components/common/section-title';
 import { FieldRow } from '@/components/forms/field-groups';
@@ -28,7 +29,6 @@ import { useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { ExemptionField } from './parts/exemption-field';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 function SettingsForm({ settings }: { settings: BillingSettings }): ReactElement {
   const t = useTranslate();

@@ -8,6 +8,7 @@ import { correctExpense, deleteExpense, enterExpense } from '@berlina/domain/rec
 import { useWrite } from '@/api/hooks';
 import { Button } from '@/components/common/button';
 import { ListRow } from '@/components/common/list-row';
+import { askToRemoveExpense, ExpenseTypeField, useExpenseOrigin } from '@/components/driving/expense-parts';
 import { ReceiptSheet } from '@/components/driving/receipt-sheet';
 import { FormSheet } from '@/components/forms/form-frames';
 import { AmountField } from '@/components/forms/number-fields';
@@ -16,7 +17,6 @@ import { useEditor } from '@/components/forms/use-editor';
 import { expenseIcons } from '@/components/jobs/expense-icons';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
-import { askToRemoveExpense, ExpenseTypeField, useExpenseOrigin } from '@/components/driving/expense-parts';
 
 interface SheetProps {
   jobId: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Query } from '@/api/hooks';
-import { useTranslate } from '@/hooks/use-translate';
 import { PendingScreen } from '@/components/common/pending-screen';
+import { useTranslate } from '@/hooks/use-translate';
 
 /** Stands in for a job that is loading or can't be had. */
 export function MissingJob({ query }: { query: Query<unknown> }): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { type Entry, type EntryValues, type RegistryName, titleOf } from '@berlina/domain/registries/schemas';
 
 import { Button } from '@/components/common/button';
+import { CallButton } from '@/components/common/call-button';
 import { HeroCard } from '@/components/common/card';
 import { Row, Rule, Stack } from '@/components/common/layout';
 import { Text } from '@/components/common/text';
@@ -13,7 +14,6 @@ import { useDevice } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { useEntryActions } from './use-entry-actions';
-import { CallButton } from '@/components/common/call-button';
 
 function WaysToReach({ entry }: { entry: EntryValues }): ReactElement | null {
   const t = useTranslate();

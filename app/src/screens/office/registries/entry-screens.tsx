@@ -6,6 +6,7 @@ import { type Entry, type EntryValues, type RegistryName, titleOf } from '@berli
 import { useEntry } from '@/api/registries';
 import { Button } from '@/components/common/button';
 import { showToast } from '@/components/common/overlays';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { Screen } from '@/components/common/screen';
 import { EntryForm } from '@/components/registries/entry-form';
 import { EntryField } from '@/components/registries/entry-picker';
@@ -16,7 +17,6 @@ import type { ScreenProps, StackParams } from '@/navigation/routes';
 import { EntryDetail } from './entry-detail';
 import { registryIn } from './registry-param';
 import { useEntryActions } from './use-entry-actions';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>): ReactElement {
   const t = useTranslate();

@@ -15,6 +15,7 @@ import { formatPhone } from '@berlina/domain/core/phone';
 import { useReply, useWrite } from '@/api/hooks';
 import { Card } from '@/components/common/card';
 import { askFirst, showToast } from '@/components/common/overlays';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { SectionTitle } from '@/components/common/section-title';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormScreen } from '@/components/forms/form-frames';
@@ -27,7 +28,6 @@ import { useTranslate } from '@/hooks/use-translate';
 import { SettingsGroup } from '../settings-group';
 import { CompanyData } from './company-data';
 import { LogoCard } from './logo-card';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 /** Changes that reach what is already stored. */
 function consequencesOf(form: CompanyForm, before: CompanySettings): ('timeZone' | 'currency' | 'tracking')[] {

@@ -1,8 +1,8 @@
-import { fieldAt, firstAnswer, type Found, preferred } from '../message/passage';
-import type { Part } from '../message/thread';
 import { isFullName, senderName } from '../mentions/person-name';
 import type { Scan } from '../mentions/scan';
 import { before } from '../mentions/surroundings';
+import { fieldAt, firstAnswer, type Found, preferred } from '../message/passage';
+import type { Part } from '../message/thread';
 import { anyOf, pattern, wordIn } from '../patterns';
 import { THIRD_PARTY, TRAVELLER } from '../vocabulary/people';
 import { readOwnName } from './names/own-name';

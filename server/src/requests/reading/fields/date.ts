@@ -1,9 +1,9 @@
 import { shiftDay } from '@berlina/domain/core/time';
 
-import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
 import { type DateMention, weekdayOf } from '../mentions/dates';
 import type { Scan } from '../mentions/scan';
 import { after, before, cuesBefore, isWithin, paragraphAround, sentenceAround } from '../mentions/surroundings';
+import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
 import { anyOf, pattern, type Span, wordIn } from '../patterns';
 import { NEXT_DAY, OPEN_DAY, PREVIOUS_DAY } from '../vocabulary/calendar';
 import { isInDoubt } from './doubt';

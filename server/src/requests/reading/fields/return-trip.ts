@@ -1,15 +1,15 @@
 import { shiftDay } from '@berlina/domain/core/time';
 
-import type { Answer } from '../message/passage';
 import { datesIn } from '../mentions/dates';
-import { onReturn, type Scan } from '../mentions/scan';
 import { isHub } from '../mentions/places';
+import { onReturn, type Scan } from '../mentions/scan';
 import { before } from '../mentions/surroundings';
+import type { Answer } from '../message/passage';
 import { anyOf, wordIn, wordsOf } from '../patterns';
+import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
 import { RETURN } from '../vocabulary/cues';
 import { FLYING } from '../vocabulary/flights';
 import { STREET } from '../vocabulary/places';
-import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
 import { readDate } from './date';
 import { END_OF_NIGHT, firstAfter } from './time/half-day';
 import { type Ends, readTime } from './time/read-time';

@@ -1,7 +1,7 @@
-import { type Answer, firstAnswer, type Found } from '../message/passage';
 import { onFirstLeg, type Scan } from '../mentions/scan';
 import { sentenceAround } from '../mentions/surroundings';
 import type { TimeMention } from '../mentions/times';
+import { type Answer, firstAnswer, type Found } from '../message/passage';
 import { anyOf, pattern, wordIn } from '../patterns';
 import { LATE_DAY, MIDNIGHT, NIGHT } from '../vocabulary/calendar';
 import { readDate } from './date';

@@ -4,7 +4,7 @@ import { isExists } from 'date-fns';
 import { daysBetween, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
 import type { Found } from '../message/passage';
-import { exactly, hide, type Match, MAX_MENTIONS, matchesOfAny, pattern, wordIn } from '../patterns';
+import { exactly, hide, type Match, matchesOfAny, MAX_MENTIONS, pattern, wordIn } from '../patterns';
 import { LATE_DAY, MONTH, MORNING, NEAR_DAYS, NEXT_WEEK, PAST, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';

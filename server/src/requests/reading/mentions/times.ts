@@ -1,5 +1,5 @@
 import type { Found } from '../message/passage';
-import { anyOf, type Match, MAX_MENTIONS, matchesOf, matchesOfAny, pattern, wordIn } from '../patterns';
+import { anyOf, type Match, matchesOf, matchesOfAny, MAX_MENTIONS, pattern, wordIn } from '../patterns';
 import { BEFORE_HOUR, LATE_DAY, MIDNIGHT, MINUTE_WORDS, MORNING, NIGHT, NOON } from '../vocabulary/calendar';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';

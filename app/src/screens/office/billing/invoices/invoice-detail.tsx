@@ -20,15 +20,15 @@ import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { gridAction } from '../parts/button-looks';
 import { DeleteButton } from '../parts/delete-button';
 import { DocumentHero } from '../parts/document-cards';
 import type { DetailProps } from '../parts/document-list';
 import { LinesCard } from '../parts/lines';
+import { PdfButtons } from '../parts/pdf-buttons';
 import { MailBanner, MailButton } from '../parts/sending';
 import { InvoiceChip } from './invoice-card';
 import { Corrections, hasNextStep, InvoiceNextStep } from './invoice-steps';
-import { gridAction } from '../parts/button-looks';
-import { PdfButtons } from '../parts/pdf-buttons';
 
 function Notices({ invoice }: { invoice: Invoice }): ReactElement {
   const t = useTranslate();

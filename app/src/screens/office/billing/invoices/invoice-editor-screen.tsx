@@ -7,11 +7,11 @@ import { type BillableJob, listBillableJobs, usualRateFor } from '@berlina/domai
 
 import { useReply } from '@/api/hooks';
 import { useEntry } from '@/api/registries';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { InvoiceFormScreen } from './invoice-form';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 function newForm(clientId: string, jobs: BillableJob[], settings: BillingSettings): InvoiceForm {
   return {

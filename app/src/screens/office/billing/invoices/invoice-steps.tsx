@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useExplain, useTranslate } from '@/hooks/use-translate';
 
-import { sideAction, mainAction } from '../parts/button-looks';
+import { mainAction, sideAction } from '../parts/button-looks';
 
 export function useAskToIssue(): (totalCents: number) => Promise<boolean> {
   const t = useTranslate();

@@ -26,11 +26,11 @@ import { usePalette } from '@/hooks/use-palette';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
+import { mainAction } from '../parts/button-looks';
 import { DayBox, PeriodPicker, usePeriod } from '../period-picker';
 import { InvoiceCard } from './invoice-card';
 import { ClientToInvoiceCard } from './to-invoice-screen';
 import { type Progress, useRun } from './use-run';
-import { mainAction } from '../parts/button-looks';
 
 function ProgressBar({ progress: { step, done, total } }: { progress: Progress }): ReactElement {
   const palette = usePalette();

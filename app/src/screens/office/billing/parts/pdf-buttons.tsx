@@ -4,6 +4,7 @@ import { Button } from '@/components/common/button';
 import type { NamedFile } from '@/device/files';
 import { useDevice } from '@/hooks/use-services';
 import { useTranslate } from '@/hooks/use-translate';
+
 import { gridAction } from './button-looks';
 
 export function PdfButtons({ fetchPdf }: { fetchPdf: () => Promise<NamedFile> }): ReactElement {

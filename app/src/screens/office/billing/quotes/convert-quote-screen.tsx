@@ -8,6 +8,7 @@ import { quoteTitle } from '@berlina/domain/billing/titles';
 import { useReply, useWrite } from '@/api/hooks';
 import { Banner } from '@/components/common/banner';
 import { showToast } from '@/components/common/overlays';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { useGoBack } from '@/hooks/use-go-back';
 import { usePreference } from '@/hooks/use-services';
 import { useFormats } from '@/hooks/use-signed-in';
@@ -16,7 +17,6 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { JobFormScreen } from '../../job/job-form';
 import { useJobEditor } from '../../job/use-job-editor';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
   const t = useTranslate();

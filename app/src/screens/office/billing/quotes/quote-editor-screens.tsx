@@ -7,13 +7,13 @@ import { shiftDay } from '@berlina/domain/core/time';
 import { getRequest } from '@berlina/domain/requests/endpoints';
 
 import { useReply, useWrite } from '@/api/hooks';
+import { PendingScreen } from '@/components/common/pending-screen';
 import { useToday } from '@/hooks/use-clock';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { QuoteFormScreen } from './quote-form';
-import { PendingScreen } from '@/components/common/pending-screen';
 
 export function NewQuoteScreen({ route }: ScreenProps<'NewQuote'>): ReactElement {
   const title = useTranslate()('quotes.new');

@@ -11,9 +11,9 @@ import { Row } from '@/components/common/layout';
 import { SectionTitle } from '@/components/common/section-title';
 import { useTranslate } from '@/hooks/use-translate';
 
-import { MailButton } from '../parts/sending';
 import { gridAction, mainAction } from '../parts/button-looks';
 import { PdfButtons } from '../parts/pdf-buttons';
+import { MailButton } from '../parts/sending';
 
 function QuoteMailButton({ quote, isNextStep }: { quote: Quote; isNextStep?: boolean }): ReactElement {
   const t = useTranslate();

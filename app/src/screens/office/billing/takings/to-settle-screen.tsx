@@ -17,9 +17,9 @@ import { Text } from '@/components/common/text';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
+import { sideAction } from '../parts/button-looks';
 import { PriceSheet } from '../parts/price-sheet';
 import { TakingsRow } from './takings-row';
-import { sideAction } from '../parts/button-looks';
 
 function UnsettledCard({ job, onPrice }: { job: TakingsJob; onPrice: () => void }): ReactElement {
   const t = useTranslate();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Problem } from '@berlina/domain/core/problem';
 import { toWallTime } from '@berlina/domain/core/time';
 import { returnsTooEarly } from '@berlina/domain/requests/rules';
-import { Problem } from '@berlina/domain/core/problem';
 import type { BookingRequest } from '@berlina/domain/requests/schemas';
 
 import { Banner } from '@/components/common/banner';

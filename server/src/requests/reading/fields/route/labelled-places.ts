@@ -1,7 +1,7 @@
-import { type Answer, type Field, fieldsLabelled } from '../../message/passage';
 import type { PlaceMention } from '../../mentions/places';
 import { onFirstLeg, type Scan } from '../../mentions/scan';
 import { isWithin } from '../../mentions/surroundings';
+import { type Answer, type Field, fieldsLabelled } from '../../message/passage';
 import { anyOf, exactly, wordIn } from '../../patterns';
 import { UNSETTLED } from '../../vocabulary/calendar';
 import { type Label, NO_VALUE } from '../../vocabulary/labels';

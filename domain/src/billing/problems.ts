@@ -101,6 +101,13 @@ export const billingProblems = {
     en: 'The client has answered this quote, so it cannot be changed.',
     it: 'Il cliente ha già risposto: il preventivo non si può modificare.',
   },
+  quoted_request_has_job: {
+    status: 422,
+    en: ({ reference }) =>
+      `This quote’s request is already job ${reference}. Set the price there, or cancel that job first.`,
+    it: ({ reference }) =>
+      `La richiesta di questo preventivo è già il servizio ${reference}. Inserisci lì il prezzo, oppure annullalo prima.`,
+  },
   quote_converted: {
     status: 422,
     en: 'This quote has already become a job.',

@@ -67,6 +67,11 @@ describe('a quote', () => {
 
     const job = await owner.call(convertQuote, { params, body: plan });
     expect(await owner.call(getRequest, { params: request })).toMatchObject({ status: 'confirmed', jobId: job.id });
+
+    const another = await owner.call(createQuote, { body: { ...body, requestId: request.id } });
+    expect(await owner.refusal(convertQuote, { params: another, body: plan })).toMatchObject({
+      code: 'quoted_request_has_job',
+    });
   });
 
   test.each([

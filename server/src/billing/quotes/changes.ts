@@ -89,8 +89,19 @@ export async function recordAnswer(work: Work, id: string, answer: QuoteAnswer):
   return writeQuote(work, id, sql`status = ${answer ?? (mail ? 'sent' : 'draft')}`);
 }
 
+/** The quote's request may have been confirmed meanwhile, and a second job would send a second car. */
+async function refuseSecondJob({ tx }: Work, quoteId: string): Promise<void> {
+  const request = await tx.first<{ jobId: string | null }>(sql`
+    select job_id from booking_requests where id = (select request_id from quotes where id = ${quoteId})
+    for no key update`);
+  const details = await tx.first<{ reference: string }>(sql`
+    select reference from jobs where id = ${request?.jobId} and status <> 'cancelled'`);
+  if (details) throw new Problem('quoted_request_has_job', { details });
+}
+
 export async function turnIntoJob(work: Work, id: string, plan: JobPlan): Promise<OfficeJob> {
   const quote = await lockUnconverted(work, id);
+  await refuseSecondJob(work, id);
   const { paymentMethod = quote.clientPaymentMethod } = plan;
   const priceCents = quotedPrice(quote, paymentMethod, plan.priceCents);
 

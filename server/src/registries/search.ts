@@ -40,7 +40,7 @@ interface Rank {
 }
 
 /** Conditions on `e` that share no entry, from the best kind of match to the loosest. */
-function ranksFor(q: string): Rank[] {
+function ranksFor(q: string, isLongList: boolean): Rank[] {
   const words = wordsOf(q);
   if (words.length === 0) return q ? [] : [{ condition: sql`true` }];
 
@@ -53,12 +53,15 @@ function ranksFor(q: string): Rank[] {
     { condition: sql`${holdsAll} and not ${startsTitle} and ${startsWords}`, isRare },
     { condition: sql`${holdsAll} and not ${startsTitle} and not (${startsWords})`, isRare },
   ];
+  // Inside a word, two characters match nearly anything, and only reading every entry could find them.
+  if (isLongList && /^[a-z\d]{1,2}$/i.test(q)) return exact.slice(0, 2);
+
   const mistyped = { condition: sql`${resembles(q)} and not (${holdsAll})`, isRare: true };
   return words.some((word) => MAY_HOLD_A_TYPO.test(word)) ? [...exact, mistyped] : exact;
 }
 
 function narrowedRanks({ registry }: Shelf, { q, clientId, firstOfClientId }: RegistrySearch): Rank[] {
-  const ranks = ranksFor(q);
+  const ranks = ranksFor(q, registry === 'clients' || registry === 'passengers');
   const owner = clientId ?? firstOfClientId;
   if (registry !== 'passengers' || !owner) return ranks;
   const within = (group: Sql): Rank[] =>

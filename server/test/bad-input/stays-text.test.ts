@@ -178,10 +178,10 @@ test('text stays text in the XML of an invoice and of a credit note', async () =
   }
 });
 
-/** A formula would be read as its result, and so not be counted. */
+/** Counts in the row that has most. A formula would be read as its result, and so not be counted. */
 async function typedCellsIn(file: ArrayBuffer) {
   const [{ data }] = await readWorkbook(Buffer.from(file));
-  return data[1].filter((cell) => timesIn(String(cell)) === 1).length;
+  return Math.max(...data.map((row) => row.filter((cell) => timesIn(String(cell)) === 1).length));
 }
 
 test.each(registryName.options)('text stays text in the spreadsheet of %s', async (registry) => {

@@ -36,7 +36,7 @@ function oddValues(shape: Shape, field: string, current: unknown, idsFor: IdsFor
   return [false];
 }
 
-export interface Mutation {
+interface Mutation {
   field: string;
   odd: unknown;
   /** The whole value, with `odd` in that field. */

@@ -5,7 +5,7 @@ import { type Database, sql } from '../../src/core/database';
 import type { Parts } from '../../src/core/parts';
 import { buildServer } from '../../src/server';
 
-export type Attempt = (request: InjectOptions) => Promise<LightMyRequestResponse>;
+type Attempt = (request: InjectOptions) => Promise<LightMyRequestResponse>;
 
 /**
  * The real server, with each call's writes undone. Otherwise the first call to cancel a job would leave nothing but

@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
+import type pg from 'pg';
 
-import { type Db, sql } from './database';
+import { type Db, openPool, sql } from './database';
 import type { Parts } from './parts';
 
 const RUNS_OF_ONE_CHORE = 2;
@@ -41,13 +42,12 @@ function withFewRuns(runOnce: () => Promise<void>): () => Promise<void> {
   };
 }
 
-function startRunner(chores: Chore[], parts: Parts, log: FastifyBaseLogger): Promise<Runner> {
+function startRunner(pgPool: pg.Pool, chores: Chore[], parts: Parts, log: FastifyBaseLogger): Promise<Runner> {
   return run({
-    connectionString: parts.settings.databaseUrl,
+    pgPool,
     // Unbatched, a result that can't be stored is an unhandled rejection, which ends the process. This ends the runner.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: WORKERS,
-    maxPoolSize: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error') log.error(message);
@@ -65,6 +65,8 @@ function startRunner(chores: Chore[], parts: Parts, log: FastifyBaseLogger): Pro
 
 /** Keeps the chores running, through any outage of the database, until the function that it gives is called. */
 export async function startChores(chores: Chore[], parts: Parts, log: FastifyBaseLogger): Promise<() => Promise<void>> {
+  // A pool of the runner's own stops hearing errors while its connections are still closing.
+  const pool = openPool({ connectionString: parts.settings.databaseUrl, max: 4 });
   const stopping = new AbortController();
   const stopped = once(stopping.signal, 'abort');
   const report = (error: Error): undefined => void log.error({ cause: error.message }, 'chores interrupted');
@@ -75,13 +77,13 @@ export async function startChores(chores: Chore[], parts: Parts, log: FastifyBas
       await Promise.race([runner ? once(runner.events, 'pool:gracefulShutdown') : wait(RESTART_MS), stopped]);
       await runner?.stop().catch(report);
       if (stopping.signal.aborted) return;
-      runner = await startRunner(chores, parts, log).catch(report);
+      runner = await startRunner(pool, chores, parts, log).catch(report);
     }
   }
 
-  const supervising = supervise(await startRunner(chores, parts, log));
+  const supervising = supervise(await startRunner(pool, chores, parts, log));
   return () => {
     stopping.abort();
-    return supervising;
+    return supervising.then(() => void pool.end());
   };
 }

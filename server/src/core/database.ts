@@ -62,11 +62,15 @@ function statementsOn(connection: pg.Pool | pg.PoolClient): Db {
 export const CONNECTION_OPTIONS =
   '-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
+const ignore = (): void => undefined;
+
+/** A lost connection fails the statement that needed it, and the pool replaces it. Unheard, it would end the process. */
+export function openPool(config: pg.PoolConfig): pg.Pool {
+  return new pg.Pool(config).on('error', ignore).on('connect', (connection) => connection.on('error', ignore));
+}
+
 export function openDatabase(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, options: CONNECTION_OPTIONS });
-  // A lost connection fails the statement that needed it, and the pool replaces it. Unheard, it would end the process.
-  const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (connection) => connection.on('error', ignore));
+  const pool = openPool({ connectionString, connectionTimeoutMillis: 10_000, options: CONNECTION_OPTIONS });
 
   return {
     ...statementsOn(pool),

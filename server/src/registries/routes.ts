@@ -23,7 +23,7 @@ import { mergeEntries } from './merge-entries';
 import { foreseeRemoval, removeEntry, setArchived } from './remove-entry';
 import { addEntry, editEntry } from './save-entry';
 import { searchEntries } from './search';
-import { countShelf, findCategories, findEntry, type Shelf } from './sql';
+import { findCategories, findEntry, getEntryCounts, type Shelf } from './sql';
 import { transferRoutes } from './transfer-routes';
 
 function entryRoutes(server: Server, parts: Parts, registry: RegistryName): void {
@@ -94,16 +94,7 @@ export function registryRoutes(server: Server, parts: Parts): void {
 
   server.route({ ...listBusyVehicles, handler: async ({ caller }) => wholeList(await findBusyVehicles(db, caller)) });
 
-  server.route({
-    ...countEntries,
-    handler: async ({ caller: { companyId } }) => {
-      const counts = registryName.options.map(async (registry) => [
-        registry,
-        await countShelf(db, { registry, companyId }),
-      ]);
-      return Object.fromEntries(await Promise.all(counts));
-    },
-  });
+  server.route({ ...countEntries, handler: ({ caller }) => getEntryCounts(db, caller.companyId) });
 
   server.route({
     ...listCategories,

@@ -1,8 +1,15 @@
 import { raw } from 'sql-template-tag';
 
 import { Problem } from '@berlina/domain/core/problem';
+import type { EntryCounts } from '@berlina/domain/registries/endpoints';
 import { fieldsOf } from '@berlina/domain/registries/fields';
-import type { Entry, EntryOf, EntryValues, RegistryName } from '@berlina/domain/registries/schemas';
+import {
+  type Entry,
+  type EntryOf,
+  type EntryValues,
+  type RegistryName,
+  registryName,
+} from '@berlina/domain/registries/schemas';
 
 import { type Db, empty, type Sql, sql } from '../core/database';
 
@@ -12,7 +19,7 @@ export interface Shelf<Name extends RegistryName = RegistryName> {
   companyId: string;
 }
 
-export type StoredValues = EntryValues & { id: string };
+export type StoredValues = EntryValues & { id?: string };
 
 export type SortedEntry = Entry & { titleWords: string };
 
@@ -78,10 +85,11 @@ export async function* everyEntry(
   } while (last);
 }
 
+/** An entry without an `id` gets a random one. */
 export async function insertEntries(tx: Db, { registry, companyId }: Shelf, entries: StoredValues[]): Promise<void> {
   await tx.run(sql`
     insert into ${raw(registry)} (company_id, id, ${columnsOf(registry)})
-    select ${companyId}, id, ${columnsOf(registry)} from ${asRows(registry, entries)}`);
+    select ${companyId}, coalesce(id, gen_random_uuid()), ${columnsOf(registry)} from ${asRows(registry, entries)}`);
 }
 
 /** Writes each entry over the version that it names. */
@@ -97,10 +105,16 @@ export async function updateEntries(tx: Db, { registry, companyId }: Shelf, entr
   if (written < entries.length) throw new Problem('stale_version');
 }
 
-export function countShelf(db: Db, { registry, companyId }: Shelf): Promise<{ current: number; archived: number }> {
-  return db.one(sql`
-    select count(*) filter (where not archived) as current, count(*) filter (where archived) as archived
-    from ${raw(registry)} where company_id = ${companyId}`);
+/** Sums the counter shards in `registry_counts`, which triggers keep exact. */
+export async function getEntryCounts(db: Db, companyId: string): Promise<EntryCounts> {
+  const rows = await db.all<{ registry: RegistryName; current: number; archived: number }>(sql`
+    select r.registry,
+      coalesce(sum(c.entry_count) filter (where not c.archived), 0) as current,
+      coalesce(sum(c.entry_count) filter (where c.archived), 0) as archived
+    from unnest(${registryName.options}::text[]) r (registry)
+    left join registry_counts c on c.company_id = ${companyId} and c.registry = r.registry
+    group by r.registry`);
+  return Object.fromEntries(rows.map(({ registry, ...counts }) => [registry, counts])) as EntryCounts;
 }
 
 export async function findCategories(db: Db, { registry, companyId }: Shelf): Promise<string[]> {

@@ -10,8 +10,16 @@ import {
   type VehicleToday,
   type WorkingRegistry,
 } from '@berlina/domain/registries/activity';
-import { countEntries, identity, listCategories, registries, type Removal } from '@berlina/domain/registries/endpoints';
-import { getKeptEntries, KEPT_ENTRIES, searchKept } from '@berlina/domain/registries/kept-entries';
+import {
+  countEntries,
+  type EntryCounts,
+  identity,
+  listCategories,
+  registries,
+  type Removal,
+} from '@berlina/domain/registries/endpoints';
+import { getKeptEntries, KEPT_ENTRIES } from '@berlina/domain/registries/kept-entries';
+import { searchOffline } from '@berlina/domain/registries/offline-search';
 import type { Entry, EntryOf, EntryValues, RegistryName, RegistrySearch } from '@berlina/domain/registries/schemas';
 
 import { useOnline, useServices } from '@/hooks/use-services';
@@ -35,7 +43,9 @@ export function useEntries<Name extends RegistryName>(
   if (!kept || query.show === 'archived' || (isOnline && fetched.data)) return fetched;
 
   const { q = '', clientId } = query;
-  const data = searchKept(kept, q).filter((entry) => !clientId || ('clientId' in entry && entry.clientId === clientId));
+  const data = searchOffline(kept, q).filter(
+    (entry) => !clientId || ('clientId' in entry && entry.clientId === clientId),
+  );
   const mayMislead = data.length === 0 || kept.length === KEPT_ENTRIES;
   return isOnline && mayMislead ? fetched : { ...fetched, data, isOfEarlierSearch: false };
 }
@@ -56,7 +66,7 @@ export function useRememberEntry(registry: RegistryName): (entry: Entry) => void
     void replies.setQueryData(cacheKeyOf(registries[registry].get, { params: { id: entry.id } }), entry);
 }
 
-export function useEntryCounts(): Query<Record<RegistryName, Record<RegistrySearch['show'], number>>> {
+export function useEntryCounts(): Query<EntryCounts> {
   return useReply(countEntries, {});
 }
 

@@ -11,13 +11,17 @@ import {
   listCategories,
   mergeInto,
   passengers,
+  registries,
   suppliers,
   vehicles,
 } from '@berlina/domain/registries/endpoints';
+import { getKeptEntries } from '@berlina/domain/registries/kept-entries';
+import { searchOffline } from '@berlina/domain/registries/offline-search';
 import { titleOf } from '@berlina/domain/registries/schemas';
 
 import { tap } from '../../test/test-company';
 import { startTestServer } from '../../test/test-server';
+import { sql } from '../core/database';
 
 const berlina = await startTestServer();
 const titlesIn = ({ items }) => items.map(titleOf);
@@ -129,28 +133,42 @@ describe('searching', async () => {
   for (const name of ['Ambrosio Neri', 'Mario Rossi', 'Rosa Villa', 'Олена Ковальчук']) await addClient({ name });
   await addVehicle({ plate: 'AB123CD' });
 
-  test.each([
-    ['nicolo', ['Nicolò Dell’Acqua']],
-    ['DELLACQUA nico', ['Nicolò Dell’Acqua']],
-    ['0177', ['Nicolò Dell’Acqua']],
-    ['0039 339 5550177', ['Nicolò Dell’Acqua']],
-    ['07700 900412', ['Jürgen Aßmann']],
-    ['assmann', ['Jürgen Aßmann']],
-    ['ferreti', ['Studio Ferretti']],
-    ['sutdio ferrettti', ['Studio Ferretti']],
-    ['IT04512360159', ['Studio Ferretti']],
-    ['segreteria@avv', ['Studio Ferretti']],
-    ['forli', ['Studio Ferretti']],
-    ['олена', ['Олена Ковальчук']],
-    ['ros', ['Rosa Villa', 'Mario Rossi', 'Ambrosio Neri']],
-    ['0178', []],
-    ['%', []],
-  ])('“%s” finds %j', async (q, names) => {
-    expect(titlesIn(await owner.call(clients.list, { query: { q } }))).toEqual(names);
+  const searchOnServer = async (registry, q) => titlesIn(await owner.call(registries[registry].list, { query: { q } }));
+  const cachedEntries = await owner.call(getKeptEntries);
+  const searchOnDevice = async (registry, q) => searchOffline(cachedEntries[registry], q).map(titleOf);
+
+  describe.each([
+    ['online', searchOnServer],
+    ['offline', searchOnDevice],
+  ])('%s', (_mode, searchTitles) => {
+    test.each([
+      ['nicolo', ['Nicolò Dell’Acqua']],
+      ['DELLACQUA nico', ['Nicolò Dell’Acqua']],
+      ['0177', ['Nicolò Dell’Acqua']],
+      ['0039 339 5550177', ['Nicolò Dell’Acqua']],
+      ['07700 900412', ['Jürgen Aßmann']],
+      ['ferreti', ['Studio Ferretti']],
+      ['sutdio ferrettti', ['Studio Ferretti']],
+      ['fereti', []],
+      ['IT04512360159', ['Studio Ferretti']],
+      ['segreteria@avv', ['Studio Ferretti']],
+      ['forli', ['Studio Ferretti']],
+      ['олена', ['Олена Ковальчук']],
+      ['ros', ['Rosa Villa', 'Mario Rossi', 'Ambrosio Neri']],
+      ['rosi', ['Ambrosio Neri', 'Mario Rossi', 'Rosa Villa']],
+      ['0178', []],
+      ['%', []],
+    ])('“%s” finds %j', async (q, names) => {
+      expect(await searchTitles('clients', q)).toEqual(names);
+    });
+
+    test.each(['ab 123', 'mercedes', 'mercdes'])('“%s” finds the vehicle', async (q) => {
+      expect(await searchTitles('vehicles', q)).toEqual(['AB123CD']);
+    });
   });
 
-  test.each(['ab 123', 'mercedes', 'mercdes'])('“%s” finds the vehicle', async (q) => {
-    expect(titlesIn(await owner.call(vehicles.list, { query: { q } }))).toEqual(['AB123CD']);
+  test('transliterates ß on the server', async () => {
+    expect(await searchOnServer('clients', 'assmann')).toEqual(['Jürgen Aßmann']);
   });
 
   test.each(['', 'r'])('pages through “%s” in the order of one long page', async (q) => {
@@ -214,6 +232,45 @@ describe('deleting', () => {
     const params = await addClient();
     await owner.call(passengers.create, { body: { name: 'Anna Keller', clientId: params.id } });
     expect(await owner.call(clients.foreseeRemoval, { params })).toEqual({ outcome: 'archived' });
+  });
+});
+
+describe('entry counts', () => {
+  const getClientCounts = async (owner) => (await owner.call(countEntries)).clients;
+
+  test('are kept per registry, and are zero for an empty one', async () => {
+    const { owner, addClient, addVehicle } = await berlina.newCompany();
+    await Promise.all([addClient(), addClient(), addClient(), addVehicle()]);
+    expect(await owner.call(countEntries)).toEqual({
+      clients: { current: 3, archived: 0 },
+      passengers: { current: 0, archived: 0 },
+      suppliers: { current: 0, archived: 0 },
+      vehicles: { current: 1, archived: 0 },
+    });
+  });
+
+  test.each([
+    [['remove'], { current: 0, archived: 0 }],
+    [['archive', 'archive'], { current: 0, archived: 1 }],
+    [['archive', 'restore'], { current: 1, archived: 0 }],
+    [['archive', 'remove'], { current: 0, archived: 0 }],
+  ])('after %j are %j', async (operations, expected) => {
+    const { owner, addClient } = await berlina.newCompany();
+    const params = await addClient();
+    for (const operation of operations) await owner.call(clients[operation], { params });
+    expect(await getClientCounts(owner)).toEqual(expected);
+  });
+
+  test('include a write that commits during another transaction’s bulk insert, without blocking it', async () => {
+    const { id, owner, addClient } = await berlina.newCompany();
+    await addClient();
+    await berlina.db.transaction(async (tx) => {
+      await tx.run(sql`
+        insert into clients (company_id, kind, name) select ${id}, 'person', 'Rossi' from generate_series(1, 10)`);
+      await addClient();
+      expect(await getClientCounts(owner)).toEqual({ current: 2, archived: 0 });
+    });
+    expect(await getClientCounts(owner)).toEqual({ current: 12, archived: 0 });
   });
 });
 

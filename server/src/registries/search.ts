@@ -4,32 +4,23 @@ import { z } from 'zod';
 import type { Page } from '@berlina/domain/core/endpoint';
 import { id } from '@berlina/domain/core/fields';
 import type { Entry, RegistrySearch } from '@berlina/domain/registries/schemas';
+import { allowsTypo, parseSearchTerms } from '@berlina/domain/registries/search-terms';
 
 import { type Db, empty, type Sql, sql } from '../core/database';
 import { pageFrom, readCursor } from '../core/paging';
 import { textHolds } from './named';
 import { selectEntries, type Shelf, type SortedEntry } from './sql';
 
-const MAX_WORDS = 8;
-// In a shorter word, or in a number, one changed character is another entry rather than a typo.
-const MAY_HOLD_A_TYPO = /^(?=.*\p{L}).{4,}$/u;
-
 const position = z.tuple([z.int().min(0), z.string().regex(/^[^\0]*$/), id]);
-
-function wordsOf(q: string): string[] {
-  // A phone is stored without the 00 or the trunk 0 that people dial, and a VAT number without its IT.
-  const text = /^(IT)?[\d\s+()./-]{8,}$/i.test(q) ? q.replace(/\(0\)|\D/g, '').replace(/^00?/, '') : q;
-  return text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu)?.slice(0, MAX_WORDS) ?? [];
-}
 
 const holds = (word: string): Sql => textHolds(sql`e.search_text`, word);
 const startsATitleWord = (word: string): Sql => sql`e.title_words like '%' || spaced_words(${word}) || '%'`;
 const nearlyHolds = (word: string): Sql =>
-  MAY_HOLD_A_TYPO.test(word) ? sql`(${holds(word)} or e.typo_keys && typo_keys(${word}))` : holds(word);
+  allowsTypo(word) ? sql`(${holds(word)} or e.typo_keys && typo_keys(${word}))` : holds(word);
 
 /** A condition on `e`: it holds every word of the text, give or take a typo in each. */
 export function resembles(text: string): Sql {
-  const words = wordsOf(text);
+  const words = parseSearchTerms(text);
   return words.length > 0 ? join(words.map(nearlyHolds), ' and ') : sql`false`;
 }
 
@@ -41,7 +32,7 @@ interface Rank {
 
 /** Conditions on `e` that share no entry, from the best kind of match to the loosest. */
 function ranksFor(q: string, isLongList: boolean): Rank[] {
-  const words = wordsOf(q);
+  const words = parseSearchTerms(q);
   if (words.length === 0) return q ? [] : [{ condition: sql`true` }];
 
   const holdsAll = join(words.map(holds), ' and ');
@@ -57,7 +48,7 @@ function ranksFor(q: string, isLongList: boolean): Rank[] {
   if (isLongList && /^[a-z\d]{1,2}$/i.test(q)) return exact.slice(0, 2);
 
   const mistyped = { condition: sql`${resembles(q)} and not (${holdsAll})`, isRare: true };
-  return words.some((word) => MAY_HOLD_A_TYPO.test(word)) ? [...exact, mistyped] : exact;
+  return words.some(allowsTypo) ? [...exact, mistyped] : exact;
 }
 
 function narrowedRanks({ registry }: Shelf, { q, clientId, firstOfClientId }: RegistrySearch): Rank[] {

@@ -9,6 +9,9 @@ import { bestPhone } from './phone-cells';
 const PLACEHOLDER = /^([-–—./?_]+|#?n[/.][ad]\.?|null)$/i;
 const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]|(?![\n\t])\p{Cc}/gu;
 
+/** Stored as written. Every other field is parsed, so compatibility characters such as full-width letters are normalised. */
+const FREE_TEXT_FIELDS: FieldName[] = ['name', 'street', 'town', 'category', 'model', 'licenceNumber', 'notes'];
+
 const CHOICE_WORDS: Record<ChoiceValue, RegExp> = {
   business: /^(business|company|azienda|societa|ditta|impresa|ente|agenzia|(persona )?giuridica)/,
   person: /^(person|privat|individual|fisica)/,
@@ -46,9 +49,8 @@ interface CellContext {
 
 /** A spreadsheet that took a code for a number may have grouped its thousands. */
 function asCode(cell: string): string {
-  const plain = cell.normalize('NFKC');
-  const number = readWholeNumber(plain);
-  return typeof number === 'number' && !plain.startsWith('0') ? String(number) : plain;
+  const number = readWholeNumber(cell);
+  return typeof number === 'number' && !cell.startsWith('0') ? String(number) : cell;
 }
 
 const wholeNumber = (cell: string): number | undefined =>
@@ -57,9 +59,10 @@ const wholeNumber = (cell: string): number | undefined =>
 /** What a form would hold for these cells, or undefined if they can't be read. The form's schema checks it next. */
 export function readCells(
   field: FieldName,
-  cells: string[],
+  rawCells: string[],
   { companyCountry, country, monthFirst }: CellContext,
 ): unknown {
+  const cells = FREE_TEXT_FIELDS.includes(field) ? rawCells : rawCells.map((rawCell) => rawCell.normalize('NFKC'));
   const cell = cells[0]?.replace(/\s+/g, ' ') ?? '';
   const withZeros = (digits: RegExp, length: number): string =>
     country === 'IT' && digits.test(asCode(cell)) ? asCode(cell).padStart(length, '0') : asCode(cell);

@@ -68,7 +68,7 @@ const patterns = new Map(
 
 function fieldOf(heading: string, registry: RegistryName): ColumnField | null {
   if (heading.length > LONGEST_HEADING) return null;
-  const letters = fold(heading).replace(/\(.*\)|[^a-z\d]/g, '');
+  const letters = fold(heading.normalize('NFKC')).replace(/\(.*\)|[^a-z\d]/g, '');
   return patterns.get(registry)?.find(({ pattern }) => pattern.test(letters))?.field ?? null;
 }
 

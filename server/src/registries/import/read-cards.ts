@@ -40,9 +40,20 @@ function bestValue(card: VCard, name: string): string {
 const unescape = (value: string): string =>
   value.replace(/\\([n,;:\\])/gi, (_, sign: string) => (/n/i.test(sign) ? '\n' : sign));
 
+/**
+ * Removes the whitespace that an editor or mail program appended to each line, going by the BEGIN line.
+ * Any more than that is kept, since a value can be folded just after a space.
+ */
+function stripLinePadding(cardText: string): string {
+  const padding = /^BEGIN:VCARD([ \t]+)\n/i.exec(cardText)?.[1];
+  return padding ? cardText.replaceAll(`${padding}\n`, '\n') : cardText;
+}
+
 function parseCard(text: string): VCard {
   // Android's version 2.1 continues a quoted-printable line after "=", which the library doesn't know.
-  const unfolded = text.replace(/QUOTED-PRINTABLE(?:.*=\n)*.*/gi, (value) => value.replaceAll('=\n', ''));
+  const unfolded = stripLinePadding(text).replace(/QUOTED-PRINTABLE(?:.*=\n)*.*/gi, (value) =>
+    value.replaceAll('=\n', ''),
+  );
   try {
     return new VCard().parse(unfolded.replace(/\n+/g, '\r\n'));
   } catch {

@@ -2,6 +2,9 @@ import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Network, Unsubscribe } from '@/device/device';
+import { createListeners } from '@/device/listeners';
+
+import { createBackoffThrottle } from './backoff-throttle';
 
 const PROBE_MS = 5000;
 
@@ -15,23 +18,34 @@ export interface Connection extends StoreApi<{ online: boolean }> {
 /** Online means that our server answered the last call. The device's own reports only prompt a new one. */
 export function createConnection(network: Network): Connection {
   const store = createStore(() => ({ online: true }));
+  const reconnectListeners = createListeners<void>();
 
   return {
     ...store,
     onResume: (handler) => {
       const foreground = AppState.addEventListener('change', (state) => state === 'active' && handler());
-      const stopListening = store.subscribe(({ online }, before) => online && !before.online && handler());
+      const stopListening = reconnectListeners.add(handler);
       return () => {
         foreground.remove();
         stopListening();
       };
     },
     watch: (probe) => {
-      const timer = setInterval(() => !store.getState().online && probe(), PROBE_MS);
-      const stopListening = network.onChange(probe);
+      // When a proxy fails one request and passes the others, each retry toggles `online` and would retry again.
+      const reconnectThrottle = createBackoffThrottle(() => void reconnectListeners.tell());
+      const probeTimer = setInterval(() => !store.getState().online && probe(), PROBE_MS);
+      const unsubscribeStore = store.subscribe(({ online }, previous) => {
+        if (online && !previous.online) reconnectThrottle.trigger();
+      });
+      const unsubscribeNetwork = network.onChange(() => {
+        reconnectThrottle.flush();
+        probe();
+      });
       return () => {
-        clearInterval(timer);
-        stopListening();
+        clearInterval(probeTimer);
+        unsubscribeStore();
+        unsubscribeNetwork();
+        reconnectThrottle.cancel();
       };
     },
   };

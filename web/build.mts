@@ -18,7 +18,8 @@ await generateSW({
   globPatterns: ['**/*.{html,js,ttf,woff2,png,ico}', 'manifest.json'],
   swDest: 'dist/service-worker.js',
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-  globIgnores: ['**/MaterialCommunityIcons.*'],
+  globIgnores: ['**/MaterialCommunityIcons.*', 'service-worker-routes.js'],
+  importScripts: ['/service-worker-routes.js'],
   // Fingerprinted files come from the browser's cache, or a first visit would download them twice.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',

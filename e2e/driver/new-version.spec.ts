@@ -49,11 +49,13 @@ test('an open browser app moves to a new build while it is hidden, and keeps its
   await startNextJob(page);
   await button(page, 'Close job').waitFor();
 
+  const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
   front.isReleased = true;
-  await Promise.all([
-    page.evaluate(() => new Promise((done) => navigator.serviceWorker.addEventListener('controllerchange', done))),
-    setHidden(false),
-  ]);
+  // Chromium merges an update check into one still in flight, which may have fetched the old script.
+  await expect(async () => {
+    await setHidden(false);
+    await page.waitForFunction((worker) => navigator.serviceWorker.controller !== worker, oldWorker, { timeout: 5000 });
+  }).toPass();
   await expect(page.locator('html')).not.toHaveAttribute('data-build');
 
   await setHidden(true);

@@ -32,7 +32,7 @@ export async function queueMail(tx: Db, settings: Settings, mail: Mail): Promise
     from companies c where id = ${companyId}`);
   if (company && company.sentToday >= settings.dailyMailLimit) throw new Problem('mail_limit_reached');
 
-  const { message } = await composer.sendMail({
+  const { message, messageId } = await composer.sendMail({
     ...renderLetter(mail),
     from: { name: sender, address: settings.mailFrom },
     replyTo: company?.replyEmail ?? undefined,
@@ -44,8 +44,8 @@ export async function queueMail(tx: Db, settings: Settings, mail: Mail): Promise
     attachments,
   });
   const { id } = await tx.one<{ id: string }>(sql`
-    insert into outgoing_mail (company_id, recipient, message)
-    values (${companyId}, ${to}, ${encrypt(settings.secret, message as Buffer)}) returning id`);
+    insert into outgoing_mail (company_id, recipient, message_id, message)
+    values (${companyId}, ${to}, ${messageId}, ${encrypt(settings.secret, message as Buffer)}) returning id`);
   await nudge(tx, deliverMail);
   return id;
 }

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import type { MailReading } from '@berlina/domain/requests/reading';
 import { validTrip } from '@berlina/domain/requests/schemas';
 
+import { findBouncedMessageId } from './find-bounced-message-id';
 import { readMail } from './reading/read-mail';
 import type { Addressee, Arrival } from './store-request';
 
@@ -39,5 +40,7 @@ export async function mailArrival(
 ): Promise<Arrival> {
   const reading = unreadable ? null : await readMail(raw, addressee).catch(() => null);
   if (!reading) return unreadArrival(raw, addressee, unreadable ?? 'broken');
-  return { ...reading, source: 'email', fingerprint: fingerprintOf(raw, reading) };
+
+  const bouncedMessageId = reading.kind === 'other' ? await findBouncedMessageId(raw).catch(() => null) : null;
+  return { ...reading, source: 'email', fingerprint: fingerprintOf(raw, reading), bouncedMessageId };
 }

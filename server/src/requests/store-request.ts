@@ -8,6 +8,7 @@ import { type Database, type Db, sql } from '../core/database';
 import { announce } from '../core/live';
 import { businessDomainOf } from './business-domain';
 import { offerLikeliestJob } from './likely-jobs';
+import { recordBounce } from './record-bounce';
 
 const LONGEST_TEXT = 100_000;
 const LONGEST_HEADER = 300;
@@ -36,6 +37,8 @@ export interface Arrival extends Reading, Partial<Omit<MailReading, keyof Readin
   notes?: string | null;
   unreadable?: BookingRequest['unreadable'];
   fingerprint?: Buffer;
+  /** For a bounce, the Message-ID of the mail that was not delivered. */
+  bouncedMessageId?: string | null;
   /** A member handed it in, so nobody needs telling. */
   isOpened?: boolean;
 }
@@ -52,6 +55,7 @@ export function storeRequest(db: Database, { companyId, receivedAt }: Addressee,
   const thread = (arrival.references ?? []).slice(-LONGEST_THREAD).flatMap((id) => storable(id, LONGEST_HEADER) ?? []);
   const parsed = validTrip(arrival.parsed);
   const highlights = arrival.highlights.filter(({ field }) => parsed[field] !== null);
+  const bouncedMessageId = storable(arrival.bouncedMessageId, LONGEST_HEADER);
 
   return db.transaction(async (tx) => {
     const added = await tx.first<{ id: string }>(sql`
@@ -69,6 +73,7 @@ export function storeRequest(db: Database, { companyId, receivedAt }: Addressee,
     }
 
     if (isAboutJob(arrival)) await offerLikeliestJob(tx, companyId, added.id);
+    if (bouncedMessageId) await recordBounce(tx, companyId, bouncedMessageId);
     await announce(tx, { companyId, topics: ['requests'] });
     return added.id;
   });

@@ -34,6 +34,7 @@ export const pricedDocument = z.object({
   version: z.number(),
   clientId: z.string(),
   clientName: z.string(),
+  currency: z.string(),
   vatBasisPoints: z.number(),
   netCents: z.number(),
   vatCents: z.number(),

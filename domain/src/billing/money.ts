@@ -6,6 +6,11 @@ export interface Totals {
   totalCents: number;
 }
 
+export interface Money {
+  currency: string;
+  cents: number;
+}
+
 export interface Priced {
   qty: number;
   unitPriceCents: number;
@@ -19,6 +24,18 @@ function divide(dividend: number, divisor: number): number {
 
 export function sum(amounts: (number | null)[]): number {
   return amounts.reduce<number>((total, amount) => total + (amount ?? 0), 0);
+}
+
+/** Returns the non-zero total of each currency, `companyCurrency` first, or else a single zero in `companyCurrency`. */
+export function sumByCurrency(amounts: Money[], companyCurrency: string): Money[] {
+  const centsByCurrency = new Map([[companyCurrency, 0]]);
+  for (const { currency, cents } of amounts) {
+    centsByCurrency.set(currency, (centsByCurrency.get(currency) ?? 0) + cents);
+  }
+  const totals = [...centsByCurrency]
+    .map(([currency, cents]) => ({ currency, cents }))
+    .filter(({ cents }) => cents !== 0);
+  return totals.length > 0 ? totals : [{ currency: companyCurrency, cents: 0 }];
 }
 
 export function amountOf({ qty, unitPriceCents }: Priced): number {

@@ -27,13 +27,14 @@ export type TakingsSplit = z.infer<typeof split>;
 
 const takingsDay = split.extend({
   date: z.string(),
+  currency: z.string(),
   vatCents: z.number(),
   /** The jobs that make the total. */
   jobIds: z.array(z.string()),
   /** Those, and the ones that have left the total for an invoice. */
   jobs: z.array(takingsJob),
   drivers: z.array(split.extend({ id: z.string().nullable(), name: z.string().nullable() })),
-  week: z.array(z.object({ date: z.string(), totalCents: z.number() })),
+  week: z.array(z.object({ date: z.string(), currency: z.string(), totalCents: z.number() })),
   /** Of any day. */
   toSettleCount: z.number(),
 });

@@ -16,7 +16,8 @@ const dayPatterns = {
 type DayStyle = keyof typeof dayPatterns;
 
 export interface Formats {
-  money: (cents: number) => string;
+  /** `currency` defaults to the company's. */
+  money: (cents: number, currency?: string) => string;
   number: (value: number) => string;
   km: (value: number) => string;
   /** A calendar day such as 2027-01-14. */
@@ -29,11 +30,13 @@ export interface Formats {
 
 /** How screens, mails and documents write values: in the reader's language and the company's zone and currency. */
 export function createFormats(language: Language, company: { timeZone: string; currency: string }): Formats {
-  const money = new Intl.NumberFormat(localeOf[language], {
-    style: 'currency',
-    currency: company.currency,
-    useGrouping: true,
-  });
+  const createMoneyFormat = (currency: string): Intl.NumberFormat =>
+    new Intl.NumberFormat(localeOf[language], { style: 'currency', currency, useGrouping: true });
+  const companyMoneyFormat = createMoneyFormat(company.currency);
+  const money: Formats['money'] = (cents, currency = company.currency) => {
+    const moneyFormat = currency === company.currency ? companyMoneyFormat : createMoneyFormat(currency);
+    return moneyFormat.format(cents / 100);
+  };
   const number = new Intl.NumberFormat(localeOf[language], { useGrouping: true });
 
   const time: Formats['time'] = (instant) => clockOf(toWallTime(instant, company.timeZone));
@@ -47,7 +50,7 @@ export function createFormats(language: Language, company: { timeZone: string; c
     `${day(dayIn(company.timeZone, instant), style)}, ${time(instant)}`;
 
   return {
-    money: (cents) => money.format(cents / 100),
+    money,
     number: (value) => number.format(value),
     km: (value) => `${number.format(value)} km`,
     day,

@@ -3,6 +3,7 @@ import { normalisePhone } from '@berlina/domain/core/phone';
 import { Problem } from '@berlina/domain/core/problem';
 import { isAcceptedVatNumber, tidyVatNumber } from '@berlina/domain/registries/tax-ids';
 
+import { recordCurrencyChange } from '../billing/currencies';
 import { type Db, type Sql, sql } from '../core/database';
 import type { Work } from '../core/work';
 import { offered } from './regions';
@@ -40,8 +41,11 @@ export function findCompany(db: Db, companyId: string): Promise<CompanySettings>
   return db.one(sql`select id, ${detailColumns}, reply_email, tracking_enabled from companies where id = ${companyId}`);
 }
 
-export async function editCompany({ tx, caller: { companyId } }: Work, typed: CompanyForm): Promise<CompanySettings> {
+export async function editCompany(work: Work, typed: CompanyForm): Promise<CompanySettings> {
+  const { tx } = work;
+  const { companyId } = work.caller;
   const form = await checkDetails(tx, typed);
+  await recordCurrencyChange(work, form.currency);
   await tx.run(sql`
     update companies set (${detailColumns}) = (${detailValues(form)}),
       reply_email = ${form.replyEmail}, tracking_enabled = ${form.trackingEnabled}

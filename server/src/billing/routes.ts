@@ -47,13 +47,13 @@ export function billingRoutes(server: Server, parts: Parts): void {
   server.route({
     ...getClientBalances,
     handler: async ({ caller, params: { id } }) => {
-      const [balances, yearNetCents] = await Promise.all([
+      const [balances, yearRevenue] = await Promise.all([
         findBalances(db, caller, id),
         findYearRevenue(db, caller, id),
         // Makes an unknown client a 404 rather than a row of noughts.
         findBuyer(db, caller, id),
       ]);
-      return { ...balances, yearNetCents };
+      return { ...balances, yearRevenue };
     },
   });
 

@@ -27,7 +27,8 @@ export const company = inBothLanguages({
     confirm: 'Save changes',
     consequences: {
       timeZone: 'Existing jobs keep their moment in time, so their pickup times will read differently in the new zone.',
-      currency: 'Existing prices keep their figures. Nothing is converted to the new currency.',
+      currency:
+        'Nothing is converted: job prices keep their figures. Quotes, issued invoices and takings until yesterday stay in the old currency.',
       tracking: 'Turning tracking off deletes every stored position.',
     },
     saved: 'Company saved',
@@ -62,7 +63,8 @@ export const company = inBothLanguages({
     consequences: {
       timeZone:
         'I servizi esistenti restano nello stesso istante, quindi nel nuovo fuso mostreranno un orario diverso.',
-      currency: 'I prezzi esistenti mantengono le stesse cifre. Nulla viene convertito nella nuova valuta.',
+      currency:
+        'Nulla viene convertito: i prezzi dei servizi mantengono le stesse cifre. Preventivi, fatture emesse e incassi fino a ieri restano nella vecchia valuta.',
       tracking: 'Disattivando la localizzazione si cancellano tutte le posizioni salvate.',
     },
     saved: 'Azienda salvata',

@@ -19,6 +19,7 @@ export const quotes = inBothLanguages({
     convert: 'Convert to job',
     openJob: 'Open job',
     priceFollows: 'Quoted at %{total}. That is the price by cash or card. On an invoice it is %{net} plus VAT.',
+    otherCurrency: 'Quoted at %{total}. Enter the price in %{currency}.',
     remove: { button: 'Delete quote', question: 'Delete this quote?', effect: 'This cannot be undone.' },
     status: {
       draft: 'Draft',
@@ -48,6 +49,7 @@ export const quotes = inBothLanguages({
     convert: 'Trasforma in servizio',
     openJob: 'Apri il servizio',
     priceFollows: 'Preventivo di %{total}: è il prezzo in contanti o con carta. In fattura è %{net} più IVA.',
+    otherCurrency: 'Preventivo di %{total}. Inserisci il prezzo in %{currency}.',
     remove: { button: 'Elimina preventivo', question: 'Eliminare il preventivo?', effect: 'Non si potrà recuperare.' },
     status: {
       draft: 'Bozza',

@@ -11,7 +11,7 @@ import { documentWords } from './words';
 export async function quotePaper(db: Db, caller: Caller, quote: Quote): Promise<Paper> {
   const buyer = await findBuyer(db, caller, quote.clientId);
   const words = documentWords[buyer.language];
-  const formats = createFormats(buyer.language, caller.company);
+  const formats = createFormats(buyer.language, { ...caller.company, currency: quote.currency });
   return {
     ...quote,
     kind: 'quote',

@@ -6,6 +6,7 @@ import type { Caller } from '../../core/access';
 import { type Db, empty, sql } from '../../core/database';
 import { hasReceipt } from '../../driving/expenses';
 import { pickedUpBetween } from '../../jobs/views';
+import { selectCurrencyOn } from '../currencies';
 import { findInvoices, type StoredInvoice } from '../invoices/sql';
 import { type DailyTakings, findDailyTakings } from '../takings/sql';
 
@@ -13,7 +14,7 @@ import { type DailyTakings, findDailyTakings } from '../takings/sql';
 export type Books = Period & { db: Db; caller: Caller; language: Language };
 
 export type ExpenseRow = Pick<Expense, 'id' | 'type' | 'amountCents' | 'paidBy' | 'hasReceipt'> &
-  Record<'date' | 'exactTime' | 'reference' | 'driverName', string> & { plate: string | null };
+  Record<'date' | 'currency' | 'exactTime' | 'reference' | 'driverName', string> & { plate: string | null };
 
 async function* inBatches<Row>(batchAfter: (last?: Row) => Promise<Row[]>): AsyncGenerator<Row> {
   for (let batch = await batchAfter(); batch.length > 0; batch = await batchAfter(batch.at(-1))) yield* batch;
@@ -33,11 +34,12 @@ export async function* takingsIn({ db, caller, from, to }: Books): AsyncIterable
 }
 
 export function expensesIn({ db, caller: { company }, from, to }: Books): AsyncIterable<ExpenseRow> {
+  const date = sql`(e.created_at at time zone ${company.timeZone})::date`;
   return inBatches((last) =>
     db.all(sql`
       select e.id, e.type, e.amount_cents, e.paid_by, e.created_at::text as exact_time,
-        (e.created_at at time zone ${company.timeZone})::date as date, j.reference, d.name as driver_name, v.plate,
-        ${hasReceipt} as has_receipt
+        ${date} as date, ${selectCurrencyOn(company, date)} as currency,
+        j.reference, d.name as driver_name, v.plate, ${hasReceipt} as has_receipt
       from expenses e join jobs j on j.id = e.job_id join members d on d.id = e.driver_id
       left join vehicles v on v.id = j.vehicle_id
       where e.company_id = ${company.id} and e.created_at < day_start(${to}::date + 1, ${company.timeZone})

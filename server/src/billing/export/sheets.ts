@@ -13,7 +13,7 @@ import { type Books, type ExpenseRow, expensesIn, invoicesIn, takingsIn } from '
 import { exportWords } from './words';
 
 type Words = typeof documentWords.en & typeof exportWords.en;
-type Taxed = Totals & { vatBasisPoints: number; kind?: Invoice['kind'] };
+type Taxed = Totals & { currency: string; vatBasisPoints: number; kind?: Invoice['kind'] };
 
 /** A credit note's figures are negative, so that a column adds up to the period's turnover. */
 function taxColumns(words: Words): SheetColumn<Taxed>[] {
@@ -23,6 +23,7 @@ function taxColumns(words: Words): SheetColumn<Taxed>[] {
     { title: `${words.vat} %`, kind: 'cents', value: (row) => row.vatBasisPoints },
     { title: words.vat, kind: 'cents', value: signed('vatCents') },
     { title: words.total, kind: 'cents', value: signed('totalCents') },
+    { title: words.currency, value: (row) => row.currency },
   ];
 }
 
@@ -35,7 +36,6 @@ function invoiceColumns(words: Words, language: Language): SheetColumn<Invoice>[
     { title: words.vatNumber, value: (row) => row.buyer.vatNumber },
     { title: words.taxCode, width: 20, value: (row) => row.buyer.taxCode },
     ...taxColumns(words),
-    { title: words.currency, value: (row) => row.seller.currency },
     { title: words.exemption, value: (row) => row.exemptionCode },
     { title: words.status, value: (row) => words.statuses[row.status] },
     { title: words.dueDate, kind: 'day', value: (row) => row.dueDate },
@@ -60,6 +60,7 @@ function expenseColumns(words: Words): SheetColumn<ExpenseRow>[] {
     { title: words.date, kind: 'day', value: (row) => row.date },
     { title: words.kind, value: (row) => words.expenseTypes[row.type] },
     { title: words.amount, kind: 'cents', value: (row) => row.amountCents },
+    { title: words.currency, value: (row) => row.currency },
     { title: words.paidBy, value: (row) => words[row.paidBy] },
     { title: words.driver, width: 28, value: (row) => row.driverName },
     { title: words.vehicle, value: (row) => row.plate },

@@ -140,7 +140,7 @@ describe('an invoice', () => {
     expect(await company.owner.call(creditInvoice, { params: { id }, body: {} })).toEqual(note);
 
     expect(await company.owner.call(getClientBalances, { params: { id: clientId } })).toMatchObject({
-      yearNetCents: 0,
+      yearRevenue: [{ currency: 'EUR', cents: 0 }],
       unpaid: { count: 0 },
       toInvoice: { count: 1, cents: 10_000 },
     });
@@ -157,10 +157,16 @@ describe('an invoice', () => {
       { id },
     ]);
     expect((await owner.call(listInvoices, { query: { q: '%' } })).items).toEqual([]);
-    expect(await owner.call(getBalances)).toMatchObject({ unpaid: { cents: 22_000 }, overdue: { cents: 11_000 } });
+    expect(await owner.call(getBalances)).toMatchObject({
+      unpaid: { amounts: [{ cents: 22_000 }] },
+      overdue: { amounts: [{ cents: 11_000 }] },
+    });
 
     await owner.call(markInvoicePaid, { params: { id }, body: { paidOn: today } });
-    expect(await owner.call(getBalances)).toMatchObject({ unpaid: { cents: 11_000 }, overdue: { count: 0 } });
+    expect(await owner.call(getBalances)).toMatchObject({
+      unpaid: { amounts: [{ cents: 11_000 }] },
+      overdue: { count: 0 },
+    });
   });
 });
 

@@ -17,10 +17,13 @@ import { buyerJson, findSeller } from '../parties';
 /** `forXml` has the frozen details, with those that were missing at issue as they have since been entered. */
 export type StoredInvoice = Invoice & { forXml: Parties };
 
-const summaryColumns = sql`
-  i.id, i.version, i.kind, i.status, i.number, i.issue_date, i.due_date, i.paid_on, i.client_id, i.position,
-  case i.status when 'draft' then c.name else i.buyer ->> 'name' end as client_name, cardinality(i.job_ids) as job_count,
-  i.vat_basis_points, i.net_cents, i.vat_cents, i.total_cents, ${lastMailing(sql`i.mail_id`)}`;
+function selectSummaryColumns({ company }: Caller): Sql {
+  return sql`
+    i.id, i.version, i.kind, i.status, i.number, i.issue_date, i.due_date, i.paid_on, i.client_id, i.position,
+    case i.status when 'draft' then c.name else i.buyer ->> 'name' end as client_name, cardinality(i.job_ids) as job_count,
+    coalesce(i.seller ->> 'currency', ${company.currency}) as currency,
+    i.vat_basis_points, i.net_cents, i.vat_cents, i.total_cents, ${lastMailing(sql`i.mail_id`)}`;
+}
 
 /** Conditions on `invoices i`. */
 export function invoiceFilters({ company }: Caller): Record<InvoiceFilter, Sql> {
@@ -36,7 +39,7 @@ export function findInvoiceSummaries(
   order: Sql,
 ): Promise<(InvoiceSummary & { position: number })[]> {
   return db.all(sql`
-    select ${summaryColumns} from invoices i join clients c on c.id = i.client_id
+    select ${selectSummaryColumns(caller)} from invoices i join clients c on c.id = i.client_id
     where i.company_id = ${caller.companyId} and ${condition} ${order}`);
 }
 
@@ -76,7 +79,8 @@ type InvoiceRow = Omit<Invoice, 'seller'> & { seller: Seller | null; buyerToday:
 
 function selectInvoices(caller: Caller, condition: Sql): Sql {
   return sql`
-    select ${summaryColumns}, i.sequence, i.seller, i.buyer, i.job_ids, i.lines, i.exemption_code, i.notes, i.paid_with,
+    select ${selectSummaryColumns(caller)},
+      i.sequence, i.seller, i.buyer, i.job_ids, i.lines, i.exemption_code, i.notes, i.paid_with,
       c.email as client_email, ${buyerJson(caller)} as buyer_today,
       (
         select json_build_object('id', id, 'number', number, 'issueDate', issue_date) from invoices

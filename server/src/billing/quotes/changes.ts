@@ -22,7 +22,7 @@ import { findQuote } from './sql';
 
 const formColumns = sql`
   client_id, quote_date, valid_until, trip_date, trip_time, pickup_address, dropoff_address, passenger_count, lines,
-  notes, vat_basis_points, net_cents, vat_cents, total_cents`;
+  notes, currency, vat_basis_points, net_cents, vat_cents, total_cents`;
 
 function formValues({ caller }: Work, form: QuoteForm): Sql {
   const today = dayIn(caller.company.timeZone);
@@ -30,7 +30,8 @@ function formValues({ caller }: Work, form: QuoteForm): Sql {
   return sql`
     ${form.clientId}, ${today}, ${form.validUntil ?? shiftDay(today, QUOTE_VALID_DAYS)}, ${form.tripDate},
     ${form.tripTime}, ${form.pickupAddress}, ${form.dropoffAddress}, ${form.passengerCount},
-    ${JSON.stringify(form.lines)}, ${form.notes}, ${form.vatBasisPoints}, ${netCents}, ${vatCents}, ${totalCents}`;
+    ${JSON.stringify(form.lines)}, ${form.notes}, ${caller.company.currency},
+    ${form.vatBasisPoints}, ${netCents}, ${vatCents}, ${totalCents}`;
 }
 
 async function lockQuote({ tx, caller }: Work, id: string): Promise<Quote> {
@@ -103,7 +104,8 @@ export async function turnIntoJob(work: Work, id: string, plan: JobPlan): Promis
   const quote = await lockUnconverted(work, id);
   await refuseSecondJob(work, id);
   const { paymentMethod = quote.clientPaymentMethod } = plan;
-  const priceCents = quotedPrice(quote, paymentMethod, plan.priceCents);
+  const isInCompanyCurrency = quote.currency === work.caller.company.currency;
+  const priceCents = isInCompanyCurrency ? quotedPrice(quote, paymentMethod, plan.priceCents) : plan.priceCents;
 
   const job = await addJob(work, { ...plan, paymentMethod, priceCents });
   await writeQuote(work, id, sql`status = 'accepted', job_id = ${job.id}`);

@@ -10,19 +10,23 @@ import type { Caller } from '../../core/access';
 import { type Db, empty, type Sql, sql } from '../../core/database';
 import { pageFrom, readCursor } from '../../core/paging';
 import { findOfficeJobs, pickedUpBetween } from '../../jobs/views';
+import { selectCurrencyOn } from '../currencies';
 import { isInTakings, isToSettle, jobVatRate, wasPaidOnTheSpot } from '../job-places';
 
-export type DailyTakings = TakingsSplit & Totals & { date: string; vatBasisPoints: number; jobCount: number };
+export type DailyTakings = TakingsSplit &
+  Totals & { date: string; currency: string; vatBasisPoints: number; jobCount: number };
 
 /** A row for each day and VAT rate, of the takings that meet a condition on `j`. */
 export async function findDailyTakings(db: Db, { company }: Caller, condition: Sql): Promise<DailyTakings[]> {
   const days = await db.all<DailyTakings>(sql`
-    select (j.pickup_at at time zone ${company.timeZone})::date as date, ${jobVatRate} as vat_basis_points,
-      count(*) as job_count, sum(j.price_cents) as total_cents,
-      coalesce(sum(j.price_cents) filter (where j.payment_method = 'cash'), 0) as cash_cents,
-      coalesce(sum(j.price_cents) filter (where j.payment_method = 'card'), 0) as card_cents
-    from jobs j where j.company_id = ${company.id} and ${isInTakings} and ${condition}
-    group by 1, 2 order by 1, 2`);
+    select *, ${selectCurrencyOn(company, sql`days.date`)} as currency from (
+      select (j.pickup_at at time zone ${company.timeZone})::date as date, ${jobVatRate} as vat_basis_points,
+        count(*) as job_count, sum(j.price_cents) as total_cents,
+        coalesce(sum(j.price_cents) filter (where j.payment_method = 'cash'), 0) as cash_cents,
+        coalesce(sum(j.price_cents) filter (where j.payment_method = 'card'), 0) as card_cents
+      from jobs j where j.company_id = ${company.id} and ${isInTakings} and ${condition}
+      group by 1, 2
+    ) days order by date, vat_basis_points`);
   return days.map((day) => ({ ...day, ...withVatIncluded(day.totalCents, day.vatBasisPoints) }));
 }
 
@@ -43,11 +47,15 @@ export async function findTakingsDay(db: Db, caller: Caller, wantedDate?: string
   const today = dayIn(caller.company.timeZone);
   const date = wantedDate ?? today;
   const paidThatDay = sql`${wasPaidOnTheSpot} and j.price_cents is not null and ${pickedUpBetween(caller, date, date)}`;
-  const [jobs, nearbyDays, { toSettleCount }] = await Promise.all([
+  const [jobs, nearbyDays, { toSettleCount, currency }, week] = await Promise.all([
     findOfficeJobs(db, caller, paidThatDay),
     findDailyTakings(db, caller, pickedUpBetween(caller, shiftDay(date, -6), shiftDay(date, 6))),
     db.one<TakingsDay>(sql`
-      select count(*) as to_settle_count from jobs j where j.company_id = ${caller.companyId} and ${isToSettle}`),
+      select count(*) as to_settle_count, ${selectCurrencyOn(caller.company, sql`${date}`)} as currency
+      from jobs j where j.company_id = ${caller.companyId} and ${isToSettle}`),
+    db.all<Pick<TakingsDay, 'date' | 'currency'>>(sql`
+      select date, ${selectCurrencyOn(caller.company, sql`week.date`)} as currency
+      from unnest(${weekAround(date, today)}::date[]) week (date) order by date`),
   ]);
 
   const counted = jobs.filter(({ invoiceId }) => !invoiceId);
@@ -59,12 +67,13 @@ export async function findTakingsDay(db: Db, caller: Caller, wantedDate?: string
 
   return {
     date,
+    currency,
     ...splitOf(counted),
     vatCents: figureOn(date, 'vatCents'),
     jobIds: counted.map(({ id }) => id),
     jobs,
     drivers,
-    week: weekAround(date, today).map((day) => ({ date: day, totalCents: figureOn(day, 'totalCents') })),
+    week: week.map((day) => ({ ...day, totalCents: figureOn(day.date, 'totalCents') })),
     toSettleCount,
   };
 }

@@ -15,12 +15,13 @@ import { useTranslate } from '@/hooks/use-translate';
 
 import { GrowingList } from '../registries/growing-list';
 import { InvoiceCard } from './invoices/invoice-card';
+import { formatAmounts } from './parts/format-amounts';
 import { QuoteCard } from './quotes/quote-card';
 
 /** A client's money, invoices and quotes, for their detail screen. */
 export function ClientBilling({ clientId }: { clientId: string }): ReactElement {
   const t = useTranslate();
-  const { money } = useFormats();
+  const formats = useFormats();
   const navigation = useNavigation();
   const { data: balances } = useReply(getClientBalances, { params: { id: clientId } });
   const open = (screen: string, params: object) => () => navigation.dispatch(StackActions.push(screen, params));
@@ -31,9 +32,14 @@ export function ClientBilling({ clientId }: { clientId: string }): ReactElement 
       {balances && (
         <Card>
           <Facts>
-            <Fact large fullWidth label={t('billing.yearRevenue')} value={money(balances.yearNetCents)} />
-            <Fact label={t('invoicing.toInvoice')} value={money(balances.toInvoice.cents)} />
-            <Fact label={t('invoices.filter.unpaid')} value={money(balances.unpaid.cents)} />
+            <Fact
+              large
+              fullWidth
+              label={t('billing.yearRevenue')}
+              value={formatAmounts(balances.yearRevenue, formats)}
+            />
+            <Fact label={t('invoicing.toInvoice')} value={formats.money(balances.toInvoice.cents)} />
+            <Fact label={t('invoices.filter.unpaid')} value={formatAmounts(balances.unpaid.amounts, formats)} />
           </Facts>
         </Card>
       )}

@@ -72,7 +72,7 @@ function CreditSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => vo
     save: (body) => credit.mutateAsync({ params: invoice, body }),
     onSaved: onClose,
   });
-  const total = useFormats().money(invoice.totalCents);
+  const total = useFormats().money(invoice.totalCents, invoice.currency);
   return (
     <FormSheet
       title={t('invoices.credit.title')}

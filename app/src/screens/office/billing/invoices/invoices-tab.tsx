@@ -22,12 +22,13 @@ import { useTranslate } from '@/hooks/use-translate';
 
 import { Amount } from '../parts/document-cards';
 import { DocumentList } from '../parts/document-list';
+import { formatAmounts } from '../parts/format-amounts';
 import { InvoiceCard } from './invoice-card';
 import { InvoiceDetail } from './invoice-detail';
 
 function BalancesCard({ balances: { toInvoice, unpaid, overdue } }: { balances: Balances }): ReactElement {
   const t = useTranslate();
-  const { money } = useFormats();
+  const formats = useFormats();
   const { navigate } = useNavigation();
   return (
     <HeroCard>
@@ -44,8 +45,8 @@ function BalancesCard({ balances: { toInvoice, unpaid, overdue } }: { balances: 
       </Touchable>
       <Rule />
       <Facts>
-        <Fact label={t('invoices.filter.unpaid')} value={money(unpaid.cents)} />
-        <Fact label={t('invoices.filter.overdue')} value={money(overdue.cents)} />
+        <Fact label={t('invoices.filter.unpaid')} value={formatAmounts(unpaid.amounts, formats)} />
+        <Fact label={t('invoices.filter.overdue')} value={formatAmounts(overdue.amounts, formats)} />
       </Facts>
       <Button
         look="tinted"
@@ -59,7 +60,7 @@ function BalancesCard({ balances: { toInvoice, unpaid, overdue } }: { balances: 
 
 export function InvoicesTab({ tabs }: { tabs: ReactElement }): ReactElement {
   const t = useTranslate();
-  const { money } = useFormats();
+  const formats = useFormats();
   const { navigate } = useNavigation();
   const [q, setQ] = useState('');
   const [show, setShow] = useState<InvoiceFilter>('all');
@@ -73,9 +74,9 @@ export function InvoicesTab({ tabs }: { tabs: ReactElement }): ReactElement {
       <SearchBox label={t('billing.search')} value={q} onChange={setQ} />
       <Segmented label={t('invoices.title')} options={filters} value={show} onChange={setShow} />
       {tally && tally.count > 0 && !q && (
-        <SectionTitle quiet title={t('invoices.count', tally)}>
+        <SectionTitle quiet title={t('invoices.count', { count: tally.count })}>
           <Text variant="strong" figures>
-            {money(tally.cents)}
+            {formatAmounts(tally.amounts, formats)}
           </Text>
         </SectionTitle>
       )}

@@ -14,7 +14,7 @@ export interface ListedProps<Item> {
   onPress: () => void;
 }
 
-interface CardProps extends PropsWithChildren<ListedProps<{ clientName: string }>> {
+interface CardProps extends PropsWithChildren<ListedProps<{ clientName: string; currency: string }>> {
   icon: IconName;
   detail: string;
   cents: number;
@@ -24,7 +24,7 @@ interface CardProps extends PropsWithChildren<ListedProps<{ clientName: string }
 export function DocumentCard({ item, chosen, onPress, icon, detail, cents, children }: CardProps): ReactElement {
   return (
     <Card onPress={onPress} outline={chosen ? 'goldFill' : undefined}>
-      <ListRow icon={icon} title={item.clientName} detail={detail} value={useFormats().money(cents)} />
+      <ListRow icon={icon} title={item.clientName} detail={detail} value={useFormats().money(cents, item.currency)} />
       <Row wrap gap="sm">
         {children}
       </Row>
@@ -34,8 +34,8 @@ export function DocumentCard({ item, chosen, onPress, icon, detail, cents, child
 
 const WIDEST_LARGE_AMOUNT = '9.999,00 €'.length;
 
-export function Amount({ cents }: { cents: number }): ReactElement {
-  const amount = useFormats().money(cents);
+export function Amount({ cents, currency }: { cents: number; currency?: string }): ReactElement {
+  const amount = useFormats().money(cents, currency);
   return (
     <Text
       variant={amount.length > WIDEST_LARGE_AMOUNT ? 'title' : 'display'}
@@ -52,7 +52,7 @@ export function Amount({ cents }: { cents: number }): ReactElement {
 interface HeroProps extends PropsWithChildren {
   title: string;
   chip: ReactElement;
-  document: { clientName: string; totalCents: number };
+  document: { clientName: string; currency: string; totalCents: number };
 }
 
 /** The top of a quote or invoice. Its children are `Fact`s. */
@@ -66,7 +66,7 @@ export function DocumentHero({ title, chip, document, children }: HeroProps): Re
           </Text>
           {chip}
         </Row>
-        <Amount cents={document.totalCents} />
+        <Amount cents={document.totalCents} currency={document.currency} />
         <Text variant="heading">{document.clientName}</Text>
       </Stack>
       <Rule />

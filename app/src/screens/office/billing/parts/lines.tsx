@@ -12,29 +12,31 @@ import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
 type ShownLine = Line & { detail?: string | null };
-type Taxed = Totals & { vatBasisPoints: number };
+type Taxed = Totals & { vatBasisPoints: number; currency?: string };
 
 /** While a rate is being typed, the form may hold a blank or the reason why it can't be read. */
 export function typedRate(value: unknown): number {
   return typeof value === 'number' ? Math.max(0, value) : 0;
 }
 
-export function LineRow({ line, ...row }: PropsWithChildren<{ line: ShownLine; onPress?: () => void }>): ReactElement {
+type LineRowProps = PropsWithChildren<{ line: ShownLine; currency?: string; onPress?: () => void }>;
+
+export function LineRow({ line, currency, ...row }: LineRowProps): ReactElement {
   const { money, number } = useFormats();
-  const detail = line.qty === 1 ? line.detail : `${number(line.qty)} × ${money(line.unitPriceCents)}`;
-  return <ListRow title={line.description} detail={detail} value={money(amountOf(line))} {...row} />;
+  const detail = line.qty === 1 ? line.detail : `${number(line.qty)} × ${money(line.unitPriceCents, currency)}`;
+  return <ListRow title={line.description} detail={detail} value={money(amountOf(line), currency)} {...row} />;
 }
 
 export function TotalRows({ totals }: { totals: Taxed }): ReactElement {
   const t = useTranslate();
   const { money, number } = useFormats();
   const row = (label: string, cents: number, isTotal = false): ReactElement => (
-    <Row spread accessible role="group" aria-label={`${label} ${money(cents)}`}>
+    <Row spread accessible role="group" aria-label={`${label} ${money(cents, totals.currency)}`}>
       <Text variant={isTotal ? 'heading' : 'body'} colour={isTotal ? 'ink' : 'secondary'}>
         {label}
       </Text>
       <Text variant={isTotal ? 'time' : 'body'} figures>
-        {money(cents)}
+        {money(cents, totals.currency)}
       </Text>
     </Row>
   );
@@ -57,7 +59,7 @@ export function LinesCard({
     <Card>
       <Ruled>
         {document.lines.map((line, index) => (
-          <LineRow key={index} line={line} />
+          <LineRow key={index} line={line} currency={document.currency} />
         ))}
         <TotalRows totals={document} />
         {document.notes !== null && <Fact fullWidth label={t('billing.notes')} value={document.notes} />}

@@ -11,7 +11,7 @@ import { showToast } from '@/components/common/overlays';
 import { PendingScreen } from '@/components/common/pending-screen';
 import { useGoBack } from '@/hooks/use-go-back';
 import { usePreference } from '@/hooks/use-services';
-import { useFormats } from '@/hooks/use-signed-in';
+import { useFormats, useSignedIn } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -25,6 +25,8 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
   const goBack = useGoBack();
   const convert = useWrite(convertQuote);
   const { tripDate, tripTime, clientPaymentMethod } = quote;
+  const { currency } = useSignedIn().company;
+  const isInCompanyCurrency = quote.currency === currency;
 
   const editor = useJobEditor({
     values: {
@@ -37,7 +39,7 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
       flightNumber: quote.requestFlight,
       notes: quote.requestNotes,
       paymentMethod: clientPaymentMethod,
-      priceCents: quotedPrice(quote, clientPaymentMethod),
+      priceCents: isInCompanyCurrency ? quotedPrice(quote, clientPaymentMethod) : null,
       officeNotes: quoteTitle(quote, language),
     },
     save: (body) => convert.mutateAsync({ params: quote, body }),
@@ -50,16 +52,21 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
   const { control, getValues, setValue } = editor.form;
   const method = useWatch({ control, name: 'paymentMethod' }) ?? clientPaymentMethod;
   useEffect(() => {
-    setValue('priceCents', quotedPrice(quote, method, getValues('priceCents')));
-  }, [quote, method, getValues, setValue]);
+    if (isInCompanyCurrency) setValue('priceCents', quotedPrice(quote, method, getValues('priceCents')));
+  }, [quote, isInCompanyCurrency, method, getValues, setValue]);
+  const total = money(quote.totalCents, quote.currency);
 
   return (
     <JobFormScreen title={t('quotes.convert')} editor={editor}>
-      <Banner
-        tone="gold"
-        icon="file-edit-outline"
-        message={t('quotes.priceFollows', { total: money(quote.totalCents), net: money(quote.netCents) })}
-      />
+      {isInCompanyCurrency ? (
+        <Banner
+          tone="gold"
+          icon="file-edit-outline"
+          message={t('quotes.priceFollows', { total, net: money(quote.netCents) })}
+        />
+      ) : (
+        <Banner tone="warning" message={t('quotes.otherCurrency', { total, currency })} />
+      )}
     </JobFormScreen>
   );
 }

@@ -22,19 +22,19 @@ export function TakingsCard({ takings, onChoose }: Props): ReactElement {
   const t = useTranslate();
   const { money, day } = useFormats();
   const [isChoosing, setChoosing] = useState(false);
-  const bars = takings.week.map(({ date, totalCents }) => ({
+  const bars = takings.week.map(({ date, currency, totalCents }) => ({
     key: date,
     value: totalCents,
     label: String(Number(date.slice(8))),
-    description: `${day(date, 'full')}: ${money(totalCents)}`,
+    description: `${day(date, 'full')}: ${money(totalCents, currency)}`,
   }));
   const figure = (label: string, cents: number): ReactElement => (
-    <Stack gap="none" accessible role="group" aria-label={`${label} ${money(cents)}`}>
+    <Stack gap="none" accessible role="group" aria-label={`${label} ${money(cents, takings.currency)}`}>
       <Text variant="caption" colour="secondary">
         {label}
       </Text>
       <Text variant="strong" figures>
-        {money(cents)}
+        {money(cents, takings.currency)}
       </Text>
     </Stack>
   );
@@ -46,7 +46,7 @@ export function TakingsCard({ takings, onChoose }: Props): ReactElement {
           <Text variant="small" colour="gold">
             {day(takings.date, 'full')}
           </Text>
-          <Amount cents={takings.totalCents} />
+          <Amount cents={takings.totalCents} currency={takings.currency} />
         </Stack>
         <Button round icon="calendar-blank-outline" label={t('takings.chooseDay')} onPress={() => setChoosing(true)} />
       </Row>

@@ -10,15 +10,16 @@ import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   job: TakingsJob;
+  currency?: string;
   when: string;
   onPress: () => void;
 }
 
-export function TakingsRow({ job, when, onPress }: Props): ReactElement {
+export function TakingsRow({ job, currency, when, onPress }: Props): ReactElement {
   const t = useTranslate();
   const { money } = useFormats();
   const { priceCents, receivedCents, invoiceId, reference } = job;
-  const reported = receivedCents !== null && receivedCents !== priceCents ? money(receivedCents) : null;
+  const reported = receivedCents !== null && receivedCents !== priceCents ? money(receivedCents, currency) : null;
 
   return (
     <Stack gap="sm">
@@ -27,7 +28,7 @@ export function TakingsRow({ job, when, onPress }: Props): ReactElement {
         tone={invoiceId ? 'neutral' : 'gold'}
         title={job.clientName}
         detail={t('takings.job', { when, reference })}
-        value={priceCents === null ? t('billing.noPrice') : money(priceCents)}
+        value={priceCents === null ? t('billing.noPrice') : money(priceCents, currency)}
         onPress={onPress}
       />
       {(invoiceId ?? reported) !== null && (

@@ -38,7 +38,7 @@ function JobChoices({ job, onClose }: { job: TakingsJob; onClose: () => void }):
   return <ChoiceSheet title={job.clientName} choices={choices} onChoose={(go) => go()} onClose={onClose} />;
 }
 
-function PaidJobs({ jobs }: { jobs: TakingsJob[] }): ReactElement {
+function PaidJobs({ takings: { jobs, currency } }: { takings: TakingsDay }): ReactElement {
   const t = useTranslate();
   const { time } = useFormats();
   const [chosen, setChosen] = useState<TakingsJob | null>(null);
@@ -47,7 +47,13 @@ function PaidJobs({ jobs }: { jobs: TakingsJob[] }): ReactElement {
     <Card>
       <Ruled>
         {jobs.map((job) => (
-          <TakingsRow key={job.id} job={job} when={time(job.pickupAt)} onPress={() => setChosen(job)} />
+          <TakingsRow
+            key={job.id}
+            job={job}
+            currency={currency}
+            when={time(job.pickupAt)}
+            onPress={() => setChosen(job)}
+          />
         ))}
       </Ruled>
       {chosen && <JobChoices job={chosen} onClose={() => setChosen(null)} />}
@@ -55,7 +61,7 @@ function PaidJobs({ jobs }: { jobs: TakingsJob[] }): ReactElement {
   );
 }
 
-function ByDriver({ drivers }: Pick<TakingsDay, 'drivers'>): ReactElement | null {
+function ByDriver({ takings: { drivers, currency } }: { takings: TakingsDay }): ReactElement | null {
   const t = useTranslate();
   const { money } = useFormats();
   if (drivers.length === 0) return null;
@@ -69,8 +75,8 @@ function ByDriver({ drivers }: Pick<TakingsDay, 'drivers'>): ReactElement | null
               key={id}
               leading={<Initials name={name ?? t('takings.suppliers')} />}
               title={name ?? t('takings.suppliers')}
-              detail={t('takings.split', { cash: money(cashCents), card: money(cardCents) })}
-              value={money(totalCents)}
+              detail={t('takings.split', { cash: money(cashCents, currency), card: money(cardCents, currency) })}
+              value={money(totalCents, currency)}
             />
           ))}
         </Ruled>
@@ -102,8 +108,8 @@ export function TakingsTab({ tabs, date, onChoose }: Props): ReactElement {
           onPress={() => navigate('ToSettle')}
         />
       )}
-      {!isWide && <PaidJobs jobs={takings.jobs} />}
-      <ByDriver drivers={takings.drivers} />
+      {!isWide && <PaidJobs takings={takings} />}
+      <ByDriver takings={takings} />
     </ScrollView>
   );
   const list = (
@@ -112,7 +118,7 @@ export function TakingsTab({ tabs, date, onChoose }: Props): ReactElement {
       <Loaded query={query}>{summary}</Loaded>
     </>
   );
-  return <SplitView list={list} detail={query.data && <PaidJobs jobs={query.data.jobs} />} />;
+  return <SplitView list={list} detail={query.data && <PaidJobs takings={query.data} />} />;
 }
 
 const styles = StyleSheet.create({ summary: { gap: space.md, paddingBottom: space.xl } });

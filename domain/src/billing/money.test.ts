@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { amountOf, netsOfPayments, sum, withVatAdded, withVatIncluded } from './money';
+import { amountOf, convertPrice, netsOfPayments, sum, withVatAdded, withVatIncluded } from './money';
 
 const cents = fc.integer({ min: 0, max: 100_000_000 });
 const rate = fc.integer({ min: 0, max: 10_000 });
@@ -52,4 +52,13 @@ test.each([
   { qty: 1.5, unitPriceCents: -3333, amount: -5000 },
 ])('$qty at $unitPriceCents cents comes to $amount', ({ amount, ...line }) => {
   expect(amountOf(line)).toBe(amount);
+});
+
+test.each([
+  [13_000, 'invoice', 14_300, 'cash'],
+  [14_300, 'card', 13_000, 'invoice'],
+  [6000, 'cash', 6000, 'card'],
+  [5455, 'invoice', 5455, 'invoice'],
+])('a price of %i by %s converts to %i by %s at 10%% VAT', (priceCents, paymentMethod, expected, targetMethod) => {
+  expect(convertPrice({ priceCents, paymentMethod, vatBasisPoints: 1000 }, targetMethod)).toBe(expected);
 });

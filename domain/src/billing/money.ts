@@ -68,3 +68,19 @@ export function quotedPrice({ netCents, totalCents }: Totals, paymentMethod: str
   if (typeof typed === 'number' && typed !== netCents && typed !== totalCents) return typed;
   return paymentMethod === 'invoice' ? netCents : totalCents;
 }
+
+interface JobPrice {
+  priceCents: number;
+  paymentMethod: string;
+  vatBasisPoints: number;
+}
+
+/** Returns the price of a job paid by `targetMethod` that costs the client the same as `price`, to the nearest cent. */
+export function convertPrice(price: JobPrice, targetMethod: string): number {
+  const { priceCents, paymentMethod, vatBasisPoints } = price;
+  const totals =
+    paymentMethod === 'invoice'
+      ? withVatAdded(priceCents, vatBasisPoints)
+      : withVatIncluded(priceCents, vatBasisPoints);
+  return quotedPrice(totals, targetMethod);
+}

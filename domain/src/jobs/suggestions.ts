@@ -21,6 +21,8 @@ export type PricedRoute = z.infer<typeof pricedRoute>;
 export const lastPrice = z.object({
   priceCents: z.number(),
   paymentMethod,
+  /** The company's present rate, at which a new job is taxed. */
+  vatBasisPoints: z.number(),
   clientName: z.string(),
   pickupAt: z.string(),
 });

@@ -83,6 +83,13 @@ test('offers the last price of a route, to this client first', async () => {
   expect(await offer({ dropoffAddress: 'Lugano' })).toBeUndefined();
 });
 
+test('gives the last price with its payment method and the company’s VAT rate', async () => {
+  const { owner, addJob } = await berlina.newCompany();
+  const { pickupAddress, dropoffAddress } = await addJob({ priceCents: 14_300, paymentMethod: 'cash' });
+  const { price } = await owner.call(getLastPrice, { query: { pickupAddress, dropoffAddress } });
+  expect(price).toMatchObject({ priceCents: 14_300, paymentMethod: 'cash', vatBasisPoints: 1000 });
+});
+
 describe('Repeat', () => {
   test('keeps the wall time across a change of clocks, and makes unpaid jobs', async () => {
     const { owner, addAssignedJob } = await berlina.newCompany();

@@ -47,7 +47,8 @@ export function findLastPrice(
   const latest = sql`order by least(pickup_at, created_at) desc limit 1`;
 
   return db.first(sql`
-    select j.price_cents, j.payment_method, c.name as client_name, wall_time(j.pickup_at, ${company.timeZone}) as pickup_at
+    select j.price_cents, j.payment_method, c.name as client_name, wall_time(j.pickup_at, ${company.timeZone}) as pickup_at,
+      (select default_vat_basis_points from companies where id = ${companyId}) as vat_basis_points
     from (values
       (false, route_key(${route.pickupAddress}, ${route.dropoffAddress})),
       (true, route_key(${route.dropoffAddress}, ${route.pickupAddress}))

@@ -40,8 +40,8 @@ export const editor = inBothLanguages({
       paidBy: '%{method}, paid',
       use: 'Use %{amount}.',
       last: {
-        net: 'Last price for this route, before VAT: %{client}, %{day}.',
-        gross: 'Last price for this route, VAT included: %{client}, %{day}.',
+        net: 'Last price for this route, %{amount} before VAT: %{client}, %{day}.',
+        gross: 'Last price for this route, %{amount} with VAT: %{client}, %{day}.',
       },
       invoiced: 'On an invoice, so its client, price and payment are fixed.',
     },
@@ -96,8 +96,8 @@ export const editor = inBothLanguages({
       paidBy: '%{method}, pagato',
       use: 'Usa %{amount}.',
       last: {
-        net: 'Ultimo prezzo della tratta, IVA esclusa: %{client}, %{day}.',
-        gross: 'Ultimo prezzo della tratta, IVA inclusa: %{client}, %{day}.',
+        net: 'Ultimo prezzo della tratta, %{amount} IVA esclusa: %{client}, %{day}.',
+        gross: 'Ultimo prezzo della tratta, %{amount} IVA inclusa: %{client}, %{day}.',
       },
       invoiced: 'È in una fattura: cliente, prezzo e pagamento sono bloccati.',
     },

@@ -76,7 +76,7 @@ test('asks before taking the vehicle off a started job', async () => {
 test('plans a return trip at its last price, asking about a time that comes twice', async () => {
   const { server, job } = await openJob({ pickupAt: '2027-10-31T00:15:00+02:00', flightNumber: 'LH248' });
   const details = { earlier: '2027-10-31T02:30:00+02:00', later: '2027-10-31T02:30:00+01:00' };
-  server.answer(getLastPrice, { price: { ...job, priceCents: 13_000 } });
+  server.answer(getLastPrice, { price: { ...job, priceCents: 14_300, paymentMethod: 'cash', vatBasisPoints: 1000 } });
   const saves = server.answer(createJob, ({ body }) => {
     if (body.pickupAt === '2027-10-31T02:30') throw new Problem('time_repeated', { field: 'pickupAt', details });
     return job;

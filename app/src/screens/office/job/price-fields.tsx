@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { convertPrice } from '@berlina/domain/billing/money';
 import { dayOf } from '@berlina/domain/core/time';
 import { paymentMethod } from '@berlina/domain/registries/schemas';
 
@@ -20,7 +21,7 @@ import type { JobDraft } from './draft';
 import { priceBasisOf, PriceFacts } from './job-facts';
 import type { JobFieldsProps } from './use-job-editor';
 
-function LastPriceOffer({ editor, job }: JobFieldsProps): ReactElement | null {
+function LastPriceOffer({ editor, job, method }: JobFieldsProps & { method: string }): ReactElement | null {
   const t = useTranslate();
   const formats = useFormats();
   const [clientId, pickupAddress, dropoffAddress, priceCents] = useWatch({
@@ -29,18 +30,21 @@ function LastPriceOffer({ editor, job }: JobFieldsProps): ReactElement | null {
   });
   const isAgreed = job?.priceCents && job.pickupAddress === pickupAddress && job.dropoffAddress === dropoffAddress;
   const last = useLastPrice({ clientId, pickupAddress, dropoffAddress: isAgreed ? '' : (dropoffAddress ?? '') });
-  if (!last || last.priceCents === priceCents) return null;
+  if (!last) return null;
+  const offeredCents = convertPrice(last, method);
+  if (offeredCents === priceCents) return null;
 
   return (
     <Banner
       tone="gold"
       icon="history"
-      title={t('editor.price.use', { amount: formats.money(last.priceCents) })}
+      title={t('editor.price.use', { amount: formats.money(offeredCents) })}
       message={t(`editor.price.last.${priceBasisOf(last.paymentMethod)}`, {
+        amount: formats.money(last.priceCents),
         client: last.clientName,
         day: formats.day(dayOf(last.pickupAt)),
       })}
-      onPress={() => editor.fill({ priceCents: last.priceCents })}
+      onPress={() => editor.fill({ priceCents: offeredCents })}
     />
   );
 }
@@ -78,7 +82,7 @@ export function PriceFields({ editor, job }: JobFieldsProps): ReactElement {
         <Segmented answer label={box.label} options={methods} value={method} onChange={choose} />
       </FieldFrame>
       <AmountField editor={editor} name="priceCents" label={t(`editor.price.${priceBasisOf(method)}`)} />
-      <LastPriceOffer editor={editor} job={job} />
+      <LastPriceOffer editor={editor} job={job} method={method} />
       <ToggleField editor={editor} name="paid" label={t('editor.field.paid')} />
     </Card>
   );

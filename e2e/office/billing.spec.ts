@@ -38,7 +38,8 @@ test('acceptance check 9: two closed jobs at 100.00 make an invoice of 220.00 wi
 
 test('a quote becomes a job, then an invoice for the same total, which is paid', async ({ company, openAs }) => {
   await company.addClient({ name: 'Hotel Aurora', email: 'concierge@example.test' });
-  const text = 'Date: tomorrow\nTime: 09:30\nPickup: Corso Venezia 18, Milano\nDrop-off: Linate Airport';
+  const text =
+    'Date: tomorrow\nTime: 09:30\nPickup: Corso Venezia 18, Milano\nDrop-off: Linate Airport\nFlight: BA578\nName: Claire Dumont';
   const request = await company.owner.call(pasteRequest, { body: { text } });
   const page = await openAs(company.owner, `/quotes/new?requestId=${request.id}`);
   await press(page, 'Client: Choose');
@@ -64,7 +65,11 @@ test('a quote becomes a job, then an invoice for the same total, which is paid',
   await page.getByRole('button', { name: 'Open job' }).waitFor();
 
   const params = { id: String((await company.owner.call(listQuotes)).items[0].jobId) };
-  await company.editJob(params, { driverId: company.driver.id, vehicleId: (await company.usualVehicle()).id });
+  const job = await company.editJob(params, {
+    driverId: company.driver.id,
+    vehicleId: (await company.usualVehicle()).id,
+  });
+  expect(job).toMatchObject({ flightNumber: 'BA578', passengers: [{ name: 'Claire Dumont' }] });
   await company.driver.call(startJob, { params, body: { ...tap(), startKm: 100 } });
   await company.driver.call(closeJob, { params, body: { ...tap(), endKm: 200 } });
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { byId, done, type Endpoint, pageOf } from '../core/endpoint';
-import { day, failsWith, id, optional, search, text, version } from '../core/fields';
+import { day, failsWith, id, optional, phone, search, text, version } from '../core/fields';
 import type { Formats } from '../core/format';
-import { address, jobPlan, passengerCount } from '../jobs/plan';
+import { address, flightNumber, jobPlan, passengerCount } from '../jobs/plan';
 import { officeJob } from '../jobs/schemas';
 import {
   line,
@@ -22,16 +22,23 @@ export const QUOTE_VALID_DAYS = 30;
 
 const quoteStatus = z.enum(['draft', 'sent', 'accepted', 'declined']);
 
+const clockTime = z.iso.time({ precision: -1 });
+
 export const quoteForm = z.object({
   clientId: id,
   lines: z.array(lineForm).min(1, failsWith('no_lines')).max(MAX_TYPED_LINES),
   vatBasisPoints,
   validUntil: optional(day),
   tripDate: optional(day),
-  tripTime: optional(z.iso.time({ precision: -1 })),
+  tripTime: optional(clockTime),
   pickupAddress: optional(address),
   dropoffAddress: optional(address),
   passengerCount: optional(passengerCount),
+  flightNumber: optional(flightNumber),
+  returnDate: optional(day),
+  returnTime: optional(clockTime),
+  passengerName: optional(text(200)),
+  passengerPhone: optional(phone),
   notes: optional(text(2000)),
   /** The booking request that a new quote answers. Converting the quote confirms it. */
   requestId: id.optional(),
@@ -57,8 +64,13 @@ export type QuoteSummary = z.infer<typeof quoteSummary>;
 const quote = quoteSummary.extend({
   lines: z.array(line),
   notes: z.string().nullable(),
+  flightNumber: z.string().nullable(),
+  returnDate: z.string().nullable(),
+  returnTime: z.string().nullable(),
+  passengerName: z.string().nullable(),
+  passengerPhone: z.string().nullable(),
+  returnJobId: z.string().nullable(),
   /** From the request that it answers, for the job that it becomes. */
-  requestFlight: z.string().nullable(),
   requestNotes: z.string().nullable(),
   clientEmail: z.string().nullable(),
   clientPaymentMethod: officeJob.shape.paymentMethod,
@@ -69,8 +81,16 @@ export function quoteTotals({ lines, vatBasisPoints }: { lines: Priced[]; vatBas
   return withVatAdded(sum(lines.map(amountOf)), vatBasisPoints);
 }
 
-export function tripTimeOf({ tripDate, tripTime }: QuoteSummary, formats: Formats): string {
-  return [tripDate && formats.day(tripDate), tripTime].filter(Boolean).join(', ');
+function formatDayAndTime(date: string | null, time: string | null, formats: Formats): string {
+  return [date && formats.day(date), time].filter(Boolean).join(', ');
+}
+
+export function formatTripTime({ tripDate, tripTime }: QuoteSummary, formats: Formats): string {
+  return formatDayAndTime(tripDate, tripTime, formats);
+}
+
+export function formatReturnTime(trip: Pick<Quote, 'returnDate' | 'returnTime'>, formats: Formats): string {
+  return formatDayAndTime(trip.returnDate, trip.returnTime, formats);
 }
 
 const response = { 200: quote };

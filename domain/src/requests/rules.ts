@@ -23,6 +23,11 @@ export function senderOf(request: Sender): string | null {
   return fromName ?? (travelsThemselves(request) ? (parsed.name ?? parsed.phone) : fromEmail);
 }
 
+/** A phone number without a name is taken to be the sender's. */
+export function getPassengerName({ fromName, parsed: { name, phone } }: Sender): string | null {
+  return name ?? (phone && (fromName ?? phone));
+}
+
 export function trayOf({ status, kind }: BookingRequest): Tray {
   return status === 'pending' && kind === 'other' ? 'other' : status;
 }
@@ -31,8 +36,16 @@ export function isAboutJob({ kind }: Pick<BookingRequest, 'kind'>): boolean {
   return kind === 'change' || kind === 'cancellation';
 }
 
-export function returnsTooEarly({ date, time, returnDate, returnTime }: ParsedRequest): boolean {
+export type ReturnTime = Pick<ParsedRequest, 'returnDate' | 'returnTime'>;
+type TripTimes = Pick<ParsedRequest, 'date' | 'time'> & ReturnTime;
+
+export function returnsTooEarly({ date, time, returnDate, returnTime }: TripTimes): boolean {
   return Boolean(date && returnDate) && `${returnDate} ${returnTime ?? '24'}` <= `${date} ${time ?? '00'}`;
+}
+
+/** A return job needs a date and time after the outward trip's, and `dropoff` as its pickup. */
+export function canBookReturn(trip: TripTimes & Pick<ParsedRequest, 'dropoff'>): boolean {
+  return Boolean(trip.returnDate && trip.returnTime && trip.dropoff) && !returnsTooEarly(trip);
 }
 
 const CHANGEABLE_FIELDS = ['date', 'time', 'pickup', 'dropoff', 'passengers', 'flight'] as const;

@@ -22,6 +22,7 @@ export const jobAmount = sql`case j.status when 'cancelled' then j.cancellation_
 export const jobVatRate = sql`
   coalesce(
     (select vat_basis_points from quotes where job_id = j.id),
+    (select vat_basis_points from quotes where return_job_id = j.id),
     (
       select basis_points from past_vat_rates
       where ${wasPaidOnTheSpot} and company_id = j.company_id and ended_at > j.pickup_at order by ended_at limit 1

@@ -1,10 +1,18 @@
+import { formatReturnTime } from '@berlina/domain/billing/quotes';
 import { createFormats } from '@berlina/domain/core/format';
 import { inBothLanguages } from '@berlina/domain/core/language';
 import { Problem } from '@berlina/domain/core/problem';
-import { jobPlan } from '@berlina/domain/jobs/plan';
+import { clockOf, dayOf } from '@berlina/domain/core/time';
+import { type JobPlan, jobPlan } from '@berlina/domain/jobs/plan';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import { clientForm, passengerForm } from '@berlina/domain/registries/schemas';
-import { senderOf, travelsThemselves } from '@berlina/domain/requests/rules';
+import {
+  canBookReturn,
+  getPassengerName,
+  type ReturnTime,
+  senderOf,
+  travelsThemselves,
+} from '@berlina/domain/requests/rules';
 
 import { sql } from '../core/database';
 import type { Work } from '../core/work';
@@ -32,45 +40,70 @@ async function clientFor(work: Work, request: StoredRequest): Promise<string> {
 }
 
 /** A namesake is the same passenger only with the same phone or, where none is given, the same client. */
-async function passengersFor(work: Work, request: StoredRequest, clientId: string): Promise<string[]> {
-  const { phone } = request.parsed;
-  const name = request.parsed.name ?? (phone && (request.fromName ?? phone));
-  if (!name) return [];
-
-  const known = await work.tx.first<{ id: string }>(sql`
+export async function findOrAddPassenger(
+  work: Work,
+  passenger: { name: string; phone: string | null; clientId: string },
+): Promise<string> {
+  const { name, phone, clientId } = passenger;
+  const existing = await work.tx.first<{ id: string }>(sql`
     select id from passengers
     where company_id = ${work.caller.companyId} and not archived and fold(name) = fold(${name})
       and ${phone ? sql`phone = ${phone}` : sql`client_id = ${clientId}`}
     limit 1`);
-  return [(known ?? (await addPassenger(work, passengerForm.parse({ name, phone, clientId })))).id];
+  return (existing ?? (await addPassenger(work, passengerForm.parse(passenger)))).id;
 }
 
-/** Makes the unassigned job and its return. A return that can't be a job yet is noted on the outward one. */
-export async function bookTrip(work: Work, request: StoredRequest): Promise<OfficeJob[]> {
+/**
+ * Adds the job of `outwardPlan`, and an unassigned job back that also takes `returnFields`.
+ * A return that can't be booked yet goes into the outward job's office notes.
+ */
+export async function addJobWithReturn(
+  work: Work,
+  outwardPlan: JobPlan,
+  { returnDate, returnTime }: ReturnTime,
+  returnFields: Partial<JobPlan> = {},
+): Promise<{ job: OfficeJob; returnJob?: OfficeJob }> {
   const { company } = work.caller;
-  const { date, time, pickup, dropoff, passengers, flight, returnDate, returnTime } = request.parsed;
-  const clientId = await clientFor(work, request);
-  const passengerIds = await passengersFor(work, request, clientId);
-  const bothWays = { clientId, passengerIds, passengerCount: passengers ?? 1, notes: request.notes };
+  const { clientId, pickupAt, pickupAddress, dropoffAddress, passengerIds, passengerCount, notes } = outwardPlan;
+  const trip = { date: dayOf(pickupAt), time: clockOf(pickupAt), dropoff: dropoffAddress, returnDate, returnTime };
 
-  const hasReturn = returnDate && returnTime && dropoff;
-  const returnDay = returnDate && createFormats(company.language, company).day(returnDate);
-  const looseReturn = hasReturn ? '' : [returnDay, returnTime].filter(Boolean).join(', ');
-  const outward = {
-    pickupAt: `${date}T${time}`,
+  if (!canBookReturn(trip)) {
+    const when = formatReturnTime(trip, createFormats(company.language, company));
+    const returnNote = when && `${words[company.language].returnToArrange}: ${when}`;
+    const officeNotes = [outwardPlan.officeNotes, returnNote].filter(Boolean).join('\n') || null;
+    return { job: await addJob(work, { ...outwardPlan, officeNotes }) };
+  }
+
+  const returnPlan = jobPlan.parse({
+    clientId,
+    passengerIds,
+    passengerCount,
+    notes,
+    pickupAt: firstOccurrence(`${returnDate}T${returnTime}`, company.timeZone),
+    pickupAddress: dropoffAddress,
+    dropoffAddress: pickupAddress,
+    ...returnFields,
+  });
+  return { job: await addJob(work, outwardPlan), returnJob: await addJob(work, returnPlan) };
+}
+
+/** Makes the request's unassigned job and its return. */
+export async function bookTrip(work: Work, request: StoredRequest): Promise<OfficeJob[]> {
+  const { date, time, pickup, dropoff, passengers, flight, phone } = request.parsed;
+  const clientId = await clientFor(work, request);
+  const name = getPassengerName(request);
+  const outwardPlan = jobPlan.parse({
+    clientId,
+    passengerIds: name ? [await findOrAddPassenger(work, { name, phone, clientId })] : [],
+    passengerCount: passengers ?? 1,
+    notes: request.notes,
+    pickupAt: firstOccurrence(`${date}T${time}`, work.caller.company.timeZone),
     pickupAddress: pickup,
     dropoffAddress: dropoff,
     flightNumber: flight,
-    officeNotes: looseReturn && `${words[company.language].returnToArrange}: ${looseReturn}`,
-  };
-  const back = { pickupAt: `${returnDate}T${returnTime}`, pickupAddress: dropoff, dropoffAddress: pickup };
-
-  const jobs: OfficeJob[] = [];
-  for (const leg of hasReturn ? [outward, back] : [outward]) {
-    const pickupAt = firstOccurrence(leg.pickupAt, company.timeZone);
-    jobs.push(await addJob(work, jobPlan.parse({ ...bothWays, ...leg, pickupAt })));
-  }
-  return jobs;
+  });
+  const { job, returnJob } = await addJobWithReturn(work, outwardPlan, request.parsed);
+  return returnJob ? [job, returnJob] : [job];
 }
 
 /** A customer never says which 02:30 they mean on the night the clocks go back. A car that is early can wait. */

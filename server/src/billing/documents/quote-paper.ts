@@ -1,4 +1,4 @@
-import { type Quote, tripTimeOf } from '@berlina/domain/billing/quotes';
+import { formatReturnTime, formatTripTime, type Quote } from '@berlina/domain/billing/quotes';
 import { documentNames, quoteTitle } from '@berlina/domain/billing/titles';
 import { createFormats } from '@berlina/domain/core/format';
 
@@ -24,10 +24,12 @@ export async function quotePaper(db: Db, caller: Caller, quote: Quote): Promise<
       [words.validUntil, formats.day(quote.validUntil)],
     ],
     terms: [
-      [words.when, tripTimeOf(quote, formats)],
+      [words.when, formatTripTime(quote, formats)],
       [words.pickup, quote.pickupAddress],
       [words.dropoff, quote.dropoffAddress],
-      [words.passengers, quote.passengerCount?.toString() ?? null],
+      [words.flight, quote.flightNumber],
+      [words.returnTrip, formatReturnTime(quote, formats)],
+      [words.passengers, [quote.passengerCount, quote.passengerName].filter(Boolean).join(' · ')],
     ],
     smallPrint: [],
     words,

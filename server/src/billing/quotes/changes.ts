@@ -1,5 +1,4 @@
 import { checkTotals } from '@berlina/domain/billing/documents';
-import { quotedPrice } from '@berlina/domain/billing/money';
 import {
   type Quote,
   QUOTE_VALID_DAYS,
@@ -7,29 +6,34 @@ import {
   type QuoteForm,
   quoteTotals,
 } from '@berlina/domain/billing/quotes';
+import { normalisePhone } from '@berlina/domain/core/phone';
 import { Problem } from '@berlina/domain/core/problem';
 import { dayIn, shiftDay } from '@berlina/domain/core/time';
-import type { JobPlan } from '@berlina/domain/jobs/plan';
-import type { OfficeJob } from '@berlina/domain/jobs/schemas';
+import { returnsTooEarly } from '@berlina/domain/requests/rules';
 
 import { type Sql, sql } from '../../core/database';
 import type { Work } from '../../core/work';
-import { addJob } from '../../jobs/save-job';
 import { mailPaper } from '../documents/mail';
 import { quotePaper } from '../documents/quote-paper';
 import { lockBilling } from '../lock';
 import { findQuote } from './sql';
 
 const formColumns = sql`
-  client_id, quote_date, valid_until, trip_date, trip_time, pickup_address, dropoff_address, passenger_count, lines,
-  notes, currency, vat_basis_points, net_cents, vat_cents, total_cents`;
+  client_id, quote_date, valid_until, trip_date, trip_time, pickup_address, dropoff_address, passenger_count,
+  flight_number, return_date, return_time, passenger_name, passenger_phone,
+  lines, notes, currency, vat_basis_points, net_cents, vat_cents, total_cents`;
 
 function formValues({ caller }: Work, form: QuoteForm): Sql {
   const today = dayIn(caller.company.timeZone);
   const { netCents, vatCents, totalCents } = checkTotals(quoteTotals(form));
+  const passengerPhone = normalisePhone(form.passengerPhone, caller.company.country, 'passengerPhone');
+  if (returnsTooEarly({ ...form, date: form.tripDate, time: form.tripTime })) {
+    throw new Problem('return_before_outward', { field: 'returnDate' });
+  }
   return sql`
     ${form.clientId}, ${today}, ${form.validUntil ?? shiftDay(today, QUOTE_VALID_DAYS)}, ${form.tripDate},
     ${form.tripTime}, ${form.pickupAddress}, ${form.dropoffAddress}, ${form.passengerCount},
+    ${form.flightNumber}, ${form.returnDate}, ${form.returnTime}, ${form.passengerName}, ${passengerPhone},
     ${JSON.stringify(form.lines)}, ${form.notes}, ${caller.company.currency},
     ${form.vatBasisPoints}, ${netCents}, ${vatCents}, ${totalCents}`;
 }
@@ -39,13 +43,13 @@ async function lockQuote({ tx, caller }: Work, id: string): Promise<Quote> {
   return findQuote(tx, caller, id);
 }
 
-async function lockUnconverted(work: Work, id: string): Promise<Quote> {
+export async function lockUnconverted(work: Work, id: string): Promise<Quote> {
   const quote = await lockQuote(work, id);
   if (quote.jobId) throw new Problem('quote_converted');
   return quote;
 }
 
-async function writeQuote({ tx, caller }: Work, id: string, changes: Sql): Promise<Quote> {
+export async function writeQuote({ tx, caller }: Work, id: string, changes: Sql): Promise<Quote> {
   await tx.run(sql`update quotes set ${changes} where company_id = ${caller.companyId} and id = ${id}`);
   return findQuote(tx, caller, id);
 }
@@ -88,30 +92,4 @@ export async function sendQuote(work: Work, id: string, to: string | null): Prom
 export async function recordAnswer(work: Work, id: string, answer: QuoteAnswer): Promise<Quote> {
   const { mail } = await lockUnconverted(work, id);
   return writeQuote(work, id, sql`status = ${answer ?? (mail ? 'sent' : 'draft')}`);
-}
-
-/** The quote's request may have been confirmed meanwhile, and a second job would send a second car. */
-async function refuseSecondJob({ tx }: Work, quoteId: string): Promise<void> {
-  const request = await tx.first<{ jobId: string | null }>(sql`
-    select job_id from booking_requests where id = (select request_id from quotes where id = ${quoteId})
-    for no key update`);
-  const details = await tx.first<{ reference: string }>(sql`
-    select reference from jobs where id = ${request?.jobId} and status <> 'cancelled'`);
-  if (details) throw new Problem('quoted_request_has_job', { details });
-}
-
-export async function turnIntoJob(work: Work, id: string, plan: JobPlan): Promise<OfficeJob> {
-  const quote = await lockUnconverted(work, id);
-  await refuseSecondJob(work, id);
-  const { paymentMethod = quote.clientPaymentMethod } = plan;
-  const isInCompanyCurrency = quote.currency === work.caller.company.currency;
-  const priceCents = isInCompanyCurrency ? quotedPrice(quote, paymentMethod, plan.priceCents) : plan.priceCents;
-
-  const job = await addJob(work, { ...plan, paymentMethod, priceCents });
-  await writeQuote(work, id, sql`status = 'accepted', job_id = ${job.id}`);
-  await work.tx.run(sql`
-    update booking_requests r set status = 'confirmed', kind = 'booking', filed_at = now(),
-      job_id = q.job_id, client_id = ${job.clientId}, bills_new_client = false
-    from quotes q where q.id = ${id} and r.id = q.request_id and r.status = 'pending'`);
-  return job;
 }

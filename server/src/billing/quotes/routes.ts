@@ -14,7 +14,8 @@ import type { Parts, Server } from '../../core/parts';
 import { acknowledge, doWork } from '../../core/work';
 import { sendPdf } from '../documents/print';
 import { quotePaper } from '../documents/quote-paper';
-import { addQuote, editQuote, recordAnswer, removeQuote, sendQuote, turnIntoJob } from './changes';
+import { addQuote, editQuote, recordAnswer, removeQuote, sendQuote } from './changes';
+import { convertToJob } from './convert-to-job';
 import { findQuote, searchQuotes } from './sql';
 
 export function quoteRoutes(server: Server, parts: Parts): void {
@@ -49,7 +50,7 @@ export function quoteRoutes(server: Server, parts: Parts): void {
 
   server.route({
     ...convertQuote,
-    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => turnIntoJob(work, params.id, body)),
+    handler: ({ caller, params, body }) => doWork(parts, caller, (work) => convertToJob(work, params.id, body)),
   });
 
   server.route({

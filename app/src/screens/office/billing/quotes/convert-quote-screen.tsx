@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { JobFormScreen } from '../../job/job-form';
 import { useJobEditor } from '../../job/use-job-editor';
+import { CarriedOverDetails } from './carried-over-details';
 
 function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
   const t = useTranslate();
@@ -36,7 +37,7 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
       pickupAddress: quote.pickupAddress ?? '',
       dropoffAddress: quote.dropoffAddress,
       passengerCount: quote.passengerCount ?? 1,
-      flightNumber: quote.requestFlight,
+      flightNumber: quote.flightNumber,
       notes: quote.requestNotes,
       paymentMethod: clientPaymentMethod,
       priceCents: isInCompanyCurrency ? quotedPrice(quote, clientPaymentMethod) : null,
@@ -67,6 +68,7 @@ function QuotedJobForm({ quote }: { quote: Quote }): ReactElement {
       ) : (
         <Banner tone="warning" message={t('quotes.otherCurrency', { total, currency })} />
       )}
+      <CarriedOverDetails quote={quote} editor={editor} />
     </JobFormScreen>
   );
 }

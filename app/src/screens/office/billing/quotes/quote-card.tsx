@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type QuoteSummary, tripTimeOf } from '@berlina/domain/billing/quotes';
+import { type QuoteSummary, formatTripTime } from '@berlina/domain/billing/quotes';
 import { quoteTitle } from '@berlina/domain/billing/titles';
 
 import { Chip } from '@/components/common/chip';
@@ -40,7 +40,7 @@ export function QuoteCard(props: ListedProps<QuoteSummary>): ReactElement {
   return (
     <DocumentCard {...props} icon="file-edit-outline" detail={quoteTitle(quote, language)} cents={quote.totalCents}>
       <QuoteChip quote={quote} />
-      <Detail icon="calendar-blank-outline" text={tripTimeOf(quote, formats)} />
+      <Detail icon="calendar-blank-outline" text={formatTripTime(quote, formats)} />
     </DocumentCard>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { deleteQuote, getQuote, type Quote, tripTimeOf } from '@berlina/domain/billing/quotes';
+import { deleteQuote, formatReturnTime, formatTripTime, getQuote, type Quote } from '@berlina/domain/billing/quotes';
 import { documentNames, quoteTitle } from '@berlina/domain/billing/titles';
 
 import { useReply, useWrite } from '@/api/hooks';
@@ -21,13 +21,20 @@ import { DocumentHero } from '../parts/document-cards';
 import type { DetailProps } from '../parts/document-list';
 import { LinesCard } from '../parts/lines';
 import { MailBanner } from '../parts/sending';
+import { formatPassenger } from './format-passenger';
 import { QuoteChip } from './quote-card';
 import { ClientsAnswer, QuoteActions, QuoteNextStep } from './quote-steps';
 
 function TripCard({ quote }: { quote: Quote }): ReactElement | null {
-  const { pickupAddress, dropoffAddress, passengerCount } = quote;
-  const when = tripTimeOf(quote, useFormats());
-  if (!(pickupAddress || dropoffAddress || passengerCount || when)) return null;
+  const t = useTranslate();
+  const formats = useFormats();
+  const { pickupAddress, dropoffAddress, passengerCount, flightNumber } = quote;
+  const when = formatTripTime(quote, formats);
+  const returnTime = formatReturnTime(quote, formats);
+  const passenger = formatPassenger(quote);
+  if (![pickupAddress, dropoffAddress, passengerCount, flightNumber, when, returnTime, passenger].some(Boolean)) {
+    return null;
+  }
   return (
     <Card>
       {pickupAddress !== null && <RouteRail route={{ pickupAddress, dropoffAddress }} />}
@@ -35,6 +42,9 @@ function TripCard({ quote }: { quote: Quote }): ReactElement | null {
         <Detail icon="map-marker-outline" text={pickupAddress ? null : dropoffAddress} />
         <Detail icon="calendar-blank-outline" text={when} />
         <Detail icon="account-multiple-outline" text={passengerCount?.toString()} />
+        <Detail icon="airplane" text={flightNumber} />
+        <Detail icon="arrow-u-left-top" text={returnTime && t('quotes.returnOn', { when: returnTime })} />
+        <Detail icon="account-outline" text={passenger} />
       </Details>
     </Card>
   );

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { createQuote, getQuote, QUOTE_VALID_DAYS, quoteForm, updateQuote } from '@berlina/domain/billing/quotes';
 import { getBillingSettings } from '@berlina/domain/billing/settings';
+import { formatPhone } from '@berlina/domain/core/phone';
 import { shiftDay } from '@berlina/domain/core/time';
 import { getRequest } from '@berlina/domain/requests/endpoints';
+import { getPassengerName } from '@berlina/domain/requests/rules';
 
 import { useReply, useWrite } from '@/api/hooks';
 import { PendingScreen } from '@/components/common/pending-screen';
@@ -38,6 +40,11 @@ export function NewQuoteScreen({ route }: ScreenProps<'NewQuote'>): ReactElement
     pickupAddress: asked?.pickup ?? '',
     dropoffAddress: asked?.dropoff ?? '',
     passengerCount: asked?.passengers ?? null,
+    flightNumber: asked?.flight ?? '',
+    returnDate: asked?.returnDate ?? null,
+    returnTime: asked?.returnTime ?? null,
+    passengerName: (request.data && getPassengerName(request.data)) ?? '',
+    passengerPhone: asked?.phone ? formatPhone(asked.phone) : '',
     notes: '',
   };
   return (

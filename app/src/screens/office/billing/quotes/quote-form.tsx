@@ -66,7 +66,16 @@ export function QuoteFormScreen({ title, request, ...options }: Props): ReactEle
         </FieldRow>
         <TextField editor={editor} name="pickupAddress" kind="name" label={t('job.pickup')} />
         <TextField editor={editor} name="dropoffAddress" kind="name" label={t('job.dropoff')} />
-        <WholeNumberField editor={editor} name="passengerCount" label={t('job.passengers')} />
+        <FieldRow>
+          <WholeNumberField editor={editor} name="passengerCount" label={t('job.passengers')} />
+          <TextField editor={editor} name="flightNumber" kind="code" label={t('requests.fields.flight')} />
+        </FieldRow>
+        <FieldRow>
+          <DateField optional editor={editor} name="returnDate" label={t('requests.fields.returnDate')} />
+          <TimeField optional editor={editor} name="returnTime" label={t('requests.fields.returnTime')} />
+        </FieldRow>
+        <TextField editor={editor} name="passengerName" kind="name" label={t('quotes.passengerName')} />
+        <TextField editor={editor} name="passengerPhone" kind="phone" label={t('quotes.passengerPhone')} />
         <TextField editor={editor} name="notes" kind="notes" label={t('billing.notes')} />
       </Card>
     </FormScreen>

@@ -38,11 +38,20 @@ export function QuoteActions({ quote }: { quote: Quote }): ReactElement {
   const t = useTranslate();
   const { navigate } = useNavigation();
   const files = useBillingFiles();
-  const { id: quoteId, status } = quote;
+  const { id: quoteId, status, returnJobId } = quote;
   return (
     <Row wrap gap="sm">
       <PdfButtons fetchPdf={() => files.quotePdf(quote)} />
       {status !== 'draft' && <QuoteMailButton quote={quote} />}
+      {returnJobId !== null && (
+        <Button
+          {...gridAction}
+          writes={false}
+          icon="arrow-u-left-top"
+          label={t('quotes.openReturn')}
+          onPress={() => navigate('Job', { jobId: returnJobId })}
+        />
+      )}
       {(status === 'draft' || status === 'sent') && (
         <Button
           {...gridAction}

@@ -1,4 +1,3 @@
-import hoodiecrow from 'hoodiecrow-imap';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { rawEmail } from '@berlina/dev/seed/raw-email';
@@ -12,7 +11,10 @@ import {
 } from '@berlina/domain/requests/endpoints';
 import { MAX_MESSAGE_BYTES } from '@berlina/domain/requests/schemas';
 
-import { aBooking } from '../../../test/requests';
+import { buildStatusNotification } from '../../../test/bounces';
+import { startImapServer } from '../../../test/imap-server';
+import { readMail } from '../../../test/mailbox';
+import { aBooking, receiveBooking } from '../../../test/requests';
 import { startTestServer } from '../../../test/test-server';
 import { nudge } from '../../core/chores';
 import { sql } from '../../core/database';
@@ -26,18 +28,14 @@ const berlina = await startTestServer({ ALLOW_PRIVATE_MAILBOXES: 'true' });
 /** A company connected to an IMAP server of its own, which already holds a message from last week. */
 async function aMailbox() {
   const company = await berlina.newCompany();
-  const [username, password] = ['bookings@autoservizi.test', 'an app password'];
-  const imap = hoodiecrow({ users: { [username]: { password } } });
-  await new Promise((listening) => imap.listen(0, '127.0.0.1', listening));
+  const { imap, account } = await startImapServer();
   onTestFinished(async () => {
     await berlina.db.run(sql`delete from mailboxes where company_id = ${company.id}`);
-    imap.close();
   });
 
   const deliver = (email = {}, at = new Date()) =>
     imap.appendMessage('INBOX', [], at, rawEmail(aBooking(company, email))).message;
   deliver({ subject: 'An old transfer' }, new Date(Date.now() - 7 * DAY_MS));
-  const account = { host: '127.0.0.1', port: imap.server.address().port, username, password };
   const sources = await company.owner.call(connectMailbox, { body: account });
 
   const requests = async () => (await company.owner.call(listRequests)).items;
@@ -68,6 +66,17 @@ test('takes new mail to a confirmed job and a reply in its thread, leaving the m
       { subject: 'Re: Transfer request', inReplyTo: '<1@customer.test>', text: expect.stringContaining(job.reference) },
     ]);
   expect(message.flags).toEqual([]);
+});
+
+test('a bounce in the mailbox marks its reply as undelivered', async () => {
+  const mailbox = await aMailbox();
+  const request = await receiveBooking(mailbox, { from: 'gone@customer.test' });
+  await mailbox.owner.call(confirmRequest, { params: request });
+  const { messageId } = await readMail(berlina.mail, 'gone@customer.test');
+
+  mailbox.deliver(buildStatusNotification(messageId));
+  await mailbox.check();
+  expect(await mailbox.owner.call(getRequestSummary)).toMatchObject({ undelivered: [{ id: request.id }] });
 });
 
 test('neither skips nor doubles a message when checks overlap or the ids start again', async () => {

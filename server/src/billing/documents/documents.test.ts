@@ -153,6 +153,6 @@ test('the accountant’s export holds the period’s spreadsheets, PDFs and XML 
     expect.arrayContaining(['Invoice', '=1+1', 100, 110]),
     expect.arrayContaining(['Credit note', -100, -10, -110]),
   ]);
-  expect(await rowsOf('Takings')).toEqual([[new Date(today), 1, 60, 0, 54.55, 10, 5.45, 60]]);
+  expect(await rowsOf('Takings')).toEqual([[new Date(today), 1, 60, 0, 54.55, 10, 5.45, 60, 'EUR']]);
   expect(await rowsOf('Expenses')).toEqual([expect.arrayContaining(['Fuel', 40.5, 'Marco Conti'])]);
 });

@@ -31,7 +31,7 @@ test('a day’s takings go by pickup in the company’s zone, split by method an
   const split = { totalCents: 11_000, cashCents: 6000, cardCents: 5000 };
   expect(takings).toMatchObject({ ...split, vatCents: 1000, toSettleCount: 1, drivers: [split] });
   expect(takings.jobs).toMatchObject([{ receivedCents: 6500 }, { paymentMethod: 'card' }]);
-  expect(takings.week).toContainEqual({ ...query, totalCents: 11_000 });
+  expect(takings.week).toContainEqual({ ...query, currency: 'EUR', totalCents: 11_000 });
 });
 
 test('a new default rate leaves the VAT of earlier days alone', async () => {

@@ -42,6 +42,12 @@ export function amountOf({ qty, unitPriceCents }: Priced): number {
   return divide(Math.round(qty * 100) * unitPriceCents, 100);
 }
 
+/** Returns two halves that add up to `cents`. The first takes the odd cent. */
+export function splitInHalf(cents: number): [number, number] {
+  const firstHalf = divide(cents, 2);
+  return [firstHalf, cents - firstHalf];
+}
+
 /** Adds VAT to a net amount. */
 export function withVatAdded(netCents: number, vatBasisPoints: number): Totals {
   const vatCents = divide(netCents * vatBasisPoints, WHOLE);

@@ -1,3 +1,4 @@
+import { splitInHalf } from '@berlina/domain/billing/money';
 import { formatReturnTime } from '@berlina/domain/billing/quotes';
 import { createFormats } from '@berlina/domain/core/format';
 import { inBothLanguages } from '@berlina/domain/core/language';
@@ -24,6 +25,16 @@ import type { StoredRequest } from './views';
 const words = inBothLanguages({
   en: { unnamed: 'Unnamed customer', returnToArrange: 'Return still to be arranged' },
   it: { unnamed: 'Cliente senza nome', returnToArrange: 'Ritorno ancora da concordare' },
+});
+
+const sharedWithReturn = jobPlan.pick({
+  clientId: true,
+  passengerIds: true,
+  passengerCount: true,
+  paymentMethod: true,
+  paid: true,
+  notes: true,
+  officeNotes: true,
 });
 
 async function clientFor(work: Work, request: StoredRequest): Promise<string> {
@@ -54,17 +65,16 @@ export async function findOrAddPassenger(
 }
 
 /**
- * Adds the job of `outwardPlan`, and an unassigned job back that also takes `returnFields`.
+ * Adds the job of `outwardPlan`, and an unassigned job back that takes half of its price.
  * A return that can't be booked yet goes into the outward job's office notes.
  */
 export async function addJobWithReturn(
   work: Work,
   outwardPlan: JobPlan,
   { returnDate, returnTime }: ReturnTime,
-  returnFields: Partial<JobPlan> = {},
 ): Promise<{ job: OfficeJob; returnJob?: OfficeJob }> {
   const { company } = work.caller;
-  const { clientId, pickupAt, pickupAddress, dropoffAddress, passengerIds, passengerCount, notes } = outwardPlan;
+  const { pickupAt, pickupAddress, dropoffAddress, priceCents } = outwardPlan;
   const trip = { date: dayOf(pickupAt), time: clockOf(pickupAt), dropoff: dropoffAddress, returnDate, returnTime };
 
   if (!canBookReturn(trip)) {
@@ -74,17 +84,16 @@ export async function addJobWithReturn(
     return { job: await addJob(work, { ...outwardPlan, officeNotes }) };
   }
 
+  const [outwardCents, returnCents] = priceCents === null ? [null, null] : splitInHalf(priceCents);
   const returnPlan = jobPlan.parse({
-    clientId,
-    passengerIds,
-    passengerCount,
-    notes,
+    ...sharedWithReturn.parse(outwardPlan),
     pickupAt: firstOccurrence(`${returnDate}T${returnTime}`, company.timeZone),
     pickupAddress: dropoffAddress,
     dropoffAddress: pickupAddress,
-    ...returnFields,
+    priceCents: returnCents,
   });
-  return { job: await addJob(work, outwardPlan), returnJob: await addJob(work, returnPlan) };
+  const job = await addJob(work, { ...outwardPlan, priceCents: outwardCents });
+  return { job, returnJob: await addJob(work, returnPlan) };
 }
 
 /** Makes the request's unassigned job and its return. */

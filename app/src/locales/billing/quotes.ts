@@ -23,7 +23,7 @@ export const quotes = inBothLanguages({
     openJob: 'Open job',
     openReturn: 'Open return',
     passengerAdded: 'Passenger, unless you choose another: %{passenger}',
-    returnBooked: 'Saving also books the return on %{when}. This job’s price covers both.',
+    returnBooked: 'Saving also books the return on %{when}. Each job takes half of the price.',
     returnNoted:
       'The return (%{when}) needs a drop-off, and a date and time after this trip. It goes into the office notes.',
     priceFollows: 'Quoted at %{total}. That is the price by cash or card. On an invoice it is %{net} plus VAT.',
@@ -61,7 +61,7 @@ export const quotes = inBothLanguages({
     openJob: 'Apri il servizio',
     openReturn: 'Apri il ritorno',
     passengerAdded: 'Passeggero, se non ne scegli un altro: %{passenger}',
-    returnBooked: 'Salvando prenoti anche il ritorno (%{when}). Il prezzo di questo servizio li copre entrambi.',
+    returnBooked: 'Salvando prenoti anche il ritorno (%{when}). Il prezzo viene diviso a metà tra i due servizi.',
     returnNoted:
       'Per il ritorno (%{when}) servono una destinazione, e data e ora dopo l’andata. Finirà nelle note dell’ufficio.',
     priceFollows: 'Preventivo di %{total}: è il prezzo in contanti o con carta. In fattura è %{net} più IVA.',

@@ -1,6 +1,5 @@
 import { quotedPrice } from '@berlina/domain/billing/money';
 import type { Quote } from '@berlina/domain/billing/quotes';
-import { quoteTitle } from '@berlina/domain/billing/titles';
 import { Problem } from '@berlina/domain/core/problem';
 import type { JobPlan } from '@berlina/domain/jobs/plan';
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
@@ -10,8 +9,6 @@ import type { Work } from '../../core/work';
 import { addJobWithReturn, findOrAddPassenger } from '../../requests/book-trip';
 import { offerJobsToFollowUps } from '../../requests/likely-jobs';
 import { lockUnconverted, writeQuote } from './changes';
-
-const includedReturnNote = { en: 'included in the price of the outward trip', it: 'incluso nel prezzo dell’andata' };
 
 /** The quote's request may have been confirmed meanwhile, and a second job would send a second car. */
 async function refuseSecondJob({ tx }: Work, quoteId: string): Promise<void> {
@@ -38,9 +35,9 @@ async function confirmQuotedRequest({ tx, caller }: Work, quoteId: string, clien
   if (request) await offerJobsToFollowUps(tx, caller.companyId, request.id);
 }
 
-/** Creates the quoted job, which carries the whole price, and its return at a price of 0. */
+/** Creates the quoted job and its return, and confirms the quote's request. */
 export async function convertToJob(work: Work, quoteId: string, plan: JobPlan): Promise<OfficeJob> {
-  const { currency, language } = work.caller.company;
+  const { currency } = work.caller.company;
   const quote = await lockUnconverted(work, quoteId);
   await refuseSecondJob(work, quoteId);
 
@@ -52,13 +49,7 @@ export async function convertToJob(work: Work, quoteId: string, plan: JobPlan): 
     priceCents,
     passengerIds: await resolvePassengerIds(work, quote, plan),
   };
-  const { job, returnJob } = await addJobWithReturn(work, outwardPlan, quote, {
-    paymentMethod,
-    priceCents: 0,
-    // There is nothing to collect, and an unpaid cash or card job would be listed as to settle.
-    paid: paymentMethod !== 'invoice',
-    officeNotes: `${quoteTitle(quote, language)}: ${includedReturnNote[language]}`,
-  });
+  const { job, returnJob } = await addJobWithReturn(work, outwardPlan, quote);
 
   await writeQuote(work, quoteId, sql`status = 'accepted', job_id = ${job.id}, return_job_id = ${returnJob?.id}`);
   await confirmQuotedRequest(work, quoteId, job.clientId);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type QuoteSummary, formatTripTime } from '@berlina/domain/billing/quotes';
+import { formatTripTime, type QuoteSummary } from '@berlina/domain/billing/quotes';
 import { quoteTitle } from '@berlina/domain/billing/titles';
 
 import { Chip } from '@/components/common/chip';

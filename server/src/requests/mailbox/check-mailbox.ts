@@ -16,26 +16,39 @@ export interface StoredMailbox extends Omit<MailboxAccount, 'password'> {
   problem: string | null;
 }
 
+interface ReadPosition {
+  lastUid: number;
+  notBefore: string | null;
+  interruptedUid: number | null;
+  interruptedDownloads: number;
+}
+
 const rowOf = ({ companyId, id }: StoredMailbox): Sql => sql`company_id = ${companyId} and id = ${id}`;
 
 /** The place moves only once a message is stored, and fingerprints make it harmless to fetch one twice. */
 async function takeNewMail(db: Database, mailbox: StoredMailbox, inbox: Inbox): Promise<void> {
   // After a reset of the ids, only the time of arrival tells old mail from new. A day covers any clock's error.
   await db.run(sql`
-    update mailboxes set uid_validity = ${inbox.uidValidity}, last_uid = 0,
+    update mailboxes set uid_validity = ${inbox.uidValidity}, last_uid = 0, interrupted_uid = null,
       not_before = greatest(date_trunc('second', connected_at), read_at - interval '1 day')
     where ${rowOf(mailbox)} and uid_validity <> ${inbox.uidValidity}`);
 
   const sameIds = sql`${rowOf(mailbox)} and uid_validity = ${inbox.uidValidity}`;
-  const place = await db.first<{ lastUid: number; notBefore: string | null }>(
-    sql`select last_uid, not_before from mailboxes where ${sameIds}`,
+  const place = await db.first<ReadPosition>(
+    sql`select last_uid, not_before, interrupted_uid, interrupted_downloads from mailboxes where ${sameIds}`,
   );
   if (!place) return;
   const moveTo = (uid: number): Sql => sql`last_uid = greatest(last_uid, ${uid})`;
 
   const listed = await inbox.listAfter(place.lastUid);
   for (const message of listed.filter(({ arrivedAt }) => arrivedAt >= new Date(place.notBefore ?? 0))) {
-    const mail = await inbox.download(message);
+    const earlierAttempts = message.uid === place.interruptedUid ? place.interruptedDownloads : 0;
+    const mail = await inbox.download(message, earlierAttempts).catch(async (error) => {
+      await db.run(sql`
+        update mailboxes set interrupted_uid = ${message.uid}, interrupted_downloads = ${earlierAttempts + 1}
+        where ${sameIds}`);
+      throw error;
+    });
     if (!mail) continue;
     const addressee = { ...(await findAddressee(db, mailbox.companyId)), receivedAt: message.arrivedAt };
     const arrival = await mailArrival(mail.raw, addressee, mail.unreadable);

@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { rawEmail } from '@berlina/dev/seed/raw-email';
-import { DAY_MS } from '@berlina/domain/core/time';
+import { DAY_MS, MINUTE_MS } from '@berlina/domain/core/time';
 import {
   confirmRequest,
   connectMailbox,
@@ -107,6 +107,34 @@ test('lists what it can’t read, passes over our own mail, and goes on to the r
   await mailbox.check();
   const listed = (await mailbox.requests()).map(({ subject, unreadable }) => [subject, unreadable]);
   expect(Object.fromEntries(listed)).toEqual({ Damaged: 'broken', Huge: 'too_large', Ordinary: null });
+});
+
+describe('a connection that is lost during a download', () => {
+  /** Makes `imap` close the connection on the first `count` fetches of the message with `uid`. */
+  function disconnectOnFetch(imap, uid, count) {
+    const handleFetch = imap.getCommandHandler('UID FETCH');
+    let remainingCount = count;
+    imap.setCommandHandler('UID FETCH', (connection, command, line, done) => {
+      if (remainingCount === 0 || !line.includes(`FETCH ${uid} `)) return handleFetch(connection, command, line, done);
+      remainingCount -= 1;
+      connection.socket.destroy();
+    });
+  }
+
+  test.each([
+    ['once leaves the message to the next check', 1, { subject: 'First', unreadable: null }],
+    ['three times lists the message by its headers', 3, { subject: 'First', unreadable: 'broken' }],
+    ['every time lists the message without headers', Infinity, { subject: null, unreadable: 'broken' }],
+  ])('%s', async (_case, disconnectCount, expected) => {
+    const mailbox = await aMailbox();
+    const { uid } = mailbox.deliver({ subject: 'First' }, new Date(Date.now() - MINUTE_MS));
+    disconnectOnFetch(mailbox.imap, uid, disconnectCount);
+    mailbox.deliver({ subject: 'Second' });
+
+    await expect
+      .poll(() => mailbox.check().then(mailbox.requests))
+      .toMatchObject([{ subject: 'Second', unreadable: null }, expected]);
+  });
 });
 
 test('shows a failing mailbox, and catches up once the new password is in', async () => {

@@ -10,6 +10,10 @@ import { IMAP_TLS_PORT, type MailboxAccount } from '@berlina/domain/requests/sou
 import type { Settings } from '../../core/settings';
 import { routeToHost } from './route-to-host';
 
+// A server may close the connection on a corrupt message every time, which must not block the messages after it.
+const MAX_BODY_ATTEMPTS = 3;
+const MAX_HEADER_ATTEMPTS = MAX_BODY_ATTEMPTS + 1;
+
 interface Listed {
   uid: number;
   size: number;
@@ -21,7 +25,10 @@ export interface Inbox {
   newestUid: () => Promise<number>;
   listAfter: (uid: number) => Promise<Listed[]>;
   /** Only the headers of an unreadable message, and null for one that has been deleted since it was listed. */
-  download: (message: Listed) => Promise<{ raw: Buffer; unreadable: BookingRequest['unreadable'] } | null>;
+  download: (
+    message: Listed,
+    earlierAttempts: number,
+  ) => Promise<{ raw: Buffer; unreadable: BookingRequest['unreadable'] } | null>;
 }
 
 type ImapError = Error & { code?: string; authenticationFailed?: boolean; tlsFailed?: boolean };
@@ -60,12 +67,13 @@ async function openInbox(client: ImapFlow): Promise<Inbox> {
     newestUid: async () => (await list('*')).at(-1)?.uid ?? 0,
     // A range that ends in * always includes the newest message.
     listAfter: async (last) => (await list(`${last + 1}:*`)).filter(({ uid }) => uid > last),
-    download: async ({ uid, size }) => {
+    download: async ({ uid, size }, earlierAttempts) => {
       const isTooLarge = size > MAX_MESSAGE_BYTES;
-      const whole = isTooLarge ? null : await fetchPart(uid, { source: true });
+      const skipsBody = isTooLarge || earlierAttempts >= MAX_BODY_ATTEMPTS;
+      const whole = skipsBody ? null : await fetchPart(uid, { source: true });
       if (whole && whole.source) return { raw: whole.source, unreadable: null };
 
-      const head = await fetchPart(uid, { headers: true });
+      const head = earlierAttempts >= MAX_HEADER_ATTEMPTS ? null : await fetchPart(uid, { headers: true });
       if (head === false) return null;
       const raw = head?.headers ?? Buffer.from(`X-Uid: ${uidValidity}.${uid}\r\n\r\n`);
       return { raw, unreadable: isTooLarge ? 'too_large' : 'broken' };

@@ -1,6 +1,14 @@
-import { getInvoicePdf, getInvoiceXml, previewInvoice } from '@berlina/domain/billing/invoice-endpoints';
-import type { Invoice } from '@berlina/domain/billing/invoices';
-import { getQuotePdf, type Quote } from '@berlina/domain/billing/quotes';
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  getInvoice,
+  getInvoicePdf,
+  getInvoiceXml,
+  listInvoices,
+  previewInvoice,
+} from '@berlina/domain/billing/invoice-endpoints';
+import type { Invoice, InvoiceSummary } from '@berlina/domain/billing/invoices';
+import { getQuote, getQuotePdf, listQuotes, type Quote, type QuoteSummary } from '@berlina/domain/billing/quotes';
 import {
   documentNames,
   exportFileName,
@@ -15,6 +23,35 @@ import { HOUR_MS } from '@berlina/domain/core/time';
 
 import type { NamedFile } from '@/device/files';
 import { usePreference, useServices } from '@/hooks/use-services';
+
+import { cacheKeyOf } from './cache';
+import { type PagedQuery, usePagedReply } from './hooks';
+
+/** Caches a document that came with a list, unless the cache has a copy from after `requestedAt`. */
+function cacheDocument(
+  cache: QueryClient,
+  endpoint: typeof getInvoice | typeof getQuote,
+  document: Invoice | Quote,
+  requestedAt: number,
+): void {
+  const queryKey = cacheKeyOf(endpoint, { params: { id: document.id } });
+  const cachedAt = cache.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  if (cachedAt < requestedAt) cache.setQueryData(queryKey, document, { updatedAt: requestedAt });
+}
+
+export function useInvoices(input: InputOf<typeof listInvoices>): PagedQuery<InvoiceSummary> {
+  const { replies } = useServices();
+  return usePagedReply(listInvoices, input, ({ firstDocument }, requestedAt) => {
+    if (firstDocument) cacheDocument(replies, getInvoice, firstDocument, requestedAt);
+  });
+}
+
+export function useQuotes(input: InputOf<typeof listQuotes>): PagedQuery<QuoteSummary> {
+  const { replies } = useServices();
+  return usePagedReply(listQuotes, input, ({ firstDocument }, requestedAt) => {
+    if (firstDocument) cacheDocument(replies, getQuote, firstDocument, requestedAt);
+  });
+}
 
 type Download<Subject> = (subject: Subject) => Promise<NamedFile>;
 

@@ -49,12 +49,20 @@ export function useReply<E extends Endpoint, Data = ReplyOf<E>>(
 type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : never;
 
 /** A list that follows `nextCursor`. The last results stay on screen while a new search loads. */
-export function usePagedReply<E extends Endpoint>(endpoint: E, input: InputOf<E>): PagedQuery<ItemOf<E>> {
+export function usePagedReply<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  onPage?: (page: ReplyOf<E>, requestedAt: number) => void,
+): PagedQuery<ItemOf<E>> {
   const { api } = useServices();
   const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey: [...cacheKeyOf(endpoint, input), 'pages'],
-    queryFn: ({ pageParam: cursor }) =>
-      api.call(endpoint, { ...input, query: { ...(input.query as object), cursor } }) as Promise<Page<ItemOf<E>>>,
+    queryFn: async ({ pageParam: cursor }) => {
+      const requestedAt = Date.now();
+      const page = await api.call(endpoint, { ...input, query: { ...(input.query as object), cursor } });
+      onPage?.(page, requestedAt);
+      return page as Page<ItemOf<E>>;
+    },
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,

@@ -34,6 +34,14 @@ async function issueOne(company: TestCompany, order = {}) {
   return company.owner.call(issueInvoice, { body: { ...(await formFor(company, {})), ...order } });
 }
 
+test('the list includes its newest invoice in full', async () => {
+  const company = await berlina.newCompany();
+  await issueOne(company);
+  const newestInvoice = await issueOne(company);
+
+  expect((await company.owner.call(listInvoices)).firstDocument).toEqual(newestInvoice);
+});
+
 describe('numbers', () => {
   test('start where a company arriving mid-year says, and cannot be set again', async () => {
     const company = await berlina.newCompany();

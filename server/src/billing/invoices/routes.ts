@@ -20,6 +20,7 @@ import { acknowledge, doWork } from '../../core/work';
 import { invoicePaper } from '../documents/invoice-paper';
 import { sendPdf } from '../documents/print';
 import { fatturaPaOf } from '../fatturapa/file';
+import { addFirstDocument } from '../first-document';
 import { credit, recordPayment, sendInvoice } from './after-issue';
 import { discardDraft, saveDraft, tryDraft } from './drafts';
 import { issue } from './issue';
@@ -28,7 +29,12 @@ import { findInvoice, searchInvoices } from './sql';
 export function invoiceRoutes(server: Server, parts: Parts): void {
   const { db } = parts;
 
-  server.route({ ...listInvoices, handler: ({ caller, query }) => searchInvoices(db, caller, query) });
+  server.route({
+    ...listInvoices,
+    handler: async ({ caller, query }) =>
+      addFirstDocument(await searchInvoices(db, caller, query), (id) => findInvoice(db, caller, id)),
+  });
+
   server.route({ ...getInvoice, handler: ({ caller, params }) => findInvoice(db, caller, params.id) });
   server.route({ ...issueInvoice, handler: ({ caller, body }) => doWork(parts, caller, (work) => issue(work, body)) });
 

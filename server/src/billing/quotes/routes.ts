@@ -14,6 +14,7 @@ import type { Parts, Server } from '../../core/parts';
 import { acknowledge, doWork } from '../../core/work';
 import { sendPdf } from '../documents/print';
 import { quotePaper } from '../documents/quote-paper';
+import { addFirstDocument } from '../first-document';
 import { addQuote, editQuote, recordAnswer, removeQuote, sendQuote } from './changes';
 import { convertToJob } from './convert-to-job';
 import { findQuote, searchQuotes } from './sql';
@@ -21,7 +22,12 @@ import { findQuote, searchQuotes } from './sql';
 export function quoteRoutes(server: Server, parts: Parts): void {
   const { db } = parts;
 
-  server.route({ ...listQuotes, handler: ({ caller, query }) => searchQuotes(db, caller, query) });
+  server.route({
+    ...listQuotes,
+    handler: async ({ caller, query }) =>
+      addFirstDocument(await searchQuotes(db, caller, query), (id) => findQuote(db, caller, id)),
+  });
+
   server.route({ ...getQuote, handler: ({ caller, params }) => findQuote(db, caller, params.id) });
   server.route({
     ...createQuote,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { listInvoices } from '@berlina/domain/billing/invoice-endpoints';
 import { type InvoiceFilter, invoiceFilter } from '@berlina/domain/billing/invoices';
 import { type Balances, getBalances } from '@berlina/domain/billing/to-invoice';
 
-import { usePagedReply, useReply } from '@/api/hooks';
+import { useInvoices } from '@/api/billing';
+import { useReply } from '@/api/hooks';
 import { Button } from '@/components/common/button';
 import { HeroCard } from '@/components/common/card';
 import { EmptyState } from '@/components/common/empty-state';
@@ -84,7 +84,7 @@ export function InvoicesTab({ tabs }: { tabs: ReactElement }): ReactElement {
   );
   return (
     <DocumentList
-      query={usePagedReply(listInvoices, { query: { q, show } })}
+      query={useInvoices({ query: { q, show } })}
       asked={`${show} ${q}`}
       Card={InvoiceCard}
       Detail={InvoiceDetail}

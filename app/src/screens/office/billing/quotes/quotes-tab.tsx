@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { listQuotes } from '@berlina/domain/billing/quotes';
-
-import { usePagedReply } from '@/api/hooks';
+import { useQuotes } from '@/api/billing';
 import type { Action } from '@/components/common/button';
 import { EmptyState } from '@/components/common/empty-state';
 import { SearchBox } from '@/components/common/search-box';
@@ -25,7 +23,7 @@ export function QuotesTab({ tabs, add }: { tabs: ReactElement; add: Action }): R
 
   return (
     <DocumentList
-      query={usePagedReply(listQuotes, { query: { q } })}
+      query={useQuotes({ query: { q } })}
       asked={q}
       Card={QuoteCard}
       Detail={QuoteDetail}

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { basename } from 'node:path';
 import JSZip from 'jszip';
+import { PNG } from 'pngjs';
 import { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 
@@ -61,6 +62,17 @@ test('only an owner changes the company, and every member then sees it', async (
 
   await owner.call(updateCompany, { body });
   expect((await office.call(getMembership)).company).toEqual(body);
+});
+
+test('flattens a transparent logo onto white', async () => {
+  const { owner } = await berlina.newCompany();
+  const transparentPng = PNG.sync.write(new PNG({ width: 1, height: 1 }));
+
+  await owner.call(uploadLogo, asPng(transparentPng));
+
+  const { dataUrl } = await owner.call(getLogo);
+  const storedPng = PNG.sync.read(Buffer.from(dataUrl.split(',')[1], 'base64'));
+  expect(storedPng).toMatchObject({ alpha: false, data: Buffer.from([255, 255, 255, 255]) });
 });
 
 test('keeps a logo, and refuses one that is damaged or too large', async () => {

@@ -8,6 +8,7 @@ import type { Caller } from '../core/access';
 import { type Db, sql } from '../core/database';
 import { pictureTypeOf } from '../core/pictures';
 
+const PNG_COLOR_TYPE_RGB = 2;
 const LONGEST_SIDE = 2000;
 // Eight bytes a pixel is the most that a PNG can have, and a ninth covers what each row adds.
 const MOST_UNPACKED_BYTES = 9 * LONGEST_SIDE ** 2;
@@ -23,11 +24,14 @@ function checkUnpackedSize(png: Buffer): void {
   inflateSync(Buffer.concat(packed), { maxOutputLength: MOST_UNPACKED_BYTES });
 }
 
-/** Written afresh, because a damaged PNG would otherwise fail only later, inside each invoice. */
-function soundPng(bytes: Buffer): Buffer {
+/**
+ * Decodes the PNG now, so that a corrupt one can't fail later in each invoice, and flattens it onto white.
+ * pdfkit copies an opaque PNG as it is, but decodes one with an alpha channel again for every document.
+ */
+function normalisePng(bytes: Buffer): Buffer {
   try {
     checkUnpackedSize(bytes);
-    return PNG.sync.write(PNG.sync.read(bytes));
+    return PNG.sync.write(PNG.sync.read(bytes), { colorType: PNG_COLOR_TYPE_RGB });
   } catch {
     throw new Problem('not_a_picture');
   }
@@ -42,7 +46,7 @@ export async function saveLogo(db: Db, companyId: string, body: unknown): Promis
 
   await db.run(sql`
     insert into company_logos (company_id, media_type, bytes)
-    values (${companyId}, ${mediaType}, ${mediaType === 'image/png' ? soundPng(bytes) : bytes})
+    values (${companyId}, ${mediaType}, ${mediaType === 'image/png' ? normalisePng(bytes) : bytes})
     on conflict (company_id) do update set media_type = excluded.media_type, bytes = excluded.bytes`);
 }
 

@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
 import type { FastifyReply } from 'fastify';
+import * as fontkit from 'fontkit';
 import pdfmake from 'pdfmake';
+import type { TFontFamilyTypes } from 'pdfmake/interfaces';
 
 import { pdfFileName } from '@berlina/domain/billing/titles';
 
@@ -11,10 +14,18 @@ import { fonts } from '../../core/fonts';
 import { layOut } from './layout';
 import type { Paper } from './paper';
 
-const fontFiles = Object.values(fonts).flatMap((family) => Object.values(family));
-pdfmake.setFonts(fonts);
+/** Given a path, pdfkit decodes the font's tables again for every document. It also accepts a parsed font. */
+function parseFont(path: string): TFontFamilyTypes['normal'] {
+  // @types/pdfkit lacks that source type.
+  return fontkit.create(readFileSync(path)) as unknown as TFontFamilyTypes['normal'];
+}
+
+pdfmake.setFonts({
+  Outfit: { normal: parseFont(fonts.Outfit.normal), bold: parseFont(fonts.Outfit.bold) },
+  Noto: { normal: parseFont(fonts.Noto.normal), bold: parseFont(fonts.Noto.bold) },
+});
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => fontFiles.includes(path));
+pdfmake.setLocalAccessPolicy(() => false);
 
 export function printPaper(paper: Paper, logo: string | undefined): Promise<Buffer> {
   return pdfmake.createPdf(layOut(paper, logo)).getBuffer();

@@ -112,6 +112,15 @@ test.each<[string, SendMailOptions]>([
   expect((await read({ ...mail, text: BOOKING })).kind).toBe('other');
 });
 
+test('reads an accepted offer from quoted lines that have no attribution', async () => {
+  const reading = await read({
+    subject: 'Re: Car',
+    text: 'Yes, go ahead.\n\n> We have a car free on 4 May at 9am from Via Po 2 to Caselle.',
+  });
+
+  expect(reading.parsed).toMatchObject({ date: '2027-05-04', time: '09:00', pickup: 'Via Po 2' });
+});
+
 test('knows mail that Berlina sent', async () => {
   expect((await read({ text: BOOKING, headers: { [OWN_MAIL_HEADER]: 'yes' } })).isOwnMail).toBe(true);
 });

@@ -32,6 +32,16 @@ describe('dates, in a message of Wednesday 13 January 2027', () => {
     ['Date: 13/01/2027\nTime: 18:00\nPickup: Via Po 2\nNotes: I reach Tokyo on 14 January', { date: '2027-01-13' }],
     ['Ordine n. 41 del 13/01/27\n\nAuto per sab 6 feb', { date: '2027-02-06' }],
     ['We fly on 3 March and land at Linate the next morning at 7:05', { date: '2027-03-04', time: '07:05' }],
+    ['Auto per il ventisei marzo', { date: '2027-03-26' }],
+    ['A car on the fourth of May', { date: '2027-05-04' }],
+    ['A car a week from today', { date: '2027-01-20' }],
+    ['We land 21.6 at 14:05', { date: '2027-06-21' }],
+    ['05.07 - 16:00 - Hotel Eden to Siena', { date: '2027-07-05', time: '16:00' }],
+    ['A car early 14.03, say 6:30', { date: '2027-03-14' }],
+    ['Atterro a Linate nella notte tra il 5 e il 6 marzo, alle 00:50', { date: '2027-03-06' }],
+    ['The course runs 7 March - 13 March, and I need a car this Saturday', { date: '2027-01-16' }],
+    ['We arrive on 3 March and leave on 8 March. Please meet us at Linate.', { date: '2027-03-03' }],
+    ['A car on 4 May. We will confirm the time tomorrow.', { date: '2027-05-04' }],
   ]);
 });
 
@@ -49,6 +59,16 @@ describe('times', () => {
     ['08:10 Departure from Via Po 2\n09:00 Meeting', { time: '08:10' }],
     ['A car from FCO\n2 AZ 205 Y 09APR 5 LHRFCO HK1 0650 1025', { time: '10:25', phone: null }],
     ['A car on 4 May. Please reply by 2 May 12:00.', { time: null }],
+    ['The driver must be at Via Po 2 by 7:40', { time: '07:40' }],
+    ['Tomorrow 8ish from Via Po 2', { time: '08:00' }],
+    ['Partenza 5.15 da Via Po 2 per Asti', { time: '05:15' }],
+    ['Collect us at 2 from Hotel Eden', { time: '14:00' }],
+    ['A car at 8 from Hotel Eden please. We have dinner in Fiesole.', { time: '20:00' }],
+    ['From Amalfi to Paestum, with a 10 am departure', { time: '10:00' }],
+    ['Meet us at Linate, BA560 08:15 - 11:50', { time: '11:50' }],
+    ['Un van per il matrimonio di mia sorella, alle 11', { time: '11:00' }],
+    ['Ritiro alle 8 invece che alle 7', { time: '08:00' }],
+    ['Partenza 7.10, riscaldamento in pista alle 9.30', { time: '07:10' }],
   ]);
 });
 
@@ -75,6 +95,9 @@ describe('what is in doubt stays blank', () => {
     ['A van from Rome to Siena', { pickup: null, dropoff: 'Siena' }],
     ['From Via Po 2 to Linate or Malpensa', { pickup: 'Via Po 2', dropoff: null }],
     ['We fly BA178 to London and connect to BA562', { flight: null }],
+    ['From Amalfi to Capodichino at 9am. I will send the address.', { pickup: null }],
+    ['Collect us from Villa Flora at 2 after the party', { time: null }],
+    ['Phone: (347) 234-5678', { phone: null }],
     ['A car for 4 people, possibly 5', { passengers: null }],
     ['Domani serve una macchina. Ci sarà anche Paolo Gatti.\n\nSaluti\nAnna Neri', { name: null }],
   ]);
@@ -98,6 +121,51 @@ describe('places', () => {
     ['Biglietto\nPartenza: Roma Termini 13:27\nArrivo: Salerno 15:42', { pickup: 'Salerno', time: '15:42' }],
     ['From\tTo\nHotel Aurora\tLinate', { pickup: 'Hotel Aurora', dropoff: 'Linate' }],
     ['Partenza: Corso Italia 9, Lecce\nArrivo: Otranto', { pickup: 'Corso Italia 9, Lecce', dropoff: 'Otranto' }],
+    ['Da Via F.lli Bandiera n. 3 a Rossi S.p.A.', { pickup: 'Via F.lli Bandiera n. 3', dropoff: 'Rossi S.p.A.' }],
+    ['From Hotel Duomo to Vado Ligure', { pickup: 'Hotel Duomo', dropoff: 'Vado Ligure' }],
+    ['Collect us at the Teatro Regio stage door', { pickup: 'Teatro Regio stage door' }],
+    ['Da Via Po 2 alla cava di Pietrarossa', { dropoff: 'cava di Pietrarossa' }],
+    ['Prendere Anna Neri in Via Po 2', { pickup: 'Via Po 2' }],
+    ['Prelevare la dott.ssa Anna Dal Lago domani a Linate', { pickup: 'Linate' }],
+    ['Please send a car to Hotel Eden at 9am', { pickup: 'Hotel Eden', dropoff: null }],
+    ['Collect Ann at Via Po 2 at 8:00, then collect me at Via Roma 5', { pickup: 'Via Po 2' }],
+    ['Pickup: our office, Via Po 2 (please ring twice)', { pickup: 'Via Po 2' }],
+    ['domani alle 9 ci portate da via po 2 a pecetto?', { dropoff: 'pecetto' }],
+  ]);
+});
+
+describe('places that are on no list', () => {
+  reads([
+    ['Partenza da Schio alle 9 per Tessera', { pickup: 'Schio' }],
+    ['I land at Comiso at 12:40 on FR6542', { pickup: 'Comiso', time: '12:40' }],
+    ['We leave Corte Bianca at 9am for Scicli', { pickup: 'Corte Bianca' }],
+    ['4 May - 19:00 - Corte Bianca / Scicli', { pickup: 'Corte Bianca', dropoff: 'Scicli' }],
+    ['Domani 7.20 Corte Bianca, andiamo a Scicli', { pickup: 'Corte Bianca' }],
+    ['Partenza ore 9 da Corte Bianca, arrivo a Scicli', { pickup: 'Corte Bianca' }],
+    ['We are staying at the Gritti, and need a car to Marco Polo airport', { pickup: 'Gritti' }],
+    ['Domani alle 9 atterra Anna Neri', { pickup: null }],
+    ['Mio zio torna dal Brasile, va preso a Linate e portato a Lodi', { pickup: 'Linate', dropoff: 'Lodi' }],
+  ]);
+});
+
+describe('flights and phones', () => {
+  reads([
+    ['Meet us at Linate. We fly BA178 to London and connect to BA562.', { flight: 'BA562' }],
+    ['Ritiro a Roma Termini, FR 9520', { flight: null }],
+    ['My cell is (617) 555-0142', { phone: '+16175550142' }],
+    ['Mobile 07400 123456', { phone: '+447400123456' }],
+    ['Call +44 7700 900123', { phone: '+447700900123' }],
+    ['o +1 617 555 0100, c +1 617 555 0142', { phone: '+16175550142' }],
+  ]);
+});
+
+describe('forms', () => {
+  reads([
+    ['Partenza → Schio\nDestinazione → Tessera', { pickup: 'Schio', dropoff: 'Tessera' }],
+    ['Data\t04/05/2027\nOra\t09:00\nPax\t2\nComune di partenza\tSchio', { pickup: 'Schio' }],
+    ['And where are you headed?\nScicli', { dropoff: 'Scicli' }],
+    ['📍 Da: Schio\n🏁 A: Scicli', { pickup: 'Schio', dropoff: 'Scicli' }],
+    ['[09:12] Visitor: a car on 4 May\n[09:13] Visitor: at 3pm', { time: '15:00' }],
   ]);
 });
 
@@ -110,6 +178,14 @@ describe('people', () => {
     ['3 people and 2 kids', { passengers: 5 }],
     ['2 persone + 2 valigie', { passengers: 2 }],
     ['My three brothers and I need a van', { passengers: 4 }],
+    ['A van for me, my husband, 2 kids and the nanny', { passengers: 5 }],
+    ['Participants: 3 x Adult, 1 x Child', { passengers: 4 }],
+    ['Client: Ann Lee x 3', { passengers: 3 }],
+    ['Domani andiamo a Lodi. In quattro, senza bagagli.', { passengers: 4 }],
+    ['Devo accompagnare mia madre a Lodi', { passengers: 2 }],
+    ['Traveller: Tan, Li Wei', { name: 'Li Wei Tan' }],
+    ['A car for Ambassador Ruth Kaye', { name: 'Ruth Kaye' }],
+    ['Buongiorno, la signora Anna Neri ha una visita domani', { name: 'Anna Neri' }],
     ['Passengers: Ann Lee, Tom Lee', { passengers: 2, name: 'Ann Lee' }],
     ['Il tenore Pavel Novak atterra domani.\n\nSaluti\nAnna Neri', { name: 'Pavel Novak' }],
     ['Our dean, Ruth Kaye, is here. She needs a car.\n\nRegards,\nAnn Lee', { name: 'Ruth Kaye' }],
@@ -129,6 +205,12 @@ describe('return trips', () => {
       { returnDate: '2027-01-17', returnTime: '00:00' },
     ],
     ['Friday at 8pm from Via Po 2 to Teatro Regio, and back around 11.15', { time: '20:00', returnTime: '23:15' }],
+    ['Ritiro alle 12 in Via Po 2 e rientro in Via Roma 5', { dropoff: 'Via Roma 5', returnTime: null }],
+    ['4 May at 9am from Via Po 2 to Caselle. We come back on the 9th at 18:45.', { returnDate: '2027-05-09' }],
+    [
+      'Date\tTime\tFrom\tTo\n4 May\t10:00\tLinate\tHotel Eden\n7 May\t09:30\tHotel Eden\tLinate',
+      { returnDate: '2027-05-07', returnTime: '09:30' },
+    ],
     ['Domani vogliono rientrare: ritiro alle 23 in Via Po 2', { time: '23:00', returnTime: null }],
     [
       'A car on 5 March at 9am from Via Po 2. Back on Sunday at 6pm.',
@@ -150,6 +232,11 @@ test.each([
   ['On Friday we go to Hotel Aurora rather than Asti. Same flight.', 'change'],
   ['Ho cambiato numero. Mi serve una macchina venerdì alle 9 da Via Po 2 a Caselle.', 'booking'],
   ['Same as last time, please', 'booking'],
+  ['Date: 4 May\nTime: 09:00\nPickup: Via Po 2\n\nReschedule or cancel', 'booking'],
+  ['Salve,\n\nauto domani alle 9.\n\nPuò chiedere la rettifica dei dati personali.', 'booking'],
+  ['Si può anticipare la corsa di venerdì?', 'change'],
+  ['The airline rebooked us, and we land at 9', 'change'],
+  ['Il transfer di domani alle 9 da Via Po 2 è da ritenersi annullato', 'cancellation'],
   ['In allegato la fattura di dicembre', 'other'],
 ])('%j is of the kind %s', (text, kind) => {
   expect(read(text).kind).toBe(kind);

@@ -1,14 +1,15 @@
-import { isFullName, senderName } from '../mentions/person-name';
+import { hasGivenName, isFullName, senderName } from '../mentions/person-name';
 import type { Scan } from '../mentions/scan';
 import { before } from '../mentions/surroundings';
 import { fieldAt, firstAnswer, type Found, preferred } from '../message/passage';
 import type { Part } from '../message/thread';
-import { anyOf, pattern, wordIn } from '../patterns';
+import { anyOf, pattern, wordIn, wordsOf } from '../patterns';
 import { THIRD_PARTY, TRAVELLER } from '../vocabulary/people';
 import { readOwnName } from './names/own-name';
+import { strangersIn } from './names/strangers';
 import { readTravellerName } from './names/traveller-name';
 
-const THE_TRAVELLERS = wordIn(anyOf`${TRAVELLER}, his, her, their, suo, loro`);
+const THE_TRAVELLERS = wordIn(anyOf`${TRAVELLER}, his, her, their, suo, loro, (?<!\b(?:it|that))'s on`);
 const A_THIRD_PARTYS = pattern`\b${THIRD_PARTY}\b[^\d,]{0,25}$`;
 const NOT_IN_TEXT = { start: 0, end: 0 };
 
@@ -32,12 +33,29 @@ function readPhone(source: Scan): Found<string> | undefined {
   return samePersons.find((phone) => phone.isMobile) ?? likeliest[0];
 }
 
+/** The signature reverses the header's name, and the mailbox has the header's order: "ann.lee@" signs "Lee Ann". */
+function isSurnameFirst(signedName: string, headerName: string, email: string | null): boolean {
+  const headerWords = wordsOf(headerName);
+  const isReversed = wordsOf(signedName).reverse().join() === headerWords.join();
+  return isReversed && !hasGivenName(signedName) && (email?.startsWith(headerWords.join('.')) ?? false);
+}
+
 function writerName({ origin, author, body, signature }: Part): Found<string> | null {
   const headerName = senderName(author);
   const written = firstAnswer([signature, body], (source) => readOwnName(source, headerName, source === signature));
+  if (written && headerName && isSurnameFirst(written.value, headerName, author.email))
+    return { ...written, value: headerName };
   return (
     written ??
     (headerName && (isFullName(headerName) || origin === 'latest') ? { ...NOT_IN_TEXT, value: headerName } : null)
+  );
+}
+
+/** A subject's "Ms Okada" may be "Naomi Okada" in the body. */
+function completeName(name: Found<string>, sources: Scan[]): Found<string> {
+  if (isFullName(name.value)) return name;
+  return (
+    firstAnswer(sources, (source) => strangersIn(source).find(({ value }) => value.endsWith(` ${name.value}`))) ?? name
   );
 }
 
@@ -62,7 +80,7 @@ export function readContact(
   const givesTravellers = sources.filter((source) => source.phones.some((phone) => isTravellers(source, phone)));
   const ownWords = isWriter ? passedOn.slice(0, 1).flatMap((part) => [part.body, part.signature]) : [];
   return {
-    name: isWriter ? writer : traveller,
+    name: isWriter ? writer : traveller && completeName(traveller, sources),
     phone: firstAnswer(
       [...givesTravellers, ...ownWords, ...sources, ...writers.map((part) => part.signature)],
       readPhone,

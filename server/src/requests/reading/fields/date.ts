@@ -6,16 +6,23 @@ import { after, before, cuesBefore, isWithin, paragraphAround, sentenceAround } 
 import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
 import { anyOf, pattern, type Span, wordIn } from '../patterns';
 import { NEXT_DAY, OPEN_DAY, PREVIOUS_DAY } from '../vocabulary/calendar';
+import type { Cue } from '../vocabulary/cues';
 import { isInDoubt } from './doubt';
 
 const RANGE_START =
   /(?:\b(?:from|dal|dall')(?: the)? ?(?:§{3,30}|\d\d?(?:st|nd|rd|th|\.)?) (?:to|through|al|all')(?: the)? ?|(?<![\d:.])\d\d?-)$/;
+/** Between the two dates of "30 May - 5 June". */
+const RANGE_LINK = /^(?: ?- ?| (?:to|through|al|all') ?)$/;
+const NIGHT_BETWEEN =
+  /\b(?:notte [tf]ra|night (?:between|from|of))(?: il| the)? (?:\d\d?|§{3,30}) (?:e|and|to)(?: il| the)? $/;
+const THIS_COMING = /\b(?:this|this coming|quest[oa]) $/;
 const NEARBY_DAYS = 10;
 const ON_NEXT_DAY = wordIn(NEXT_DAY);
 const ON_PREVIOUS_DAY = wordIn(PREVIOUS_DAY);
 const ON_ANOTHER_DAY = wordIn(anyOf`${PREVIOUS_DAY}, ${NEXT_DAY}`);
 const THEN_NEXT_DAY = pattern`^ (?:the|del|della|il|la) ${NEXT_DAY}`;
-const TIME_TO_DATE = /^ (?:(?:on|of|di|del|the) ){0,2}$/;
+const TIME_TO_DATE =
+  /^ (?:(?:(?:on|of|di|del|the) ){0,2}|\((?:(?:so|technically|already|i\.e\.|quindi|cioe|gia|di) ){1,2})$/;
 const DAY_IS_OPEN = wordIn(OPEN_DAY);
 
 /** "The 9th", said of a fair on 12 March, is 9 March and not the coming 9th. */
@@ -44,20 +51,44 @@ function endsRange({ visible }: Scan, date: Span): boolean {
   return RANGE_START.test(before(visible, date));
 }
 
-/** The dates that aren't of a wedding or a meeting, and of those the ones said with the request for a car. */
-function forTheCar({ folded }: Scan, dates: DateMention[]): DateMention[] {
-  const asksForCar = (date: Span): boolean =>
-    cuesBefore(folded, date).some((cue) => cue === 'collect' || cue === 'vehicle');
-  const besidesEvents = dates.filter((date) => cuesBefore(folded, date)[0] !== 'event');
-  return preferred(besidesEvents.filter(asksForCar), dates.filter(asksForCar), besidesEvents);
+function isInRange({ folded }: Scan, date: Span, dates: Span[]): boolean {
+  const isLinked = (first: Span, second: Span): boolean =>
+    first.end < second.start && RANGE_LINK.test(folded.slice(first.end, second.start));
+  return dates.some((other) => isLinked(date, other) || isLinked(other, date));
+}
+
+/** The second date of "the night between 15 and 16 May". */
+export function findMorningAfter(source: Scan): DateMention | undefined {
+  return source.dates.find((date) => NIGHT_BETWEEN.test(before(source.visible, date)));
 }
 
 /**
- * The date in "at 7 on 4 March", or else the last one before the time, which is a day short in "we leave on 3 March and
+ * The dates that aren't of a wedding, a meeting or a stay. Of those, the ones said with the request for a car, or else
+ * after `verb`, which is `arrive` for a leg from an airport and `leave` for a leg to one.
+ */
+function selectTripDates(source: Scan, dates: DateMention[], verb: Cue | undefined): DateMention[] {
+  const { folded } = source;
+  const asksForCar = (date: Span): boolean =>
+    cuesBefore(folded, date).some((cue) => cue === 'collect' || cue === 'vehicle');
+  const besidesEvents = dates.filter(
+    (date) => cuesBefore(folded, date)[0] !== 'event' && !isInRange(source, date, dates),
+  );
+  const afterVerb = besidesEvents.filter((date) => verb && cuesBefore(folded, date)[0] === verb);
+  return preferred(besidesEvents.filter(asksForCar), dates.filter(asksForCar), afterVerb, besidesEvents);
+}
+
+/** The date in "at 7 on 4 March". */
+export function findAttachedDate({ folded }: Scan, time: Span, dates: DateMention[]): DateMention | undefined {
+  return dates.find(({ start }) => start > time.end && TIME_TO_DATE.test(folded.slice(time.end, start)));
+}
+
+/**
+ * The date attached to the time, or else the last one before the time, which is a day short in "we leave on 3 March and
  * land the next morning at 7".
  */
-function dayOfTime({ folded }: Scan, time: Span, dates: DateMention[]): DateMention[] {
-  const attached = dates.find(({ start }) => start > time.end && TIME_TO_DATE.test(folded.slice(time.end, start)));
+function dayOfTime(source: Scan, time: Span, dates: DateMention[]): DateMention[] {
+  const { folded } = source;
+  const attached = findAttachedDate(source, time, dates);
   if (attached) return [attached];
   const date = dates.findLast(({ start }) => start < time.start);
   if (!date) return [];
@@ -72,10 +103,15 @@ export function readDate(
   mentions: DateMention[],
   time: Span | null | undefined,
   known = mentions,
+  verb?: Cue,
 ): Answer<string> {
   const dates = mentions
     .filter((date) => !endsRange(source, date))
-    .map((date) => (isInDoubt(source, date) ? { ...date, value: null } : spelledOut(date, known)));
+    .map((date) =>
+      isInDoubt(source, date)
+        ? { ...date, value: null }
+        : spelledOut(date, THIS_COMING.test(before(source.folded, date)) ? [] : known),
+    );
   const near = (around: typeof sentenceAround): DateMention[] => {
     const span = time && around(source.folded, time);
     return span ? dates.filter((date) => isWithin(span, date)) : [];
@@ -89,9 +125,9 @@ export function readDate(
     preferred(
       time ? dayOfTime(source, time, withTime) : [],
       withTime,
-      preferred(forTheCar(source, labelled), labelled).slice(0, 1),
-      forTheCar(source, near(paragraphAround)),
-      forTheCar(source, dates),
+      preferred(selectTripDates(source, labelled, verb), labelled).slice(0, 1),
+      selectTripDates(source, near(paragraphAround), verb),
+      selectTripDates(source, dates, verb),
       dates,
     ),
   );

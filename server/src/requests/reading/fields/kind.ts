@@ -2,17 +2,18 @@ import type { ParsedRequest, RequestKind } from '@berlina/domain/requests/readin
 
 import { before } from '../mentions/surroundings';
 import { isMachine } from '../message/customer';
-import { fieldsLabelled } from '../message/passage';
+import { fieldsLabelled, type Passage } from '../message/passage';
 import type { Message, Thread } from '../message/thread';
 import { anyOf, matchesOf, wordIn } from '../patterns';
 import { CUES } from '../vocabulary/cues';
 import * as intents from '../vocabulary/intents';
-import { THANKS } from '../vocabulary/mail';
+import { LEGAL_TERM, THANKS } from '../vocabulary/mail';
 
 const CANCELS = wordIn(intents.CANCELS);
 const CANCELLATION_SUBJECT = wordIn(intents.CANCELLATION_SUBJECT);
 const CHANGES = wordIn(intents.CHANGES);
 const CHANGE_SUBJECT = wordIn(intents.CHANGE_SUBJECT);
+const ALTERS_EXPLICITLY = wordIn(intents.ALTERS_EXPLICITLY);
 const CONTRASTS = wordIn(intents.CONTRASTS);
 const ALREADY_BOOKED = wordIn(intents.ALREADY_BOOKED);
 const HAS_A_BOOKING = wordIn(intents.HAS_A_BOOKING);
@@ -26,11 +27,16 @@ const THANKING = wordIn(THANKS);
 const ACCEPTS = wordIn(intents.ACCEPTS);
 const CONFIRMATION = wordIn(intents.CONFIRMATION);
 const ASKS = wordIn(intents.ASKS);
-const ASKS_FOR_A_CAR = wordIn(`${intents.ASKS} (?:di )?(?:an?|another|una?|un'altra)[ ']${CUES.vehicle}`);
+const ASKS_FOR_A_CAR = wordIn(intents.ASKS_FOR_A_CAR);
 const ORDERS = wordIn(
   anyOf`book, reserve, arrange, needs?, prenot[a-z]{1,7}, serv(?:e|irebbe), (?:an?|another|una?|altra)[ ']${CUES.vehicle}, ${CUES.collect}, ${CUES.arrive}`,
 );
+const ORDERS_NOW = wordIn(anyOf`please book, book it, go ahead, prenot(?:o|ate|iamo)`);
 const ABOUT_A_TRIP = wordIn(intents.ABOUT_A_TRIP);
+const LEGAL_NOTICE = wordIn(LEGAL_TERM);
+const MIN_FORM_FIELDS = 3;
+/** The first two paragraphs are a greeting and the request. */
+const MIN_NOTICE_INDEX = 2;
 
 /** What the customer's side wrote this time, and how much of a trip was read from it. */
 interface Evidence {
@@ -48,10 +54,23 @@ interface Evidence {
   asks: boolean;
 }
 
+/** Below the fields of a booking form come its terms, and links such as "Reschedule" and "Cancel". */
+function removeFormFooter(body: Passage): string {
+  const isBookingForm = body.fields.length >= MIN_FORM_FIELDS && fieldsLabelled(body, 'pickup').length > 0;
+  return isBookingForm ? body.folded.slice(0, body.fields.at(-1)?.end) : body.folded;
+}
+
+function removeLegalNotices(folded: string): string {
+  return folded
+    .split('\n\n')
+    .filter((paragraph, index) => index < MIN_NOTICE_INDEX || !LEGAL_NOTICE.test(paragraph))
+    .join('\n\n');
+}
+
 function evidenceOf({ parts, subject, isReply }: Thread, trip: ParsedRequest): Evidence {
   const bodies = parts.filter((part) => part.origin !== 'quoted').map((part) => part.body);
   const ownSubject = isReply ? '' : subject.folded;
-  const words = [ownSubject, ...bodies.map((body) => body.folded)].join('\n');
+  const words = [ownSubject, ...bodies.map(removeFormFooter).map(removeLegalNotices)].join('\n');
   const details = [trip.date, trip.time, trip.pickup, trip.dropoff, trip.passengers, trip.flight].filter(
     Boolean,
   ).length;
@@ -93,11 +112,19 @@ function impliesChange({ words, isReply, trip }: Evidence): boolean {
   return ALREADY_BOOKED.test(words) || !(trip.pickup ?? trip.dropoff);
 }
 
+/** "My meeting has moved, so I need a car from A to B" changes or cancels nothing that was booked. */
+function isNewTrip({ words, details, trip, isReply }: Evidence): boolean {
+  if (ALREADY_BOOKED.test(words) || REPLACES.test(words)) return false;
+  const isComplete = [trip.date, trip.time, trip.pickup, trip.dropoff].every(Boolean);
+  const standsAlone = isComplete && !isReply && !REST_UNCHANGED.test(words) && !states(ALTERS_EXPLICITLY, words);
+  return standsAlone || (ASKS_FOR_A_CAR.test(words) && details >= 4);
+}
+
 function isChange(evidence: Evidence): boolean {
   const { words, ownSubject, details, namesDay, isReply } = evidence;
-  // "My meeting has moved, so I need a car from A to B" changes nothing that was booked.
-  const isNewTrip = ASKS_FOR_A_CAR.test(words) && details >= 4 && !ALREADY_BOOKED.test(words) && !REPLACES.test(words);
-  if (isNewTrip && !CHANGE_SUBJECT.test(ownSubject)) return false;
+  if (isNewTrip(evidence) && !CHANGE_SUBJECT.test(ownSubject)) return false;
+  // "Noon rather than 11, please book" alters an offer, and nothing that was booked.
+  if (isReply && ORDERS_NOW.test(words) && !ALREADY_BOOKED.test(words) && !states(CHANGES, words)) return false;
   const concernsTrip = details > 0 || namesDay || isReply || ABOUT_A_TRIP.test(words);
   return concernsTrip && (states(CHANGES, words) || impliesChange(evidence) || CHANGE_SUBJECT.test(ownSubject));
 }
@@ -124,7 +151,7 @@ export function readKind(message: Message, thread: Thread, trip: ParsedRequest):
   const subject = thread.subject.folded;
 
   if (isAutomatic(message, thread, evidence)) return 'other';
-  if (states(CANCELS, words) || CANCELLATION_SUBJECT.test(subject)) return 'cancellation';
+  if ((states(CANCELS, words) && !isNewTrip(evidence)) || CANCELLATION_SUBJECT.test(subject)) return 'cancellation';
   if (isChange(evidence)) return 'change';
   if (evidence.isForm) return 'booking';
   if (isOfficeMatter(evidence) || onlyThanks(evidence, subject)) return 'other';

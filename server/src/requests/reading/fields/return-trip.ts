@@ -5,9 +5,9 @@ import { isHub } from '../mentions/places';
 import { onReturn, type Scan } from '../mentions/scan';
 import { before } from '../mentions/surroundings';
 import type { Answer } from '../message/passage';
-import { anyOf, wordIn, wordsOf } from '../patterns';
+import { anyOf, pattern, wordIn, wordsOf } from '../patterns';
 import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
-import { RETURN } from '../vocabulary/cues';
+import { RETURN, SECOND_LEG } from '../vocabulary/cues';
 import { FLYING } from '../vocabulary/flights';
 import { STREET } from '../vocabulary/places';
 import { readDate } from './date';
@@ -22,6 +22,7 @@ interface FirstLeg extends Ends {
 const ON_NEXT_DAY = wordIn(NEXT_DAY);
 const ON_LATER_DAY = wordIn(LATER_DAY);
 const RETURNING = wordIn(RETURN);
+const HEADS_DEPARTURE = pattern`^[^a-z]{0,4}(?!leg|journey|transfer|tratta|servizio)${SECOND_LEG}(?::| \d)`;
 const FLIES = wordIn(FLYING);
 const STREET_WORD = wordIn(anyOf`${STREET}, hotel`);
 
@@ -31,8 +32,9 @@ function leadsBack(words: string, { from = '', to = '' }: FirstLeg): boolean {
   const start = wordsOf(from).filter((word) => word.length > 2 && !STREET_WORD.test(word));
   return (
     RETURNING.test(words) ||
-    start.slice(0, 2).some((word) => told.includes(word)) ||
-    ((isHub(from) || isHub(to)) && FLIES.test(words))
+    (isHub(from) ? start : start.slice(0, 2)).some((word) => told.includes(word)) ||
+    ((isHub(from) || isHub(to)) && FLIES.test(words)) ||
+    (isHub(from) && HEADS_DEPARTURE.test(words))
   );
 }
 

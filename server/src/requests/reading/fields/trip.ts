@@ -1,16 +1,18 @@
+import { isHub } from '../mentions/places';
 import { onFirstLeg, type Scan } from '../mentions/scan';
 import { sentenceAround } from '../mentions/surroundings';
 import type { TimeMention } from '../mentions/times';
-import { type Answer, firstAnswer, type Found } from '../message/passage';
+import { agreed, type Answer, firstAnswer, type Found } from '../message/passage';
 import { anyOf, pattern, wordIn } from '../patterns';
 import { LATE_DAY, MIDNIGHT, NIGHT } from '../vocabulary/calendar';
-import { readDate } from './date';
+import type { Cue } from '../vocabulary/cues';
+import { findAttachedDate, findMorningAfter, readDate } from './date';
 import { readFlight } from './flight';
 import { readPassengers } from './passengers/read-passengers';
 import { readReturn } from './return-trip';
 import { readRoute } from './route/read-route';
 import { afterNoon, END_OF_NIGHT } from './time/half-day';
-import { readTime } from './time/read-time';
+import { type Ends, readTime } from './time/read-time';
 
 type TextField = 'date' | 'time' | 'pickup' | 'dropoff' | 'flight' | 'returnDate' | 'returnTime';
 type Trip = Record<TextField, Found<string> | null> & { passengers: Found<number> | null };
@@ -28,10 +30,18 @@ function lateDayPartIn(scans: Scan[]): string | undefined {
 }
 
 /** "Saturday night at 2" is Sunday to a calendar, and the writer may or may not have allowed for that. */
-function isPastMidnight({ folded }: Scan, time: Answer<string>): boolean {
+function isPastMidnight(source: Scan, time: Answer<string>): boolean {
   if (!time || time.value >= END_OF_EVENING) return false;
+  if (['full', 'day'].includes(findAttachedDate(source, time, source.dates)?.form ?? '')) return false;
+  const { folded } = source;
   const { start, end } = sentenceAround(folded, time);
   return AT_NIGHT.test(folded.slice(start, end));
+}
+
+/** Whether the passenger arrives at an airport, station or port, or leaves from one. */
+function getDirection({ from = '', to = '' }: Ends): Cue | undefined {
+  if (isHub(from) === isHub(to)) return undefined;
+  return isHub(from) ? 'arrive' : 'leave';
 }
 
 /** Each field comes from the first of the sources that speaks of it. */
@@ -42,6 +52,7 @@ function readLegs(scans: Scan[]): Trip {
     pickup && route.dropoff?.value === pickup.value ? undefined : route.dropoff,
   );
   const ends = { from: pickup?.value, to: dropoff?.value };
+  const direction = getDirection(ends);
 
   const dayPart = lateDayPartIn(scans);
   const inDayPart = (time: TimeMention): TimeMention =>
@@ -52,9 +63,12 @@ function readLegs(scans: Scan[]): Trip {
   }));
   const time = firstAnswer(sources, (source) => source.time);
   const known = scans.flatMap((source) => onFirstLeg(source, source.dates));
-  const date = firstAnswer(sources, (source) =>
-    isPastMidnight(source, source.time) ? null : readDate(source, onFirstLeg(source, source.dates), source.time, known),
-  );
+  const date = firstAnswer(sources, (source) => {
+    const morningAfter = source.time && source.time.value < END_OF_NIGHT && findMorningAfter(source);
+    if (morningAfter) return agreed([morningAfter]);
+    if (isPastMidnight(source, source.time)) return null;
+    return readDate(source, onFirstLeg(source, source.dates), source.time, known, direction);
+  });
   const returns = scans.map((source) => ({
     ...source,
     back: readReturn(source, { ...ends, date: date?.value, time: time?.value }),
@@ -65,7 +79,7 @@ function readLegs(scans: Scan[]): Trip {
     pickup,
     dropoff,
     passengers: firstAnswer(scans, readPassengers),
-    flight: firstAnswer(scans, readFlight),
+    flight: firstAnswer(scans, (source) => readFlight(source, direction)),
     returnDate: firstAnswer(returns, ({ back }) => back.date),
     returnTime: firstAnswer(returns, ({ back }) => back.time),
   };
@@ -74,6 +88,7 @@ function readLegs(scans: Scan[]): Trip {
 export function readTrip(scans: Scan[]): Trip {
   const trip = readLegs(scans);
   // "They need taking back at 11", with no way out described, is the only leg.
-  const isOnlyWayBack = trip.returnTime && !trip.time && !trip.pickup && !trip.dropoff;
+  const isOnlyWayBack =
+    trip.returnTime && !trip.time && !trip.dropoff && (!trip.pickup || trip.returnDate?.value === trip.date?.value);
   return isOnlyWayBack ? readLegs(scans.map((source) => ({ ...source, returnStretches: [] }))) : trip;
 }

@@ -4,9 +4,19 @@ import { isExists } from 'date-fns';
 import { daysBetween, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
 import type { Found } from '../message/passage';
-import { exactly, hide, type Match, matchesOfAny, MAX_MENTIONS, pattern, wordIn } from '../patterns';
-import { LATE_DAY, MONTH, MORNING, NEAR_DAYS, NEXT_WEEK, PAST, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
-import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
+import { exactly, hide, type Match, matchesOf, matchesOfAny, MAX_MENTIONS, pattern, wordIn } from '../patterns';
+import {
+  BEFORE_HOUR,
+  LATE_DAY,
+  MONTH,
+  MORNING,
+  NEAR_DAYS,
+  NEXT_WEEK,
+  PAST,
+  SHORT_WEEKDAYS,
+  WEEKDAYS,
+} from '../vocabulary/calendar';
+import { DAY_WORD, NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
 import { after, before } from './surroundings';
 
@@ -30,17 +40,25 @@ const FORMS = Object.values({
   '2027-05-04': pattern`${START}(?<year>20\d\d)[-/.](?<month>[01]?\d)[-/.]${DAY}(?!\d)`,
   '04/05/2027': pattern`${START}${DAY}(?<mark>[-/.])(?<month>[0-3]?\d)\k<mark>(?:(?<year>20\d\d)|(?<shortYear>\d\d))(?!\d|[/.]\d)`,
   '4 May': pattern`${START}${DAY}(?:\.? |-| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
+  'the fourth of May': pattern`${START}(?<day>${DAY_WORD}) (?:of |di )?(?<monthName>${MONTH})(?![a-z])(?<=[a-z]{4}|of may)${YEAR}`,
   'May 4': pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
   '4/5': pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
-  'il 4.05': pattern`\b(?:${WEEKDAY},?|il|del|giorno|on|on the|(?<!\d )am) ${DAY}(?<likeTime>[.-])(?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
+  'il 4.05': pattern`\b(?:${WEEKDAY},?|il|del|giorno:?|day:?|dat[ae]:?|on|on the|(?<!\d )am) ${DAY}(?<likeTime>[.-])(?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
   'on 4.5.': pattern`\b(?:${WEEKDAY},?|on|on the|am) ${DAY}\.(?<month>[1-9])\.(?!\d)`,
+  '24.5 at 9:00': pattern`${START}(?<!\b${BEFORE_HOUR} )${DAY}\.(?<month>0?[1-9]|1[0-2])\.?(?=,? (?:at|alle|alle ore|ore|h) \d)(?<!\.\d\d(?= alle))`,
+  '04.05 - 14:00': pattern`${START}(?<!\b${BEFORE_HOUR} )${DAY}\.(?<month>0[1-9]|1[0-2])(?=(?:,| [-/|])? \d\d?:\d\d)`,
+  '27.12.': pattern`${START}(?<!\b${BEFORE_HOUR} |[€$£] ?|\beuro? )${DAY}\.(?<month>0?[1-9]|1[0-2])\.(?:(?<=(?:2[5-9]|3[01])\.\d\d?\.)(?!\d)|(?=,| [-/]| \d\d?:))`,
   'Tuesday 4': pattern`\b${WEEKDAY},? (?:(?:${MORNING}|${LATE_DAY}|prossimo) )?\(?(?:the )?${DAY}${NOT_A_COUNT}`,
   'the 4th': pattern`\b(?:il |del |(?:del)?l'|giorno |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
+  'a week tomorrow': pattern`\b(?<weekLater>a week (?:from )?)(?<near>today|tomorrow)\b`,
   tomorrow: pattern`\b(?<near>${NEAR_DAYS.join('|')})\b`,
   'in 3 days': pattern`\b(?:in|tra|fra) (?<ahead>\d\d?|${NUMBER_WORD}) (?:days|giorni)\b`,
   Tuesday: pattern`\b(?<weekday>${FULL_WEEKDAY})(?![a-z])`,
   'Tue at 9': pattern`\b${WEEKDAY}(?=\.? (?:at |alle |ore |h ?)?\d)`,
 });
+/** "15.06" is a date where there is no other, and times are written with a colon. */
+const DOTTED_DATE = pattern`${START}(?<!\b${BEFORE_HOUR} |[€$£] ?)${DAY}\.(?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`;
+const COLON_TIME = /\d:\d\d/;
 
 const WEEKDAY_NAMES = WEEKDAYS.map((full, index) => exactly(`(?:${full}|${SHORT_WEEKDAYS[index]})`));
 const NEAR_DAY_NAMES = NEAR_DAYS.map(exactly);
@@ -66,7 +84,7 @@ function monthNamed(name: string): number {
 }
 
 function calendarDay({ groups }: Match, today: string): string | null {
-  const first = groups.day === 'primo' ? 1 : Number(groups.day);
+  const first = numberFrom(groups.day ?? '');
   if (!groups.month && !groups.monthName) {
     const month = shiftMonth(today.slice(0, 7), first < Number(today.slice(8)) ? 1 : 0);
     return dayFrom(Number(month.slice(0, 4)), Number(month.slice(5)), first);
@@ -96,11 +114,11 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
   const {
     start,
     end,
-    groups: { near, ahead, weekday: weekdayName, day, month, monthName },
+    groups: { near, ahead, weekLater, weekday: weekdayName, day, month, monthName },
   } = match;
   if (near ?? ahead) {
     const days = ahead ? numberFrom(ahead) : NEAR_DAY_NAMES.findIndex((name) => name.test(near ?? ''));
-    return [{ start, end, form: 'relative', value: shiftDay(today, days) }];
+    return [{ start, end, form: 'relative', value: shiftDay(today, weekLater ? days + 7 : days) }];
   }
   const weekday = WEEKDAY_NAMES.findIndex((name) => name.test(weekdayName ?? ''));
   if (day) {
@@ -120,7 +138,8 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
 }
 
 export function datesIn(folded: string, today: string): DateMention[] {
-  const matches = matchesOfAny(FORMS, folded);
+  const plainMatches = matchesOfAny(FORMS, folded);
+  const matches = plainMatches.length === 0 && COLON_TIME.test(folded) ? matchesOf(DOTTED_DATE, folded) : plainMatches;
   // "We come in March, and land on the 9th."
   const monthName = LONE_MONTH.exec(hide(folded, matches))?.groups?.monthName;
   return matches.slice(0, MAX_MENTIONS).flatMap((match) => {

@@ -2,7 +2,7 @@ import { fieldAt, type Found, type Passage } from '../message/passage';
 import { anyOf, exactly, matchesOfAny, pattern, wordIn } from '../patterns';
 import { AIRLINE_BY_NAME, AIRLINE_CODE, FLYING, NOT_AN_AIRLINE, TRAIN } from '../vocabulary/flights';
 import { NOT_A_PHONE } from '../vocabulary/people';
-import { AIRPORT } from '../vocabulary/places';
+import { AIRPORT, STATION } from '../vocabulary/places';
 import { before } from './surroundings';
 
 const CODE =
@@ -11,11 +11,16 @@ const NAMED = pattern`\b(?<airline>${Object.keys(AIRLINE_BY_NAME).join('|')})(?:
 const KNOWN_AIRLINE = exactly(AIRLINE_CODE);
 const ORDINARY_WORD = exactly(NOT_AN_AIRLINE);
 const ANNOUNCED = pattern`\b(?:flight|flt|volo)\b[^\d]{0,25}$`;
+const DIRECTLY_ANNOUNCED = /\b(?:flight|flt|volo):? $/;
 const SOMETHING_ELSE = pattern`\b(?:${TRAIN}\b[^,]{0,16}|(?:${NOT_A_PHONE}|targa|plate)[ .:#n]{0,5})$`;
 const AIR_TRAVEL = wordIn(anyOf`${FLYING}, ${AIRPORT}`);
+const RAIL_TRAVEL = wordIn(anyOf`${TRAIN}, ${STATION}, station, stazione`);
+/** Also Ryanair's. */
+const FRECCIAROSSA_CODE = 'fr';
 
 export function flightsIn(passage: Passage, visible: string): Found<string>[] {
   const isAboutFlying = AIR_TRAVEL.test(passage.folded);
+  const isAboutRailOnly = !isAboutFlying && RAIL_TRAVEL.test(passage.folded);
   return matchesOfAny([CODE, NAMED], visible).flatMap((match) => {
     const {
       start,
@@ -27,11 +32,15 @@ export function flightsIn(passage: Passage, visible: string): Found<string>[] {
 
     const lead = before(passage.folded, match);
     const isAnnounced = ANNOUNCED.test(lead);
-    const isKnown = KNOWN_AIRLINE.test(airline);
+    const isKnown = KNOWN_AIRLINE.test(airline) && !(airline === FRECCIAROSSA_CODE && isAboutRailOnly);
     const looksLikeCode = passage.text.startsWith(airline.toUpperCase(), start) || !match.text.includes(' ');
     if (
       ORDINARY_WORD.test(airline) &&
-      !((isKnown || (isAnnounced && !match.text.includes(' '))) && looksLikeCode && number.length > 2)
+      !(
+        (isKnown || (isAnnounced && (!match.text.includes(' ') || DIRECTLY_ANNOUNCED.test(lead)))) &&
+        looksLikeCode &&
+        number.length > 2
+      )
     )
       return [];
     if (!isAnnounced && (SOMETHING_ELSE.test(lead) || fieldAt(passage, match)?.label === 'unrelated')) return [];

@@ -10,7 +10,7 @@ import { AIRPORT, PLAIN_WORD, STREET } from '../vocabulary/places';
 
 const REACH = 80;
 const MAX_WORDS = 5;
-const TITLES = pattern`^(?:i\. ?a\. )?(?:(?:${TITLE} |${SHORT_TITLE}\. ?)(?:(?:and|&|e) )?){0,3}`;
+const TITLES = pattern`^(?:i\. ?a\. |[c2-4]/[oe] )?(?:(?:${TITLE} |(?:${SHORT_TITLE}|on|m(?=\. [a-z]{2,20} [a-z]))\. ?)(?:(?:and|&|e) )?){0,3}`;
 const A_GIVEN_NAME = exactly(GIVEN_NAME);
 const A_SURNAME_TOO = exactly(SURNAME_TOO);
 const LINK = exactly(SURNAME_LINK);
@@ -73,7 +73,7 @@ export function personNameAt(text: string, from: number, isKnownName = false): F
 export function personNamed(text: string): string | undefined {
   const ordered = text
     .slice(0, REACH)
-    .replace(/^([\p{L}'’-]{2,30})(?:, |\/)(\p{L}{2,30})(?: (?:MRS?|MS))?$/u, '$2 $1')
+    .replace(/^([\p{L}'’-]{2,30})(?:, |\/)(\p{L}{2,30}(?:[ -]\p{L}{2,30})??)(?: (?:MRS?|MS))?$/u, '$2 $1')
     .replace(/^(\p{L}{3,30}) (?:and|&|e) \p{Lu}\p{L}{2,30} (\p{L}{2,30})$/u, '$1 $2');
   return personNameAt(ordered === ordered.toLowerCase() ? capitalised(ordered) : ordered, 0, true)?.value;
 }

@@ -1,9 +1,10 @@
-import { anyOf, exactly, pattern } from '../patterns';
+import { anyOf, exactly, pattern, wordIn } from '../patterns';
 import { MONTH } from '../vocabulary/calendar';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
 import {
   AT,
   DOOR,
+  HOTEL_BRAND,
   HUB,
   LINKED_NAME,
   LODGING,
@@ -37,22 +38,31 @@ interface SoFar {
   awaitsName: boolean;
 }
 
-const COUNT = pattern`^\d{1,5} ?(?:${PEOPLE}|${ADULTS}|${EQUIPMENT})\b(?![ :]{1,2}[\d§])`;
+const COUNT = pattern`^(?:nr?[.°]{0,2} ?)?\d{1,5} ?(?:${PEOPLE}|${ADULTS}|${EQUIPMENT})\b(?![ :]{1,2}[\d§])`;
 const ENDS_ADDRESS = pattern`^\d{1,3}(?:/?[a-z])?(?:[,.)](?!\d)|\n|$| (?:${TO}|${AT})\b)`;
 const NUMBERED_STREET = pattern`^\d{1,4}[a-z]?,? (?:(?:[a-z']{2,15} ){1,3}${STREET_SUFFIX}|${STREET})\b`;
 const DESCRIBES_VENUE = /^(?:train|bus|ferry|main|international|city) /;
 const LINKED = pattern`^${LINKED_NAME}\b`;
+/** "Casa al Pino" is a name, and "casa al Duomo" two places. */
+const LINKED_HOUSE = pattern`^(?:casa|palazzo|${LODGING}) (?:al|alla|alle|ai|agli) `;
 const NAMES_NOTHING = exactly(anyOf`${PREMISES}, ${MONTH}, t[1-5]`);
 const FOLLOWS_ITS_NAME = exactly(TRAILING_VENUE);
 const A_HUB = exactly(HUB);
 const OPENS_ADDRESS = pattern`^(?:${STREET}|${LODGING}) `;
+const A_HOTEL_BRAND = wordIn(HOTEL_BRAND);
 const A_TOWN = exactly(TOWN);
 const OPENS_TOWN = exactly(TOWN_PREFIX);
 const ARTICLE = /^(?:il|lo|la|le|i|l'|the)$/;
 const CAPITALISED_ARTICLE = /^(?!I )\p{Lu}\p{Ll}{0,2}[ '’]\p{Lu}/u;
 const GOES_ON = /^(?: \p{Lu}[\p{L}'’]{0,20}| d['’]\p{L}{2,20}){1,3},? \d{1,3}[,.](?!\d)/u;
 /** "Berth 14", "Ingresso Nord": where in a large place. */
-const NAMED_DOOR = pattern`^(?:${DOOR}|ingresso|entrance|berth|banchina|pontile|padiglione|pavilion|hall) `;
+const NAMED_DOOR = pattern`^(?:${DOOR}|varco|ingresso|entrance|berth|banchina|pontile|padiglione|pavilion|hall) `;
+/** "The Uffizi entrance". */
+const TRAILING_DOOR = /^(?:entrance|gate|door|bay|reception(?! (?:is|at|will)))\b/;
+/** Followed by a name even where nothing has a capital letter. */
+const NAME_PREFIX = /^(?:san|sant[ao]|porta|ponte|monte)$/;
+/** "Vico Equense", "Borgo Egnazia": a street of its own may follow. */
+const MAY_NAME_TOWN = /^(?:vico|borgo|riva|loc|fraz|contrada)/;
 const POSTCODE = /^\d{5}$/;
 
 function soFar(words: Word[], last: Word): SoFar {
@@ -79,6 +89,7 @@ function link({ awaitsName }: SoFar, [, next, third]: Word[]): number {
 }
 
 function houseNumber({ words, last, hasStreet, isHub }: SoFar, number: Word): number {
+  if (number.folded.startsWith('km')) return hasStreet ? 1 : 0;
   if (COUNT.test(number.rest) || (last.kind === 'number' && !POSTCODE.test(number.folded))) return 0;
   const endsUnlistedStreet = words.length > 1 && !isHub && ENDS_ADDRESS.test(number.rest);
   return hasStreet || last.kind === 'venue' || endsUnlistedStreet ? 1 : 0;
@@ -88,30 +99,39 @@ function houseNumber({ words, last, hasStreet, isHub }: SoFar, number: Word): nu
 function bracketedAddress(coming: Word[]): number {
   const closing = coming.findIndex((word) => word.folded === ')');
   const inside = coming.slice(1, Math.max(0, closing));
-  const isAddress = isAmong(inside[0], 'street', 'venue')
-    ? inside.every((word) => word.kind !== 'plain' || word.folded === ',')
-    : inside.length > 0 && inside.every((word) => isAmong(word, 'name', 'hub', 'venue'));
+  const isAddress =
+    isAmong(inside[0], 'street', 'venue') || NAMED_DOOR.test(inside[0]?.rest ?? '')
+      ? inside.slice(1).every((word) => word.kind !== 'plain' || word.folded === ',')
+      : inside.length > 0 && inside.every((word) => isAmong(word, 'name', 'hub', 'venue'));
   return isAddress ? closing + 1 : 0;
 }
 
-function afterComma({ last, hasStreet, isHub, isUnnamed }: SoFar, [, next, third]: Word[]): number {
-  if (!next || isUnnamed) return 0;
+function afterComma({ words, last, hasStreet, isHub, isUnnamed }: SoFar, [, next, third]: Word[]): number {
+  if (!next || (isUnnamed && !(last.isCapitalised && !NAMES_NOTHING.test(last.folded) && next.kind === 'street')))
+    return 0;
   const awaitsNumber = hasStreet && last.kind !== 'number';
   if (next.kind === 'number') return !COUNT.test(next.rest) && (POSTCODE.test(next.folded) || awaitsNumber) ? 2 : 0;
   if (NAMED_DOOR.test(next.rest) && isAmong(third, 'name', 'number')) return 3;
-  if (isHub && !hasStreet) return /^(?:terminal|t\d|molo)$/.test(next.folded) ? 2 : 0;
+  if (isHub && !hasStreet) return /^(?:terminal|t\d|molo|varco)$/.test(next.folded) ? 2 : 0;
   if (next.isCapitalised && /^(?:la|le|l')$/.test(next.folded) && isAmong(third, 'name')) return 3;
   if (next.kind === 'name' || (next.isCapitalised && OPENS_TOWN.test(next.folded))) return 2;
   const onlyDescribes = next.kind === 'venue' && !next.isCapitalised && !A_HUB.test(next.folded);
   if (onlyDescribes && !isAmong(third, 'name', 'hub', 'venue', 'link')) return 0;
-  return (isAmong(next, 'street', 'venue') && !hasStreet) || (next.kind === 'venue' && awaitsNumber) ? 2 : 0;
+  return (isAmong(next, 'street', 'venue') && !hasStreet) ||
+    (awaitsNumber && (next.kind === 'venue' || (next.kind === 'street' && MAY_NAME_TOWN.test(words[0]?.folded ?? ''))))
+    ? 2
+    : 0;
 }
 
 /** "Hotel Aurora in Via Po", "Via Po 2 in Asti". */
 function whereItIs(place: SoFar, word: Word, next: Word | undefined, isDestinationAhead: boolean): number {
   if (/^(?:in|on|at|-)$/.test(word.folded) && isAmong(next, 'street')) return place.hasStreet || place.isHub ? 0 : 2;
-  const givesTown = word.folded === 'in' || (/^ad?$/.test(word.folded) && !isDestinationAhead);
-  const needsTown = (!place.isHub || place.isUnnamed) && !NAMES_NOTHING.test(place.last.folded);
+  if (word.folded === '-' && place.hasStreet && POSTCODE.test(next?.folded ?? '')) return 2;
+  const givesTown =
+    /^(?:in|at)$/.test(word.folded) || (/^(?:ad?|al|alla|all')$/.test(word.folded) && !isDestinationAhead);
+  const needsTown =
+    (!place.isHub || place.isUnnamed || (place.last.kind === 'venue' && word.folded === 'in')) &&
+    !NAMES_NOTHING.test(place.last.folded);
   return givesTown && needsTown && isAmong(next, 'name') ? 2 : 0;
 }
 
@@ -123,6 +143,12 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
 
   if (DESCRIBES_VENUE.test(word.rest) && isAmong(next, 'venue')) return 2;
   if (NAMED_DOOR.test(word.rest) && !place.isHub && !place.isUnnamed && isAmong(next, 'name')) return 2;
+  if (NAME_PREFIX.test(word.folded) && word.kind === 'unknown' && isAmong(next, 'unknown', 'name'))
+    return NAME_PREFIX.test(next?.folded ?? '') ? 1 : 2;
+  if (TRAILING_DOOR.test(word.rest) && !place.isHub && !place.isUnnamed) return 1;
+  const qualifiesNoun =
+    word.kind === 'unknown' && next && (TRAILING_DOOR.test(next.rest) || FOLLOWS_ITS_NAME.test(next.folded));
+  if (qualifiesNoun && !place.isHub && last.kind !== 'number') return 2;
   switch (word.kind) {
     case 'name':
       return 1;
@@ -130,7 +156,7 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
     case 'venue':
       return last.kind === 'number' && place.hasStreet ? 0 : 1;
     case 'street':
-      return isAmong(next, 'name', 'hub', 'link', 'unknown', 'number') ? 1 : 0;
+      return word.isCapitalised || isAmong(next, 'name', 'hub', 'link', 'unknown', 'number') ? 1 : 0;
     case 'unknown':
       if (ARTICLE.test(word.folded) && !isAmong(next, 'name', 'hub', 'unknown', 'venue', 'street')) return 0;
       return place.awaitsName && taken.slice(-3).some((each) => isAmong(each, 'street', 'venue')) ? 1 : 0;
@@ -139,7 +165,11 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
     case 'number':
       return houseNumber(place, word);
     case 'plain':
-      if (LINKED.test(last.rest) || (place.awaitsName && ARTICLE.test(word.folded)))
+      if (
+        LINKED.test(last.rest) ||
+        (last.isCapitalised && LINKED_HOUSE.test(last.rest) && taken.length === 1) ||
+        (place.awaitsName && ARTICLE.test(word.folded))
+      )
         return isAmong(next, 'name', 'hub') ? 2 : 0;
       if (word.folded === '(') return place.isUnnamed && NAMES_NOTHING.test(last.folded) ? 0 : bracketedAddress(coming);
       return word.folded === ',' ? afterComma(place, coming) : whereItIs(place, word, next, isDestinationAhead);
@@ -171,9 +201,15 @@ export function placeNameAt(
     first.kind === 'street'
       ? word !== first && isAmong(word, 'name', 'hub', 'unknown', 'street', 'venue')
       : isAmong(word, 'name', 'hub', 'unknown') && !NAMES_NOTHING.test(word.folded);
-  if (!taken.some(namesIt)) return undefined;
+  // "La Reggia Outlet" and "Stazione Marittima" are names made of common nouns.
+  const isCompoundName =
+    taken.filter((word) => word.kind === 'venue' && word.isCapitalised && !NAMES_NOTHING.test(word.folded)).length > 1;
+  if (!taken.some(namesIt) && !isCompoundName) return undefined;
   const end = taken.at(-1)?.end ?? from;
-  const isCertain = isNumbered || taken.some((word) => isAmong(word, 'street', 'venue', 'hub'));
+  const isCertain =
+    isNumbered ||
+    A_HOTEL_BRAND.test(visible.slice(from, end)) ||
+    taken.some((word) => isAmong(word, 'street', 'venue', 'hub'));
   // "Sarroch refinery" is not the town.
   const describesNoun =
     !isCertain && isAmong(words[length], 'unknown') && /^[,.\n]?$/.test(words[length + 1]?.folded ?? '');

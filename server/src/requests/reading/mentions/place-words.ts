@@ -1,9 +1,20 @@
 import { anyOf, exactly, matchesOf, pattern } from '../patterns';
 import { WEEKDAYS } from '../vocabulary/calendar';
-import { CUES } from '../vocabulary/cues';
+import { COLLECTION_BRAND, CUES } from '../vocabulary/cues';
 import { TITLE } from '../vocabulary/people';
-import { AT, KNOWN_HUB, NAME_LINK, PLAIN_WORD, PREMISES, STREET, TO, VENUE } from '../vocabulary/places';
-import { TOWN } from '../vocabulary/towns';
+import {
+  AT,
+  HUB,
+  KNOWN_HUB,
+  LEGAL_FORM,
+  NAME_LINK,
+  PLAIN_WORD,
+  PREMISES,
+  STREET,
+  TO,
+  VENUE,
+} from '../vocabulary/places';
+import { PORTO_TOWN, TOWN } from '../vocabulary/towns';
 
 export interface Word {
   folded: string;
@@ -16,9 +27,12 @@ export interface Word {
 }
 
 const REACH = 160;
+/** "n. 12", "civico 12", "km 8,5". */
+const MARKED_NUMBER = String.raw`(?:(?:nr?[.°]{0,2}|civico) ?\d{1,4}(?:/?[a-z]\b)?|km\.? ?\d{1,3}(?:[.,+]\d{1,3})?)`;
 const WORD = new RegExp(anyOf`
   (?:d/o|p/u|c/o|a/r)\b,
-  (?:${STREET}|${VENUE}|${KNOWN_HUB})(?![a-z']),
+  (?:${LEGAL_FORM}|${PORTO_TOWN}|${STREET}|${VENUE}|${KNOWN_HUB}|f\.lli)(?![a-z']),
+  ${MARKED_NUMBER},
   (?:st|ss|[a-z])\.(?= ?[a-z]),
   (?:d|l|de|un|[a-z]{1,2}ll)',
   \d{1,5}(?:°|/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?,
@@ -30,23 +44,43 @@ const KINDS = [
   ['street', exactly(STREET)],
   ['venue', exactly(VENUE)],
   ['hub', exactly(anyOf`${KNOWN_HUB}, t[1-5]`)],
-  ['name', exactly(anyOf`${TOWN}, \d{1,3}°`)],
+  ['name', exactly(anyOf`${TOWN}, ${LEGAL_FORM}, \d{1,3}°`)],
   ['link', exactly(NAME_LINK)],
-  ['number', /^\d{1,5}(?:\/?[a-z]|\/\d{1,3})?$/],
+  ['number', exactly(anyOf`\d{1,5}(?:/?[a-z]|/\d{1,3})?, ${MARKED_NUMBER}`)],
   ['plain', exactly(PLAIN)],
 ] as const;
 const AFTER_STREET = pattern`^${STREET} (?:${NAME_LINK} ?)?$`;
+const AFTER_ARTICLE_LINK = /. (?:della|delle|dei|degli) $/;
 const AFTER_LODGING = /^(?:(?:hotel|resort|villa|ristorante|agriturismo) ){1,2}$/;
 const WRITTEN_AS_NAME = /^\p{Lu}(?:\p{Ll}{3}|\p{Ll}{1,2} \p{Lu})/u;
-/** The ordinal of "Corso Umberto I 24", and the district of Rome. */
-const NAME_IN_CAPITALS = /^(?:I,? (?:\d|d['’e]\b|Maggio)|EUR\b(?! ?\d))/;
+/** The ordinal of "Corso Umberto I 24", the letter of "Molo A", and the district of Rome. */
+const NAME_IN_CAPITALS = /^(?:I,? (?:\d|d['’e]\b|Maggio)|[A-E](?:[,.)](?: |$)|\.?\n|$)|EUR\b(?! ?\d))/;
+/** Ends in a word that is a title or a cue anywhere else: "via don Minzoni", "NH Collection". */
+const PART_OF_NAME = pattern`\b(?:${STREET} (?:don|suor|monsignor)|${COLLECTION_BRAND} collection)$`;
+const A_HUB = exactly(HUB);
 const PREPOSITION = exactly(anyOf`${TO}, ${AT}`);
-const ABOUT_LODGING = exactly(anyOf`${TRIP_WORD}, ${CUES.vehicle}, booking, reservation, lobby`);
+const ABOUT_LODGING = exactly(
+  anyOf`${CUES.collect}, ${CUES.vehicle}, drop(?:-?off)?, address, booking, reservation, lobby`,
+);
+const AFTER_PREPOSITION = /\b(?:from|to|at|da|ad?|per) $/;
+const MAY_OPEN_NAME = exactly(anyOf`${CUES.carry}, ${CUES.arrive}, one, just`);
 
-/** "Via Natale Battaglia" and "Resort Is Morus" are named with words that are plain anywhere else. */
+/** "Via Natale Battaglia", "Resort Is Morus" and "Porta delle Grazie" have words that are plain anywhere else. */
 function opensName(wordsBefore: string, folded: string, written: string): boolean {
   if (!WRITTEN_AS_NAME.test(written) || PREPOSITION.test(folded)) return false;
-  return AFTER_STREET.test(wordsBefore) || (AFTER_LODGING.test(wordsBefore) && !ABOUT_LODGING.test(folded));
+  return (
+    AFTER_STREET.test(wordsBefore) ||
+    AFTER_ARTICLE_LINK.test(wordsBefore) ||
+    (AFTER_LODGING.test(wordsBefore) && !ABOUT_LODGING.test(folded))
+  );
+}
+
+/** "To Vado Ligure": after a preposition in lower case, a verb with a capital letter opens a name. */
+function isVerbInName(text: string, index: number, folded: string): boolean {
+  const isFollowedByName = /^ \p{Lu}/u.test(text.slice(index + folded.length, index + folded.length + 2));
+  return (
+    isFollowedByName && AFTER_PREPOSITION.test(text.slice(Math.max(0, index - 6), index)) && MAY_OPEN_NAME.test(folded)
+  );
 }
 
 /** The words from `from` on, as far as a place's name could reach. */
@@ -55,12 +89,14 @@ export function wordsFrom(text: string, visible: string, from: number): Word[] {
   return matchesOf(WORD, stretch).map(({ text: folded, start, end }) => {
     const written = text.slice(from + start, from + end + 2);
     const isCapitalised = /^\p{Lu}/u.test(written);
-    const listed = KINDS.find(([, words]) => words.test(folded))?.[0];
+    const isPartOfName = PART_OF_NAME.test(stretch.slice(0, end));
+    const listed = isPartOfName ? undefined : KINDS.find(([, words]) => words.test(folded))?.[0];
     const isName =
       !listed ||
       NAME_IN_CAPITALS.test(text.slice(from + start, from + end + 12)) ||
-      (listed === 'street' && stretch.endsWith('hotel ', start)) ||
-      (listed === 'plain' && opensName(stretch.slice(0, start), folded, written));
+      ((listed === 'street' || listed === 'venue') && stretch.endsWith('hotel ', start) && !A_HUB.test(folded)) ||
+      (listed === 'plain' &&
+        (opensName(stretch.slice(0, start), folded, written) || isVerbInName(text, from + start, folded)));
     const kind = isCapitalised && isName ? 'name' : (listed ?? 'unknown');
     return { folded, end: from + end, isCapitalised, kind, rest: stretch.slice(start) };
   });

@@ -1,24 +1,31 @@
 import { fieldAt, type Found } from '../message/passage';
-import { foldInPlace, matchesOf, pattern, wordIn } from '../patterns';
+import { anyOf, exactly, foldInPlace, matchesOf, pattern, type Span, wordIn } from '../patterns';
 import { type Cue, CUES } from '../vocabulary/cues';
-import { TRAVELLER } from '../vocabulary/people';
+import { AIRLINE_NAME, TRAIN } from '../vocabulary/flights';
+import { SHORT_TITLE, TITLE, TRAVELLER } from '../vocabulary/people';
 import {
   ARROW,
   ARTICLE,
   AT,
   DOOR,
   FROM,
+  HOTEL_BRAND,
   HUB,
   LODGING,
+  NAME_LINK,
   PLACE_WORD,
+  PLAIN_WORD,
   PREMISES,
+  SHIP_PREFIX,
   STREET,
   STREET_SUFFIX,
   TO,
   VENUE,
 } from '../vocabulary/places';
-import { TOWN } from '../vocabulary/towns';
+import { COUNTRY, PORTO_TOWN, TOWN } from '../vocabulary/towns';
+import { capitaliseTownNames } from './lower-case-names';
 import { type PlaceName, placeNameAt } from './place-name';
+import { isAmong, wordsFrom } from './place-words';
 import type { Scan } from './scan';
 import { before, cuesBefore } from './surroundings';
 
@@ -31,20 +38,28 @@ export interface PlaceMention extends Found<string>, PlaceName {
 }
 
 const LEADS = ['from', 'to', 'at', 'arrow', 'dash', 'cue'] as const;
-const AT_ITS_DOOR = String.raw`(?:(?:the )?(?:main )?${DOOR}(?: \d\d?,| of| at| di| del| della| dell') ?)?`;
-const ON_THE_WAY = String.raw`${AT_ITS_DOOR}(?:${ARTICLE} ?){0,2}(?:(?:(?:${TOWN}|main|head|front|new) )?(?<premises>${PREMISES})(?: ${ARTICLE})?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
-const LEAD = pattern`(?:\b(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: (?:point|address|location))?(?: is| would be| will be| e| sara| sarebbe)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
+const AT_ITS_DOOR = String.raw`(?:(?:the )?(?:main )?(?:${DOOR}|(?:foot|top|front|bottom)(?= of))(?: \d\d?,| of| at| di| del| della| dell') ?)?`;
+const ON_THE_WAY = String.raw`${AT_ITS_DOOR}(?:${ARTICLE} ?){0,2}(?:(?:(?:${TOWN}|main|head|front|new) )?(?<premises>${PREMISES})(?: ${ARTICLE})?(?: sit[oa]| ubicat[oa]| located| situated)?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
+const LEAD = pattern`(?:(?<![a-z\d])(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: (?:point|address|location))?(?: is| would be| will be| e| sara| sarebbe)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
 const LISTED_START = pattern`^(?:\d|${PLACE_WORD}(?![a-z]))`;
-/** A sentence's first word has a capital letter without being a name. */
-const WORD_BEFORE_ADDRESS = pattern`^(?!(?:${TOWN}|${STREET}|${VENUE}) )[a-z]{2,20}(?:,| in| at)? ${STREET} `;
+/** A sentence's first word, or the passenger: "Presentarsi in Via Po", "collect Ann Lee at Via Po". */
+const WORDS_BEFORE_ADDRESS = pattern`^(?:(?!${PLACE_WORD} )[a-z'-]{2,20} ){1,3}(?:in|at) ${STREET} `;
 const UNLISTED_TOWN = pattern`(?<=\bda )(?!${PREMISES} )[a-z]{4,20} ${STREET} `;
+/** A common noun that heads a name: "dal campo base Monticchiello", "alla cava di Fantiscritti". */
+const UNLISTED_VENUE = new RegExp(
+  String.raw`(?<=(?:\b(?:d?al|d?all[oa]|d?agli|d?ai|presso (?:il|l[oa]))|>) |\b(?:d?all|presso l)['’])[a-z]{4,15}(?: [a-z]{4,15})? (?:${NAME_LINK} ?)?\p{Lu}`,
+  'u',
+);
 /** A person's role, a door of some place, "the plant at" an address, or "porto" as a verb. */
-const NO_PLACE = pattern`^(?:${TRAVELLER}|${DOOR}|${PREMISES} (?:at|in|on|di) ${STREET}|(?=porto )${CUES.carry})\b`;
+const NO_PLACE = pattern`^(?:${TRAVELLER}|${SHORT_TITLE}|${DOOR}|${PREMISES} (?:at|in|on|di) ${STREET}|(?=porto )${CUES.carry})\b`;
 /** "Our Milan office in Via Dante". */
 const DESCRIBES_ADDRESS = pattern`^ ${PREMISES}(?:,| in| at| on)? \(?${STREET} `;
+const AFTER_TITLE = pattern`(?<![a-z'])(?:${TITLE}|${SHIP_PREFIX})\.? (?<earlierNames>(?:(?!${PLAIN_WORD} )[a-z'-]{2,20} ){0,2}(?:dal(?:la)? )?)$`;
+const NO_STOP = exactly(anyOf`${COUNTRY}, ${AIRLINE_NAME}, ${TRAIN}, (?:classe|mercedes) [esv], [a-z], class`);
 const A_HUB = wordIn(HUB);
-const AN_ADDRESS = pattern`^(?:${STREET}|${LODGING}|porto (?:cervo|rotondo|ercole|venere)) |\bhotel\b`;
-const A_STREET_OR_VENUE = wordIn(`(?:${STREET}|${VENUE}|(?<=\\d.{3,50})${STREET_SUFFIX})`);
+const AN_ADDRESS = pattern`^(?:${STREET}|${LODGING}) |^${PORTO_TOWN}|\bhotel\b`;
+const A_STREET_OR_VENUE = wordIn(`(?:${STREET}|${VENUE}|${HOTEL_BRAND}|(?<=\\d.{3,50})${STREET_SUFFIX})`);
+const SPA_TOWN_SUFFIX = / terme$/;
 const MAX_STARTS = 250;
 
 /** An airport, station or port: somewhere that a passenger arrives at a known time. */
@@ -54,13 +69,31 @@ export function isHub(place: string): boolean {
 }
 
 export function isAddress(place: string): boolean {
-  return A_STREET_OR_VENUE.test(foldInPlace(place)) && !isHub(place);
+  return A_STREET_OR_VENUE.test(foldInPlace(place).replace(SPA_TOWN_SUFFIX, '')) && !isHub(place);
+}
+
+/** None of the words before the name has another meaning, and the name is not an address of its own. */
+function isUnlistedVenue({ text, visible }: Scan, { start, end }: Span): boolean {
+  const words = wordsFrom(text, visible, start);
+  const nameIndex = words.findIndex((word) => word.end >= end);
+  return (
+    isAmong(words[nameIndex], 'name') && words.slice(0, nameIndex).every((word) => isAmong(word, 'unknown', 'link'))
+  );
+}
+
+/** A word of "Mr Hans Weber" or "MSC Fantasia". */
+function isInPersonOrShipName(text: string, visible: string, word: Span): boolean {
+  const earlierNames = AFTER_TITLE.exec(before(visible, word))?.groups?.earlierNames;
+  if (earlierNames === undefined || LISTED_START.test(visible.slice(word.start, word.start + 30))) return false;
+  return !/(?:^| )(?:\p{Ll}|DAL)/u.test(text.slice(word.start - earlierNames.length, word.start));
 }
 
 export function placesIn(source: Scan): PlaceMention[] {
-  const { text, visible, folded } = source;
+  const { visible, folded } = source;
+  const text = capitaliseTownNames(source);
   const places: PlaceMention[] = [];
   const unlistedTowns = matchesOf(UNLISTED_TOWN, visible).map(({ start }) => start);
+  const unlistedVenues = matchesOf(UNLISTED_VENUE, text);
   const starts = matchesOf(/[a-z\d]+/, visible).filter(
     ({ start }) =>
       unlistedTowns.includes(start) ||
@@ -68,20 +101,24 @@ export function placesIn(source: Scan): PlaceMention[] {
       LISTED_START.test(visible.slice(start, start + 30)),
   );
   for (const word of starts.slice(0, MAX_STARTS)) {
-    const { start } = word;
+    if (word.start < (places.at(-1)?.end ?? 0) || NO_PLACE.test(visible.slice(word.start, word.start + 30))) continue;
 
-    if (start < (places.at(-1)?.end ?? 0) || NO_PLACE.test(visible.slice(start, start + 30))) continue;
-
-    const leads = LEAD.exec(before(visible, word).slice(-60))?.groups;
+    if (isInPersonOrShipName(text, visible, word)) continue;
+    const head = unlistedVenues.find((venue) => venue.end === word.start + 1 && isUnlistedVenue(source, venue)) ?? word;
+    const { start } = head;
+    const leads = LEAD.exec(before(visible, head).slice(-60))?.groups;
     const lead = LEADS.find((name) => leads?.[name]);
-    if (!lead && WORD_BEFORE_ADDRESS.test(visible.slice(start, start + 50)) && !before(visible, word).trim()) continue;
-    const name = placeNameAt(text, visible, start, lead !== 'to' && lead !== 'at' && lead !== 'arrow');
+    const cues = cuesBefore(folded, word);
+    const mayBePerson = !lead || (lead === 'cue' && cues[0] === 'collect');
+    if (mayBePerson && WORDS_BEFORE_ADDRESS.test(visible.slice(start, start + 80))) continue;
+    const name = placeNameAt(text, visible, word.start, lead !== 'to' && lead !== 'at' && lead !== 'arrow');
     if (!name || fieldAt(source, word)?.label === 'unrelated') continue;
     if (!name.isCertain && DESCRIBES_ADDRESS.test(visible.slice(name.end, name.end + 40))) continue;
+    if (NO_STOP.test(visible.slice(start, name.end))) continue;
     // "On Ryanair", "on Thanksgiving".
     if (!name.isCertain && visible.endsWith(' on ', start)) continue;
     const isVague = Boolean(leads?.premises) && !name.isCertain && /\b(?:in|a|di) $/.test(before(visible, word));
-    places.push({ ...name, isVague, start, value: text.slice(start, name.end), lead, cues: cuesBefore(folded, word) });
+    places.push({ ...name, isVague, start, value: source.text.slice(start, name.end), lead, cues });
   }
   return places;
 }

@@ -1,4 +1,4 @@
-import type { Passage } from '../message/passage';
+import { fieldAt, type Passage } from '../message/passage';
 import { matchesOf, pattern, type Span, wordIn } from '../patterns';
 import { RETURN, SECOND_LEG } from '../vocabulary/cues';
 import { PLACE_WORD } from '../vocabulary/places';
@@ -8,7 +8,7 @@ import { after, before, cuesBefore, cuesIn, isWithin, paragraphAround, sentenceA
 const RETURN_WORD = wordIn(RETURN);
 const OPENER = pattern`\b${RETURN}(?![a-z])|(?<=\n[^a-z\n]{0,4})(?<secondLeg>${SECOND_LEG})(?=[^a-z\n]{0,4}(?:\n|\d|[a-z]{3,9} \d))`;
 const STARTS_LINE = /\n(?:[-•]|\d[.)])? ?$/;
-const CLAUSE_END = /,| e | and | con | with | poi | then /;
+const CLAUSE_END = /,| - | e | and | con | with | poi | then /;
 /** Also said of a single trip that ends at home. */
 const TAKES_HOME = /^(?:riport|riaccompagn|(?:us|me|them) home|back|torn|rientrare)/;
 const A_PLACE = wordIn(PLACE_WORD);
@@ -48,11 +48,15 @@ function onlyAnnounces(folded: string, opener: Span): boolean {
 
 /** The opener's sentence, or only its clause when the sentence also tells of the first leg. */
 function startOfReturn(folded: string, opener: Span, { dates, times }: Moments): number {
-  const { start } = sentenceAround(folded, opener);
+  const { start, end } = sentenceAround(folded, opener);
   const clauseStart = opener.start - (before(folded, opener).split(CLAUSE_END).at(-1)?.length ?? 0);
   const tellsFirstLeg =
     [dates[0], times[0]].some((first) => first && first.end > start && first.start <= opener.start) ||
-    cuesIn(folded.slice(start, clauseStart)).includes('carry');
+    cuesIn(folded.slice(start, clauseStart)).includes('carry') ||
+    [
+      { start, end: clauseStart },
+      { start: opener.end, end },
+    ].every((part) => times.some((time) => isWithin(part, time) && cuesBefore(folded, time)[0] !== 'event'));
   if (!tellsFirstLeg) return start;
   return [...dates, ...times].some((moment) => moment.end <= clauseStart) ? clauseStart : opener.start;
 }
@@ -91,6 +95,13 @@ function listed({ folded }: Passage, { dates, times }: Moments): Span[] {
   return second ? [{ start: second.start, end: paragraphEnd(folded, entries.at(-1)?.end ?? 0) }] : [];
 }
 
+/** A table's second row, in which the label of the first date comes again. */
+function findRepeatedFields(passage: Passage, { dates }: Moments): Span[] {
+  const [first, ...later] = dates.flatMap((date) => fieldAt(passage, date) ?? []);
+  const repeated = later.find((field) => field !== first && field.labelText === first?.labelText);
+  return repeated ? [{ start: repeated.start, end: paragraphEnd(passage.folded, repeated.end) }] : [];
+}
+
 /** A sentence about a later day, once the first trip has its day, its time and a place. */
 function toldLater({ folded }: Passage, { dates, times }: Moments): Span[] {
   const firstTime = times.find((time) => {
@@ -111,6 +122,6 @@ export function returnStretches(passage: Passage, moments: Moments): Span[] {
   const labelled = passage.fields.filter((field) => RETURN_WORD.test(field.labelText) && field.start < field.end);
   return [
     ...labelled.slice(0, MAX_OPENERS),
-    ...[announced, listed, toldLater].flatMap((find) => find(passage, moments)),
+    ...[announced, listed, findRepeatedFields, toldLater].flatMap((find) => find(passage, moments)),
   ];
 }

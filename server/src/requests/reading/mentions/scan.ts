@@ -5,7 +5,7 @@ import { anyOf, hide, matchesOf, pattern, type Span, wordIn } from '../patterns'
 import { MONTH } from '../vocabulary/calendar';
 import { CUES, TICKET } from '../vocabulary/cues';
 import { NUMBER_WORD } from '../vocabulary/numbers';
-import { STREET } from '../vocabulary/places';
+import { LODGING, STREET } from '../vocabulary/places';
 import { withoutAsides } from './asides';
 import { type DateMention, datesIn } from './dates';
 import { flightsIn } from './flights';
@@ -29,7 +29,9 @@ export interface Scan extends Passage {
 
 const A_TICKET = wordIn(TICKET);
 const TIMETABLE = /\b(?:partenza|departure): [a-z][^\n]{2,40}\d\d\n(?:arrivo|arrival): [a-z][^\n]{2,40}\d\d\b/;
-const ABOUT_A_CAR = wordIn(anyOf`${CUES.vehicle}, ${CUES.collect}, ${CUES.carry}`);
+const ABOUT_A_CAR = wordIn(
+  anyOf`${CUES.vehicle}, ${CUES.collect}, ${CUES.carry}, (?:from|to|da|a): (?:${STREET}|${LODGING})`,
+);
 const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
 const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
 

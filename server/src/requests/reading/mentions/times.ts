@@ -3,7 +3,7 @@ import { anyOf, type Match, matchesOf, matchesOfAny, MAX_MENTIONS, pattern, word
 import { BEFORE_HOUR, LATE_DAY, MIDNIGHT, MINUTE_WORDS, MORNING, NIGHT, NOON } from '../vocabulary/calendar';
 import { NUMBER_WORD, numberFrom } from '../vocabulary/numbers';
 import { ADULTS, EQUIPMENT, PEOPLE } from '../vocabulary/people';
-import { AIRPORT, STREET_SUFFIX } from '../vocabulary/places';
+import { AIRPORT, STREET, STREET_SUFFIX } from '../vocabulary/places';
 import { after, before } from './surroundings';
 
 export interface TimeMention extends Found<string> {
@@ -18,7 +18,10 @@ const MINUTE = String.raw`(?<minute>[0-5]\d)`;
 const MERIDIEM = String.raw`(?<meridiem>[ap])(?:\.m\.?|m\b)`;
 const MINUTES = String.raw`(?:${Object.keys(MINUTE_WORDS).join('|')}|[0-5]?\d)\b`;
 const ENGLISH_MINUTES = anyOf`half, quarter, five, ten, fifteen, twenty[ -]five, twenty, thirty, forty[ -]five, forty, fifty`;
-const NOT_A_COUNT = String.raw`(?! ?(?:%|€|euro?\b|km\b|terre\b|(?:${PEOPLE}|${ADULTS}|${EQUIPMENT})\b(?! ?:| \d)|[a-z]{3,15} ${STREET_SUFFIX}\b))`;
+const NOT_AN_AMOUNT = String.raw`(?! ?(?:%|€|euro?\b|km\b))`;
+/** "At 14 Via Roma", where the street has no other number. */
+const NOT_A_HOUSE_NUMBER = String.raw`(?!(?<=\bat \d\d?),? ${STREET} (?![a-z' ]{2,30},? \d))`;
+const NOT_A_COUNT = String.raw`${NOT_AN_AMOUNT}${NOT_A_HOUSE_NUMBER}(?! ?(?:terre\b|(?:${PEOPLE}|${ADULTS}|${EQUIPMENT})\b(?! ?:| \d)|[a-z]{3,15} ${STREET_SUFFIX}\b))`;
 const SPOKEN_MINUTES = `(?: e (?<plus>${MINUTES})${NOT_A_COUNT}| meno (?<minus>${MINUTES}))?`;
 const ALONE = String.raw`(?<![\d€$£+]|[a-gi-su-z]|\d[.,:/]|(?:€|eur|euro|chf|£|\$) )`;
 const INTRODUCED = String.raw`(?<=(?:\b${BEFORE_HOUR}|@|\b(?:time|ora|orario):)[.:]? ?)`;
@@ -32,12 +35,12 @@ const FORMS = Object.values({
   'ten past six': pattern`\b(?:(?<plus>${ENGLISH_MINUTES}|[12]?[05]) (?:past|after)|(?<past>half)|(?<!from )(?<minus>${ENGLISH_MINUTES}) to) (?<hour>1?\d|${NUMBER_WORD})(?: ?${MERIDIEM}|\b${NOT_A_COUNT})`,
   'at six thirty': pattern`${INTRODUCED}(?<hour>${NUMBER_WORD})[ -](?<plus>${ENGLISH_MINUTES})(?: ?${MERIDIEM}|\b${NOT_A_COUNT})`,
   '6.30pm': pattern`${ALONE}${HOUR}(?:[:.]?${MINUTE}(?::00)?)? ?${MERIDIEM}`,
-  '18:30': pattern`${ALONE}${HOUR}[:.he;']${MINUTE}(?::\d\d)?(?!\d|[./]\d)${NOT_A_COUNT}`,
+  '18:30': pattern`${ALONE}${HOUR}[:.he;']${MINUTE}(?::\d\d)?(?!\d|[./]\d)${NOT_AN_AMOUNT}`,
   'mezzanotte e un quarto': pattern`\b(?:(?<past>half|quarter) past )?(?:(?<noon>${NOON})|${MIDNIGHT})\b${SPOKEN_MINUTES}`,
   'ore 14,30': pattern`${INTRODUCED}${HOUR}[, ]${MINUTE}\b${NOT_A_COUNT}`,
-  'ETA 1435': pattern`(?:${INTRODUCED}|(?<=(?:§,?|\b(?:eta|arr|dep|pu|p/u|pick ?up|lands|landing|arriving|arrives|time|airport|apt|${AIRPORT})):? )|\b(?=\d{4} ?(?:hrs?|h|lt)\b))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
-  'alle sei e mezza': pattern`(?:${INTRODUCED}|(?<=\ball')(?=una)|(?<=[,?] )(?=[a-z]{3,7} e (?:mezz[ao]|un quarto)\b)|(?<=§ )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
-  "six o'clock": pattern`\b(?<hour>[0-2]?\d|${NUMBER_WORD})(?=h\b(?<=\b${BEFORE_HOUR} \d\d?h)| o'?clock| (?:in the|di|del) (?:${MORNING}|${LATE_DAY}))`,
+  'ETA 1435': pattern`(?:${INTRODUCED}|(?<=(?:§,?|\b(?:(?:eta|arr)(?: [a-z]{3,12})?|dep|pu|p/u|pick[- ]?up(?: is)?|lands|landing|arriving|arrives|time|airport|apt|${AIRPORT})):? )|\b(?=\d{4} ?(?:hrs?|h|lt|hours|local)\b)|(?<=^|\n|[a-z],? )(?=0\d\d[05](?:[,.]? [a-z]|[,.]?\n)))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
+  'alle sei e mezza': pattern`(?:${INTRODUCED}|(?<=\b(?:all|(?:verso|per) l)')(?=una)|(?:(?<=[,?] )|(?<= )(?=\d))(?=[a-z\d]{1,7} e (?:mezz[ao]|un quarto)\b)|(?<=§ )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
+  "six o'clock": pattern`\b(?<hour>[0-2]?\d|${NUMBER_WORD})(?=h\b(?<=\b${BEFORE_HOUR} \d\d?h)|-?ish\b| o'?clock| (?:in the|di|del) (?:${MORNING}|${LATE_DAY}))`,
 });
 
 const DAY_PART = wordIn(

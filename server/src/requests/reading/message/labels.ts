@@ -1,8 +1,9 @@
 import { wordIn, wordsOf } from '../patterns';
 import { type Label, LABEL_FILLER, LABELS } from '../vocabulary/labels';
 
-const MAX_LENGTH = 45;
-const FORM_QUESTION = /^(?:where|what|how many|(?:da )?dove|quando|(?:in )?quanti|a che) .{1,40}\?$/i;
+const MAX_LENGTH = 55;
+const FORM_QUESTION =
+  /^(?:\d\d?[.)] |and |e )?(?:where|what|when|which|who|how many|(?:da |per )?dove|quando|(?:in )?quant[ie]|(?:a |in |per )?che|qual|come ti)\b.{1,50}\?$/i;
 const MEANINGS = Object.entries(LABELS).map(([label, words]) => ({ label: label as Label, words: wordIn(words) }));
 const LABEL_WORDS = new RegExp(wordIn(`(?:${[...Object.values(LABELS), LABEL_FILLER].join('|')})`), 'g');
 

@@ -12,6 +12,10 @@ export type Row = Piece[];
 /** Mail programs wrap prose at about 72 characters. */
 const WRAPPED = { from: 66, to: 82 };
 const TIMETABLE_ENTRY = pattern`^(?:[a-z.]{1,10} )?\d\d?(?:[:./]\d| ?${MONTH}\b)`;
+/** "4 May - 10:00 - Hotel Eden to Siena" is a whole entry, and not wrapped prose. */
+const SEPARATED_ENTRY = / [-/] .{1,60} [-/] /;
+/** A bullet, a number or a label. */
+const OPENS_ITEM = /^ {0,2}(?:[-–•■]|\d[.)] |\p{Lu}[^:\d]{0,24}:|\p{Ll}{1,15}:)/u;
 const OPENS_SENTENCE =
   /^(?:Return|Back|Outbound|Pick[- ]?up|Drop|We|Please|Thanks?|Andata|Ritorno|Rientro|Partenza|Ritiro|Arrivo|Siamo|Grazie)\b/;
 const LEFT_HANGING = pattern`(?:,| (?:${FROM}|${TO}|${AT}|${NAME_LINK}|the))$`;
@@ -19,8 +23,9 @@ const PAIRED: (Label | undefined)[] = ['dropoff', 'when', 'phone', 'flight'];
 const MAX_COLUMNS = 20;
 const MAX_HEADING = 45;
 const MAX_ROWS = 400;
+const MIN_FORM_ROWS = 3;
 const NEXT_LABEL = /(?:(?<=\d)|[.,;]| [-–/]) (?=(?<label>\p{L}[\p{L} -]{0,24}): )/u;
-const CHAT_STAMP = /^\[?[\d/.:, ]{12,22}(?:[AP]M)?(?:\]| -) [^:]{1,40}: /;
+const CHAT_STAMP = /^(?:\[[\d/.:, ]{4,22}(?:[AP]M)?\]|[\d/.:, ]{12,22}(?:[AP]M)? -) [^:]{1,40}: /;
 
 function partOf({ text, start }: Piece, from: number, to?: number): Piece {
   return { text: text.slice(from, to), start: start + from };
@@ -32,7 +37,7 @@ function dividersOf({ text, folded }: Line): Span[] {
   return preferred(
     matchesOf(/[\t|]/, text),
     matchesOf(/ {3,80}|\.{4,80}/, text),
-    matchesOf(/ [-–=] /, text.slice(0, 40))
+    matchesOf(/ (?:[-–—=»›•·→]|[-=]?>) |(?<=\p{L}{2}) {2}/u, text.slice(0, 40))
       .filter((dash) => bareLabel(text.slice(0, dash.start)))
       .slice(0, 1),
     isLabelled ? matchesOf(NEXT_LABEL, text).filter(({ groups }) => bareLabel(groups.label ?? '')) : [],
@@ -71,12 +76,26 @@ function fieldsAcross(cells: Piece[]): Row[] | undefined {
   return rows;
 }
 
+/** The two cells of a row whose first cell has the shape of a label, whatever its words. */
+function findUnlistedField(cells: Piece[]): Row[] | undefined {
+  const [label, value, extra] = cells.filter((cell) => cell.text.trim());
+  return label && value && !extra && /^\D{2,45}$/.test(label.text) ? [field(label, value)] : undefined;
+}
+
 function continues(previous: Line | undefined, line: Line): boolean {
-  if (!previous?.folded || /^(?:[-•■]|\d[.)] |[^:\d]{1,25}:)/.test(line.folded) || previous.text.includes('\t'))
+  if (
+    !previous?.folded ||
+    OPENS_ITEM.test(line.text) ||
+    (labelBeforeColon(line.folded) && labelBeforeColon(previous.folded)) ||
+    previous.text.includes('\t')
+  )
     return false;
-  if (labelBeforeColon(previous.folded) && !/^\p{Ll}/u.test(line.text)) return false;
+  const previousLabel = labelBeforeColon(previous.folded);
+  if (previousLabel && previousLabel !== 'note' && !/^\p{Ll}/u.test(line.text)) return false;
   if (TIMETABLE_ENTRY.test(previous.folded) && TIMETABLE_ENTRY.test(line.folded)) return false;
-  if (OPENS_SENTENCE.test(line.text)) return false;
+  if (SEPARATED_ENTRY.test(previous.folded) && /^\p{Lu}/u.test(line.text) && !LEFT_HANGING.test(previous.folded))
+    return false;
+  if (OPENS_SENTENCE.test(line.text) || CHAT_STAMP.test(line.text)) return false;
   const isMidSentence =
     (/\p{L}$/u.test(previous.text) && /^[\p{Ll}\d]/u.test(line.text)) || LEFT_HANGING.test(previous.folded);
   const nextWord = line.folded.split(' ', 1).join('');
@@ -94,6 +113,7 @@ export function rowsOf(allLines: Line[]): Row[] {
   const lines = allLines
     .filter((line) => !/^[-=_+|: ]{3,200}$/.test(line.folded))
     .filter((line, index, kept) => line.folded || kept[index - 1]?.folded);
+  const isForm = lines.filter((line) => fieldsAcross(cellsOf(line))).length >= MIN_FORM_ROWS;
   const rows: Row[] = [];
   let columns: Piece[] = [];
   let skipUntil = 0;
@@ -103,7 +123,7 @@ export function rowsOf(allLines: Line[]): Row[] {
     const cells = cellsOf(line);
     const valueIndex = lines[index + 1]?.folded ? index + 1 : index + 2;
     const value = lines[valueIndex];
-    const across = fieldsAcross(cells);
+    const across = fieldsAcross(cells) ?? (isForm && columns.length === 0 ? findUnlistedField(cells) : undefined);
     if (line.folded && (cells.length < 2 || (columns.length <= 3 && across))) columns = [];
 
     if (!line.folded) rows.push([]);

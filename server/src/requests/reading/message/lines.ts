@@ -13,6 +13,8 @@ export interface Line extends Piece {
 
 const MAX_CHARACTERS = 12_000;
 const MAX_LINES = 600;
+/** Quote marks, indentation and emoji used as bullets. */
+const MARGIN = /^(?:[>\s]|\p{Extended_Pictographic}\ufe0f?){0,200}/u;
 
 /** The lines that the reader looks at, without their quote marks. */
 export function linesOf(text: string, offset: number): Line[] {
@@ -21,7 +23,7 @@ export function linesOf(text: string, offset: number): Line[] {
     .slice(0, MAX_CHARACTERS)
     .split('\n', MAX_LINES)
     .map((whole) => {
-      const margin = /^[>\s]*/.exec(whole)?.[0] ?? '';
+      const margin = MARGIN.exec(whole)?.[0] ?? '';
       const start = next + margin.length;
       const content = whole.slice(margin.length).replaceAll('*', ' ').trimEnd();
       next += whole.length + 1;

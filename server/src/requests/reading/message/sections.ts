@@ -95,8 +95,11 @@ function attributionOpening(lines: Line[]): Opening | undefined {
 export function splitSections(
   whole: Section,
   { isForward, isReply }: Record<'isForward' | 'isReply', boolean>,
+  company: Author,
 ): Section[] {
   const latest: Section = { ...whole, lines: [] };
+  // Quoted lines with no attribution are taken for the company's, since it is the one being answered.
+  const unattributed: Section = { ...whole, origin: 'quoted', author: company, lines: [] };
   const sections = [latest];
   let current = latest;
   let skipUntil = 0;
@@ -116,7 +119,8 @@ export function splitSections(
       current.origin === 'quoted' && current.lines[0]?.isQuoted && !line.isQuoted && line.folded;
     if (answersBelowQuote && !isForward) current = latest;
     const isStrayQuote = current === latest && line.isQuoted && !isForward;
-    if (!isStrayQuote && (line.folded || current.lines.length > 0)) current.lines.push(line);
+    if (isStrayQuote) unattributed.lines.push(line);
+    else if (line.folded || current.lines.length > 0) current.lines.push(line);
   }
-  return sections;
+  return unattributed.lines.length > 0 && company.email ? [...sections, unattributed] : sections;
 }

@@ -11,6 +11,7 @@ const POSTSCRIPT = /^(?:p\.? ?s|n\.?b)\b/;
 const ASKING = wordIn(ASKS);
 const TRIP_LABELS = ['pickup', 'dropoff', 'flight', 'when', 'traveller', 'name', 'firstName', 'adults'];
 const LINES_AHEAD = 24;
+const MAX_GREETING_LENGTH = 45;
 
 /** "Thanks!" may also open a message, or stand above its details. */
 function goesOn(rest: Line[]): boolean {
@@ -42,7 +43,7 @@ export function splitSignature(lines: Line[], author: string | null): { body: Li
   const name = wordsOf(author ?? '');
   const last = lines.findIndex(
     (line, index) =>
-      index > 0 &&
+      (index > 0 || (line.folded.length > MAX_GREETING_LENGTH && CLOSING.test(line.folded))) &&
       (ALWAYS_ENDS.test(line.folded) ||
         CLOSING.test(line.folded) ||
         signs(line, lines.slice(Math.max(0, index - 2), index), name)) &&

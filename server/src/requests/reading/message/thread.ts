@@ -64,7 +64,8 @@ export function threadOf(message: Message, context: ReadingContext): Thread {
     lines: linesOf(message.body, heading.length),
   };
   const isForward = FORWARD.test(foldInPlace(subjectLine));
-  const sections = splitSections(whole, { isForward, isReply }).slice(0, MAX_SECTIONS);
+  const company = { name: null, email: context.ownAddresses[0] ?? null };
+  const sections = splitSections(whole, { isForward, isReply }, company).slice(0, MAX_SECTIONS);
   const all = sections.map((section) => partOf(section, context));
 
   const isCustomers = (part: Part): boolean => !isOwn(part.author, context.ownAddresses);

@@ -41,9 +41,10 @@ export const PAST = anyOf`last, scors[oa], passat[oa], buona?, happy, nice, good
 export const MORNING = anyOf`morning, mattina, mattino, domattina, stamattina, stamani, alba`;
 export const LATE_DAY = anyOf`afternoon, evening, tonight, dinner, pomeriggio, sera, serata, stasera, cena`;
 export const NIGHT = anyOf`night, notte, stanotte`;
+export const NIGHT_OUT = anyOf`${NIGHT}, tonight, evening, late, early, party(?! of), wedding, (?:night)?club, disco(?:teca)?, concerto?, sera(?:ta)?, stasera, festa, matrimonio, notturn[oa], presto, tardi, sunrise, alba`;
 export const NOON = anyOf`(?:12 )?noon, midday, mezzogiorno`;
 export const MIDNIGHT = anyOf`(?:12 )?midnight, mezzanotte`;
-export const BEFORE_HOUR = anyOf`alle ore, dalle ore, ore, alle, dalle, delle, (?:per|verso|entro|tra|fra) le, h, at, around, about, between, say, (?:diciamo|facciamo|direi) le, intorno le, kl, tipo`;
+export const BEFORE_HOUR = anyOf`alle ore, dalle ore, ore, alle, dalle, delle, (?:per|verso|entro|tra|fra) le, h, at, around, about, between, say, (?:diciamo|facciamo|direi) le, intorno le, kl, tipo, sulle`;
 
 export const MINUTE_WORDS: Record<string, number> = {
   'un quarto': 15,
@@ -75,15 +76,18 @@ export const MINUTE_WORDS: Record<string, number> = {
 
 /** Directly before a date or time that is not the trip's. */
 export const DEADLINE = anyOf`
-  (?<!ready |road |ship |outside |reaches )by, until, till, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
+  (?<!ready |road |ship |outside |reaches |leave |away |off |depart )by, until, till, through, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
   (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess|creat)[oa](?: il)?,
-  (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:(?<!lobby |crew )call|spoke|earlier|confirm|reply|know), (?:fattura|ordine|ordine di servizio|determina|delibera|contratto|offerta|preventivo|prot\.?|ricevuta|lettera|circolare) (?:(?:n|nr|num)[.°]? ?)?(?:[a-z]{0,4}[\d/-]{1,12} )?del, (?:e-?mail|message|letter|quote|quotation|invoice|call) of, last (?:year|time|month),?(?: on)?, (?:anno|mese) scorso,?, scorso (?:anno|mese),?, (?:ultima|altra|scorsa) volta,?`;
+  (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:(?<!lobby |crew )call|spoke|earlier|confirm|reply|know), (?:fattura|ordine|ordine di servizio|determina|delibera|contratto|offerta|preventivo|prot\.?|ricevuta|lettera|circolare) (?:(?:n|nr|num)[.°]? ?)?(?:[a-z]{0,4}[\d/-]{1,12} )?del, (?:e-?mail|message|letter|quote|quotation|invoice|call) of, last (?:year|time|month),?(?: on)?, (?:anno|mese) scorso,?, scorso (?:anno|mese),?, (?:ultima|altra|scorsa) volta,?,
+  instead of(?: at| on)?, rather than(?: at| on)?, invece (?:che|di|del|delle), anziche, (?:and )?not(?: at| on)?, e non`;
 export const UNSETTLED = anyOf`
   tbc, tbd, tba, to be (?:confirmed|advised|decided), da (?:definire|confermare|stabilire|comunicare), week of, settimana del, sometime, probably, maybe, perhaps, forse, probabilmente,
   not sure, (?:don't|do not) know, non (?:lo )?(?:so|sappiamo)`;
 export const OPEN_DAY = anyOf`
   non (?:[a-z]{2,8} ){1,2}ancora (?:[a-z]{4,10} )?(?:il giorno|la data|quale giorno|che giorno), (?:giorno|data) (?:e )?(?:ancora )?da (?:fissare|definire|decidere|stabilire),
   (?:haven't|have not|hasn't|not yet|don't|do not) (?:yet )?(?:decided|chosen|fixed|picked|settled|know) (?:on |yet )?(?:the|which|a|what) (?:exact )?(?:day|date)(?! (?:of|for) (?:the |our )?return)`;
-export const OPEN_TIME = anyOf`what time(?! ?:), (?:suggest|advise|recommend|propose) (?:a|the)(?: [a-z-]{3,8})? time, (?:che|quale) or(?:a|ario)(?! ?:), (?:ditemi|diteci|decidete|fate) voi`;
+export const OPEN_TIME = anyOf`what time(?! ?:), (?:suggest|advise|recommend|propose) (?:a|the)(?: [a-z-]{3,8})? time, (?:che|quale) or(?:a|ario)(?! ?:), (?:ditemi|diteci|decidete|fate) voi, when (?:must|should|do) (?:we|i), (?:regolatevi|calcolate|valutate|vedete|stabilite|scegliete) voi, consigliate(?:mi|ci)?, you tell (?:me|us), up to you, leave (?:it|that|the [a-z -]{4,15}) to you`;
 export const LAST_TIME = anyOf`last (?:time|year|month|week), l'(?:ultima|altra) volta, la (?:scorsa volta|volta scorsa), l'anno scorso`;
 export const THIS_TIME = anyOf`this (?:time|year), now, but, so, again, need, like, stavolta, questa volta, quest'anno, ora, ma, quindi, di nuovo, serve, vorre(?:i|mmo)`;
+export const WILL_TELL = anyOf`(?:will|ll) (?:tell|confirm|send|know|let you know|advise|call|pay), (?:faro|faremo|faccio|fara) sapere, (?:comunicher|confermer|sapr|dir|mander|chiamer|pagher)(?:o|a|emo)`;
+export const SECOND_THOUGHT = anyOf`or, otherwise, alternatively, actually, sorry, make (?:it|that), o, oppure, altrimenti, anzi, in alternativa, scusa(?:te)?, meglio`;

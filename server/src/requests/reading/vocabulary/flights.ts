@@ -6,8 +6,9 @@ export const AIRLINE_CODE = anyOf`
   me, ms, mu, nh, no, os, ou, oz, pc, qf, qr, rj, rk, ro, sk, sn, sq, sv, tg, tk, to, tp, ts, tu, u2, ua, ux, v7, vs, vy, w4, w6, wk, ws, wy, xz, ezy, eju, ezs, ryr, wzz`;
 
 export const NOT_AN_AIRLINE = anyOf`at, to, on, in, is, of, by, or, us, me, no, nr, am, pm, be, my, we, il, la, lo, le, al, da, di, de, ha, un, km, t\d, h\d, \dh, x\d, \dx, n\d`;
-export const FLYING = anyOf`flights?, flt, fly, flying, land(?:s|ing)?, airport, arr, vol[oi], atterr[a-z]{1,6}, aeroporto, apt`;
-export const TRAIN = anyOf`train, treno, freccia[a-z]{0,7}, italo, eurocity, intercity`;
+export const FLYING = anyOf`flights?, flt, fly, flying, land(?:s|ing)?, airport, arr, vol[oi], atterr[a-z]{1,6}, aeroporto, apt, jet`;
+export const CONNECTS_TO = anyOf`then, connect(?:s|ing)? (?:to|with|onto), poi, coincidenza (?:con|per), prosegu[a-z]{1,5}`;
+export const TRAIN = anyOf`train, treno, freccia[a-z]{0,7}, italo, eurocity, intercity, nightjet, railjet, trenitalia, tgv`;
 
 /** For "Delta 182". An airline that flies under several codes is left out. */
 export const AIRLINE_BY_NAME: Record<string, string> = {
@@ -29,3 +30,5 @@ export const AIRLINE_BY_NAME: Record<string, string> = {
   united: 'ua',
   vueling: 'vy',
 };
+
+export const AIRLINE_NAME = anyOf`${Object.keys(AIRLINE_BY_NAME).join('|')}, air [a-z]{4,10}, [a-z]{3,12} (?:airways|airlines|air), easyjet, volotea, eurowings, transavia, jet2, etihad, aeroitalia, neos, tap, sas, el al`;

@@ -1,31 +1,40 @@
 import { anyOf } from '../patterns';
 import { VEHICLE } from './cues';
+import { TRAIN } from './flights';
 import { GIVEN_NAME } from './given-names';
 import { TOWN } from './towns';
 
 export const STREET = anyOf`
   via, viale, v\.le, corso, c\.so, piazza, p\.z?za, piazzale, p\.le, piazzetta, largo, vicolo, vico, strada, ripa, riva, alzaia, lungo(?:mare|tevere|lago|dora), lungarno,
-  borgo, contrada, localita, loc\., salita, calata, calle, fondamenta, galleria, bastioni, foro, circonvallazione, riviera, rue, campo san(?:t[ao])?, campiello, rampa, rampe, traversa, passeggiata, spianata, discesa, stradone, stradella, contra'?, lungadige, lungolario, lungopo, lungofiume, frazione, fraz\., c\.da, p\.tta, l\.go, str\., rotonda, sestiere, salizada, lungo (?:lario|lago|mare|po|tevere|adige|dora)`;
+  borgo, contrada, localita, loc\., salita, calata, calle, fondamenta, galleria, bastioni, foro, circonvallazione, riviera, rue, campo san(?:t[ao])?, campiello, rampa, rampe, traversa, passeggiata, spianata, discesa, stradone, stradella, contra'?, lungadige, lungolario, lungopo, lungofiume, frazione, fraz\., c\.da, p\.tta, l\.go, str\., rotonda, sestiere, salizada, s\.?[sp]\.?(?= ?\d|$), lungo (?:lario|lago|mare|po|tevere|adige|dora),
+  stradale`;
 
 export const STREET_SUFFIX = anyOf`street, st, road, rd, avenue, ave, square, lane, place, gardens, crescent`;
 
-const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, autostazione, staz\., port, porto, molo, pier, aviation`;
+const HUB_WORD = anyOf`airport, aeroporto, aereoporto, apt, terminal, station, stazione, autostazione, staz\., port, porto, molo, pier, aviation, fs, ffss, varco, (?:ferry|cruise) dock, quay, jetty, wharf, (?:haupt)?bahnhof, flughafen, aeroport, aeropuerto, areoporto`;
 
 /** No station or airport, even when named for one. */
-export const LODGING = anyOf`hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, locanda, masseria, podere, fattoria, casale, tenuta, villa, dimora, residenza`;
+export const LODGING = anyOf`hotel, htl, albergo, resort, residence, relais, b&b, agriturismo, locanda, masseria, podere, fattoria, casale, tenuta, villa, dimora, residenza, palace, inn, suites, lodge, hostel, guest ?house, motel, maison, chateau`;
+
+export const HOTEL_BRAND = anyOf`
+  hilton, sheraton, marriott, westin, hyatt, nh, novotel, ibis, mercure, sofitel, radisson, melia, belmond, best western, four seasons, mandarin oriental, st\.? regis, crowne plaza, doubletree, starhotels?, unahotels?, excelsior, kempinski`;
 
 /** Stands before or after a name, and names no place alone. */
 export const VENUE = anyOf`
-  ${HUB_WORD}, ${LODGING}, camping, campeggio, villaggio, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, cantina, fortezza, palazzo, castello, ristorante, restaurant, trattoria,
-  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro, centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery, factory, plant, stadium, museum, university, clinic, castle, mall, palazzetto, palasport, cattedrale, santuario, cascina, trullo, baglio, chalet, rifugio, ostello, pensione, auditorium, autodromo, ippodromo, terme, scavi, municipio, politecnico, liceo, convento, cimitero, poliambulatorio, rsa, discoteca, pizzeria, circolo, imbarcadero, musei, prefettura, questura, ambasciata, consolato, ministero, collegio, conservatorio, accademia, caserma, scuola(?: media| elementare| primaria)?`;
+  casa (?:per ferie|vacanze|di (?:cura|riposo)), (?:golf|yacht|beach|country|tennis) (?:club|course), car park, town hall,   ${HUB_WORD}, ${LODGING}, camping, campeggio, villaggio, osteria, grand hotel, basilica, duomo, arena, marina, abbazia, istituto, cantina, fortezza, palazzo, castello, ristorante, restaurant, trattoria,
+  ospedale, hospital, clinica, policlinico, teatro, stadio, museo, fiera, outlet, tribunale, universita, chiesa, campus, centro(?! storico), centre, center, cruise, crociere, railway, ferroviaria, marittima, central, winery, factory, plant, stadium, museum, university, clinic, castle, mall, palazzetto, palasport, cattedrale, santuario, cascina, trullo, baglio, chalet, rifugio, ostello, pensione, auditorium, autodromo, ippodromo, terme, scavi, municipio, politecnico, liceo, convento, cimitero, poliambulatorio, rsa, discoteca, pizzeria, circolo, imbarcadero, musei, prefettura, questura, ambasciata, consolato, ministero, collegio, conservatorio, accademia, caserma, scuola(?: media| elementare| primaria)?,
+  parrocchia, oratorio, monastero, seminario, parcheggio, casello, parco, lido, spiaggia, cantiere, cantine, frantoio, caseificio, azienda agricola, enoteca, palestra, piscina, campo sportivo, studi, dipartimento, facolta, biblioteca, eliporto, interporto, darsena, funivia,
+  church, cathedral, abbey, monastery, cemetery, theatre, theater, circuit, ruins, vineyard, estate, shipyard, refinery, heliport, harbou?r, fairgrounds?, studios, fiere,
+  badia, certosa, pieve, eremo, rocca, quarry, reggia, giardini, traghetti, old town, centro storico`;
 
-export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus, factory, plant, stadium, museum, clinic, castle, mall`;
+export const TRAILING_VENUE = anyOf`airport, terminal, station, port, pier, resort, restaurant, hospital, outlet, centre, center, cruise, railway, central, winery, campus, factory, plant, stadium, museum, clinic, castle, mall, [a-z]{4,7} (?:club|course), car park, town hall, church, cathedral, abbey, monastery, cemetery, theatre, theater, circuit, ruins, vineyard, estate, shipyard, refinery, heliport, harbou?r, fairgrounds?, studios, fs, ffss, palace, inn, suites, lodge, hostel, guest ?house, quarry, [a-z]{5,6} dock, quay, jetty, wharf, (?:haupt)?bahnhof, aeroport, old town, centro storico`;
 
 export const AIRPORT = anyOf`
   malpensa, linate, orio al serio, orio, fiumicino, ciampino, capodichino, caselle, peretola, tessera, marco polo, fontanarossa, punta raisi, birgi, fertilia, elmas, palese, catullo,
-  heathrow, gatwick, stansted, luton, mxp, lin, bgy, fco, cia, nap, trn, flr, psa, vce, tsf, vrn, blq, goa, cta, pmo, cag, olb, aho, bri, bds, suf, trs, lhr, lgw`;
+  heathrow, gatwick, stansted, luton, mxp, lin, bgy, fco, cia, nap, trn, flr, psa, vce, tsf, vrn, blq, goa, cta, pmo, cag, olb, aho, bri, bds, suf, trs, lhr, lgw,
+  levaldigi, falconara, ronchi dei legionari, gva, zrh, nce, muc, inn, lju, aoi, psr, peg, rmi, tps, ciy, cuf, pmf, bzo, qsr`;
 
-const STATION = anyOf`centrale, termini, tiburtina, porta (?:nuova|susa|garibaldi), santa maria novella, smn, santa lucia, brignole, mediopadana, afragola, rogoredo, cadorna, ostiense, beverello, venezia mestre, piazza principe, campo di marte`;
+export const STATION = anyOf`centrale, termini, tiburtina, porta (?:nuova|susa|garibaldi), santa maria novella, smn, santa lucia, brignole, mediopadana, afragola, rogoredo, cadorna, ostiense, beverello, venezia mestre, piazza principe, campo di marte`;
 
 export const KNOWN_HUB = anyOf`${AIRPORT}, ${STATION}`;
 export const HUB = anyOf`${HUB_WORD}, ${KNOWN_HUB}`;
@@ -36,21 +45,42 @@ export const PLACE_WORD = anyOf`${STREET}, ${VENUE}, ${KNOWN_HUB}, ${TOWN}`;
 export const ON_THE_WAY_PAST = anyOf`stop(?:s|ping)?(?: off)?, passing, passando, sosta, tappa, fermata intermedia, not, non, instead of, rather than, anziche, invece che`;
 
 /** Lower-case words inside a name: Piazza della Vittoria. */
-export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', d', de', de, sul, sull', sulla, of, du, des, la, &`;
+export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', d', de', de, sul, sull', sulla, of, du, des, la, &, sui, sugli, sulle`;
 /** Inside a name only straight after these: Teatro alla Scala, Ponte a Ema, Greve in Chianti. */
-export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|fortezza|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), ${GIVEN_NAME} da, [a-z]{3,12} in chianti, [a-z]{3,15} (?:al|a|alla|ai) (?:lago|mare|monte|parco|colle|ponte|lambro|cremano|piano)(?! d[ie]| [a-z]{4})`;
+export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|fortezza|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), ${GIVEN_NAME} da, [a-z]{3,12} (?:in|nel) chianti, [a-z]{2,12} by (?=hilton|marriott|wyndham|sheraton|radisson|hyatt|melia), [a-z]{3,15} (?:al|a|alla|ai) (?:lago|mare|monte|parco|colle|ponte|lambro|cremano|piano)(?! d[ie]| [a-z]{4})`;
+
+/** Ends the name of a firm. */
+export const LEGAL_FORM = anyOf`s\.p\.a\.?, s\.r\.l\.?, s\.n\.c\.?, s\.a\.s\.?, srl, snc`;
 
 export const FROM = anyOf`from, out of, da, dal, dallo, dalla, dall'?, dalle, ex, between`;
 export const TO = anyOf`to, for, per, x, verso, until, towards, fino a(?:l|lla|ll')?, direzione`;
-export const AT = anyOf`at, in, into, on, outside, in front of, presso, c/o, a, ad, al, allo, alla, all'?, agli, ai, alle, nel, nella`;
+export const AT = anyOf`at, in, into, on, outside, in front of, (?:davanti|di fronte|fuori) (?:a|da)(?:l|llo|lla|ll')?, presso, sotto, c/o, @, a, ad, al, allo, alla, all'?, agli, ai, alle, nel, nella`;
 export const ARROW = anyOf`[-=]{0,2}>, →, ➔, ➡`;
 
 /** May stand between a preposition and the place: "from our office in", "presso la sua abitazione in". */
 export const ARTICLE = anyOf`the, our, my, his, her, their, il, lo, la, l', le, mia, mio, sua, suo, loro, nostr[oa], ns\.?`;
-export const DOOR = anyOf`gate, door, exit, platform, arrivals(?: hall)?, uscita, varco, binario, arrivi, atrio`;
+export const DOOR = anyOf`gate, door, exit, platform, arrivals(?: hall)?, uscita, binario, arrivi, atrio, portone, cancello`;
 export const PREMISES = anyOf`
   home, house, flat, apartment, airbnb, offices?, hq, headquarters, plant, factory, showroom, hotel, villa, accommodation, lobby, entrance,
-  casa, abitazione, domicilio, appartamento, uffici?o?, sede, studio?, stabilimento, albergo, struttura, hall, ingresso`;
+  casa, abitazione, domicilio, appartamento, uffici?o?, sede, studio?, stabilimento, albergo, struttura, hall, ingresso,
+  residenza, negozio, laboratorio, magazzino, azienda, ditta, filiale, shop, store, warehouse, premises`;
+
+/** Follows "to", "a" or "da" as a town's name does. */
+export const COMMON_DESTINATION = anyOf`
+  lavoro, piedi, testa, bordo, destinazione, disposizione, nome, tratta, carico, mezzanotte, mezzogiorno, sol[oaie], parte, breve, posto, presto, fine,
+  make, arrange, reserve, change, share, include, choose, provide, advise, decide, somewhere, anywhere, here, venue, lake, dine`;
+
+export const OPEN_ADDRESS = anyOf`
+  (?:address|hotel) (?:to follow|tbc|tbd|to be (?:confirmed|advised)), (?:will|ll) (?:send|confirm|give)(?: you)? the (?:exact )?address, (?:haven't|not) (?:yet )?(?:booked|chosen|got) (?:the|our|an?) (?:hotel|address|apartment),
+  (?:indirizzo|hotel|albergo)(?: [a-z]{4,8})? (?:da (?:definire|confermare|comunicare)|ve lo [a-z]{4,12}), (?:comunic|mand|conferm|dar|dir)[a-z]{1,6} l'indirizzo`;
+
+/** A cruise line's or a vessel's prefix, before the name of a ship. */
+export const SHIP_PREFIX = anyOf`msc, norwegian, celebrity, viking, carnival, seabourn, azamara, aida, queen, m/?[vnyt], s/?y, ship, nave, vessel, yacht(?! club)`;
+
+/** Starts an instruction that follows an address in a form's field. */
+export const REMARK_OPENER = anyOf`
+  please, pls, then, (?:s?he|we|they|i) (?:will|is|are|am), (?:s?he|we|they|i)'(?:ll|s|re|m), (?:the )?driver, call, ring, wait, waiting, meet, with, and back,
+  poi, citofon[a-z]{1,3}, suonare, chiamare, attendere, attesa, con (?:cartello|attesa|sosta), (?:l')?autista, si prega, e ritorno, ${TRAIN}(?! station), fr ?\d{4}, (?:[a-z]{3,10} )?flight, volo`;
 
 /** Never part of a name of a place or a person, even with a capital letter. */
 export const PLAIN_WORD = anyOf`
@@ -61,4 +91,5 @@ export const PLAIN_WORD = anyOf`
   volo, treno, person[ae], passegger[oia], adulti, auto, servizio, richiesta, prenotazione, preventivo, arrivo, partenza, destinazione, ritiro, andata, ritorno, rientro, giorno, camera, urgente, entro, pasqua, natale,
   when, where, which, who, because, after, before, until, have, has, was, do, does, also, both, all, its, im, going, now, lt, hrs, eta, asap, ok, cheers, urgent, enquiry, inquiry, price, reservation, private, trip, tour, lift, way,
   quindi, quando, dopo, prima, anche, pero, devo, deve, devono, vorrei, volevo, direi, va, ecco, oppure, senza, mio, mia, nostro, mattina, pomeriggio, sera, prezzo, costo, info, [a-z]{2,12}(?:iamo|ebbe|remo|emmo),
-  ${VEHICLE}, ${FROM}, ${TO}, ${AT}, a/r, (?:s?he|it|they|we|you|i|that|there|who)'(?:s|ll|re|d|ve), their, cig, cup, iva`;
+  ${VEHICLE}, ${FROM}, ${TO}, ${AT}, a/r, (?:s?he|it|they|we|you|i|that|there|who)'(?:s|ll|re|d|ve), their, cig, cup, iva,
+  davanti, vicino, accanto, fuori, dietro, near, opposite, behind, sharp, again, early, puntual[ei]`;

@@ -6,6 +6,8 @@ import { SELF } from '../../vocabulary/people';
 import { namesAfter } from './introduced-names';
 
 const SELF_INTRODUCTION = pattern`\b${SELF} (?:il |la |l')?`;
+/** A form's notification names its sender: "You have received an order from Ann Lee". */
+const RECEIVED_FROM = /\b(?:ricevuto|received) [a-z ]{2,25} (?:da|from) |\b(?:booked|submitted) by:? /;
 const CLOSING = pattern`\b(?:${THANKS}|${FAREWELL})[,.!]{0,3} (?:- )?`;
 const ENDS_SIGNATURE = /^(?:\.?$|\n|,| [-|·+(/]| \d{2,5}[ ./-]?\d{2,8}[ ./-]?\d{2}| tel| cell)/;
 
@@ -16,7 +18,10 @@ export function readOwnName(source: Passage, headerName: string | undefined, isS
   const signed = (isSignature ? lines.slice(0, 2) : lines.slice(1).slice(-4))
     .flatMap((line) => personNameAt(source.text, line.start) ?? [])
     .filter(signsOff);
-  const introduced = namesAfter(SELF_INTRODUCTION, source);
+  const senders = matchesOf(RECEIVED_FROM, source.folded)
+    .slice(0, 1)
+    .flatMap(({ end }) => personNameAt(source.text, end) ?? []);
+  const introduced = [...namesAfter(SELF_INTRODUCTION, source), ...senders];
   const afterClosing = namesAfter(CLOSING, source).filter(signsOff);
 
   const known = wordsOf(headerName ?? '');

@@ -8,7 +8,7 @@ import type { Count } from './counts';
 
 const AND = String.raw`^,? ?(?:\+|&|(?:plus|piu|and|ed?)\b) ?`;
 const HOW_MANY = String.raw`(?:(?:our |my |their )?(?<count>\d\d?(?!\d)|${NUMBER_WORD}\b)'?|(?:an?|the|my|our|their|il|la|lo|mi[oa])\b|l')`;
-const MORE_PEOPLE = pattern`${AND}(?:${HOW_MANY} ?(?:[a-z]{3,10} )??(?:${COMPANIONS}|${ADULTS}|${PARTNER}|${ESCORT})\b(?! ${EQUIPMENT}\b)|(?:me|myself|${ESCORT}|accompagnatore|baby|infant|neonato)\b(?! ${EQUIPMENT}\b))`;
+const MORE_PEOPLE = pattern`${AND}(?:${HOW_MANY} ?(?:[a-z]{3,10} )??(?:${COMPANIONS}|${ADULTS}|${PARTNER}|${ESCORT})\b(?! ${EQUIPMENT}\b)|(?:me|myself|${ESCORT}|accompagnatore|baby|infant|child|toddler|neonat[oa]|bambin[oa]|bimb[oa])\b(?! ${EQUIPMENT}\b))`;
 const UNCOUNTED_PEOPLE = pattern`${AND}(?:the|my|our|their|i|le|gli) (?:(?:loro|nostri) )?(?:${COMPANIONS}(?<=[sie]|children)|wives|mogli|parents|genitori)\b`;
 const MORE_OF_SOMETHING = pattern`${AND}(?:\d\d?(?!\d)|(?!una?\b)${NUMBER_WORD}\b)(?! ?(?:[a-z]{3,10} )?${EQUIPMENT}\b)`;
 const MAX_ADDITIONS = 4;

@@ -8,6 +8,7 @@ import { NUMBER_WORD, numberFrom } from '../../vocabulary/numbers';
 import {
   ADULTS,
   ALONE,
+  CHILDREN,
   COMPANIONS,
   EQUIPMENT,
   PEOPLE,
@@ -18,32 +19,37 @@ import {
 } from '../../vocabulary/people';
 import { wholeParties, withAdditions } from './additions';
 import { COUNT, type Count, countsOf, NOTHING_ELSE, sum } from './counts';
-import { A_PARTNER, CHILD_COUNT, couplesIn, listedNames, smallParty } from './party';
+import { A_PARTNER, CHILD_COUNT, countEnumeratedParty, couplesIn, listedNames, smallParty } from './party';
 
 const LEADING_COUNT = pattern`^(?:n\.? ?|x ?)?${COUNT}(?![\d.)]|[-/]\d| ?\+)`;
-const TOTAL_BEFORE = pattern`\b${TOTAL}[ .:]{1,2}${COUNT} ?${PEOPLE}\b`;
+const TOTAL_BEFORE = pattern`\b${TOTAL}[ .:]{1,2}${COUNT}(?: ?${PEOPLE}\b|(?=\)))`;
 const TOTAL_AFTER = pattern`${COUNT} (?:${PEOPLE} |of (?:us|them) )?(?:in )?${TOTAL}\b`;
 const CONCLUSION = pattern`\b(?:so|quindi|that's|that makes|making) (?:in |that's )?${COUNT}(?: ${PEOPLE}| of (?:us|them))?(?=[.,)](?!\d)|\n|$)`;
 const SELF_INCLUDED = pattern`(?:\b(?:so|quindi|in) ${COUNT} (?:with|con) me\b)`;
 const ALL_INCLUDED = pattern`${COUNT}(?: ${PEOPLE}| of us)?,? \(?(?:(?:including|counting|compres[oa]|inclus[oa]) (?:me|myself|lui|lei|him|her)|me (?:included|compres[oa]|inclus[oa]))\b`;
-const PEOPLE_COUNT = pattern`${COUNT}(?: sol[oa])?[ ']?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostri|ns) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
+const PEOPLE_COUNT = pattern`${COUNT}(?: sol[oa])?[ ']?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostr[ie]|ns\.?|miei) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
 const TRADE_COUNT = pattern`${COUNT} ${TRADESPEOPLE}\b`;
 const COUNT_AFTER_WORD = pattern`\b(?:pax|passengers|passeggeri|persone)[ :.nx]{1,4}${COUNT}${NOTHING_ELSE}`;
 const VEHICLE_FOR = pattern`\b${VEHICLE} (?:for|per|x) (?!una? )${COUNT}${NOTHING_ELSE}`;
-const TIMES_NAME = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){1,3} x ?${COUNT}${NOTHING_ELSE}`;
-const ADULT_COUNT = pattern`${COUNT} ?${ADULTS}\b`;
+const TIMES_NAME = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){0,3} x ?${COUNT}${NOTHING_ELSE}`;
+const COUNT_AFTER_NAME = /(?<=[a-z] )(?:x ?|\()(?<count>\d)\)?(?=\n|$)/;
+const FOR_COUNT = pattern`(?<=§,? )(?:for|per) (?!una?\b|one\b)(?=[a-z])${COUNT}(?=[.,]|\n)`;
+const COUNT_AFTER_TITLE = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){1,3} \((?<count>\d)\)`;
+const ALL_OF_US = pattern`\b(?:tutt[ie] e|all) ${COUNT}${NOTHING_ELSE}`;
+const COMPANION_COUNT = pattern`\b(?:for|per) ${COUNT} (?:nostr[ie] )?${COMPANIONS}\b`;
+const ADULT_COUNT = pattern`${COUNT} ?(?:x )?${ADULTS}\b`;
 const COUPLE_COUNT = pattern`${COUNT} (?:couples|coppie)\b(?! (?:and|e|con|with|plus|piu) \S{1,8} ${COMPANIONS})`;
 const GROUP = pattern`\b${WE_ARE} (?!una? )${COUNT}${NOTHING_ELSE}`;
 const SELF_AND_OTHERS = pattern`\b(?:me|myself|io|lui|lei|him|her) (?:plus|piu|\+|and|e) ?(?:i |le |altr[ie] |my )?(?:miei? )?(?!una? )${COUNT}${NOTHING_ELSE}`;
 const OTHERS_AND_SELF = pattern`${COUNT} (?:${COMPANIONS} (?:and (?:i|me|myself)|ed io)|(?!${EQUIPMENT} )[a-z]{3,12} (?:\+|plus|piu) (?:me|myself))\b(?!(?<!\bmy .{5,35}) (?:need|would|will|have|am))`;
 const PLUS_OTHERS = pattern`(?<=[a-z] )\+ ?${COUNT}${NOTHING_ELSE}`;
-const WITH_OTHERS = pattern`(?:\b(?:(?:with|con)(?: me| him| her| lui| lei)?|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi |le sue |n\. ?)?${COUNT} (?:[a-z]{3,10} |of (?:the|his|her) )?(?!pax|person|people|passe)(?:${COMPANIONS}|${TRADESPEOPLE})\b`;
+const WITH_OTHERS = pattern`(?:\b(?:(?:with|con)(?: me| him| her| lui| lei)?|plus|piu|and|e)|\+) (?:his |her |my |altr[ie] |i suoi |le sue |i miei |le mie |i |le |n\. ?)?${COUNT} (?:[a-z]{3,10} |of (?:the|his|her) )?(?!pax|person|people|passe)(?:${COMPANIONS}|${TRADESPEOPLE})\b`;
 const WITH_PARENTS =
   /\b(?:(?:travel(?:ling)?|coming) with|me and|io e|(?:viaggio|vengo|parto) con) (?:my parents|i miei genitori)(?! (?:and|ed?)\b|, (?:my|mi[oa])\b)/;
 /** "4 people, possibly 5", "we are 12, but only 4 need the car". */
 const TAKEN_BACK = pattern`\b(?:possibly|maybe|perhaps|forse|magari|(?:but|ma) (?:only|solo)) (?:in )?(?!una? )(?:\d\d?|${NUMBER_WORD})${NOTHING_ELSE}`;
 const ONE = pattern`\b${ALONE}\b(?! (?:and|e|ed|plus) (?:${A_PARTNER}|\S{1,8} ${COMPANIONS}))`;
-const LISTED_PERSON = pattern`(?<=\n|: )(?<count>\d)[.)] ${TITLE}\b`;
+const LISTED_PERSON = pattern`(?<=\n|: )(?<count>\d)[.)] (?:${TITLE}|${CHILDREN}|mstr|master)\b`;
 const BOTH_OF_US = pattern`\b(?:noi|us) ${COUNT}${NOTHING_ELSE}(?=[.,]| e | and |$)`;
 
 function labelledCounts(source: Scan, label: Label): Count[] {
@@ -67,11 +73,13 @@ function adultsAndChildren(source: Scan): Found<number | null>[] {
   return party.value === adults.value ? sum([adults, ...countsOf(source, CHILD_COUNT)]) : [party];
 }
 
+function isInNameField(source: Scan, count: Count): boolean {
+  return ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? '');
+}
+
 function nameAndOthers(source: Scan): Count[] {
   return countsOf(source, PLUS_OTHERS, 1).filter(
-    (count) =>
-      /^(?:[,)]|$| [-(])/.test(after(source.visible, count)) ||
-      ['traveller', 'name'].includes(fieldAt(source, count)?.label ?? ''),
+    (count) => /^(?:[,)]|\.?$| [-(])/.test(after(source.visible, count)) || isInNameField(source, count),
   );
 }
 
@@ -94,6 +102,8 @@ function wordings(source: Scan): Record<string, Found<number | null>[]> {
     'we are 3': wholeParties(source, counts(GROUP)),
     '2 managers and 3 guests': people.length > 1 && groups.length === 1 ? groups : [],
     'Mr Lee + 2': nameAndOthers(source),
+    'Passenger: Ann Lee x 2': counts(COUNT_AFTER_NAME).filter((count) => isInNameField(source, count)),
+    'me, my wife and the nanny': people.length === 0 ? countEnumeratedParty(source) : [],
     'with my wife and 2 kids': isFamily ? sum([...couples, ...children]) : [],
     'me plus 2': onePlus(SELF_AND_OTHERS),
     'my 2 sisters and I': onePlus(OTHERS_AND_SELF),
@@ -108,7 +118,11 @@ function wordings(source: Scan): Record<string, Found<number | null>[]> {
     'Passengers: Ann Lee, Tom Lee': listedNames(source),
     'just me, or my wife and I': [...counts(ONE), ...smallParty(source)],
     'me and my parents': counts(WITH_PARENTS, 2),
+    'tutti e tre': counts(ALL_OF_US),
+    'per otto soci': wholeParties(source, counts(COMPANION_COUNT)),
     '5 importatori': wholeParties(source, counts(TRADE_COUNT)),
+    'at 9:00 for two': source.times.length > 0 ? counts(FOR_COUNT) : [],
+    'i signori Neri (2)': counts(COUNT_AFTER_TITLE),
   };
 }
 

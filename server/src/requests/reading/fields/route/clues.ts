@@ -1,6 +1,12 @@
+import { hasGivenName } from '../../mentions/person-name';
 import { isAddress, isHub, type PlaceMention } from '../../mentions/places';
-import { after, before } from '../../mentions/surroundings';
+import type { Scan } from '../../mentions/scan';
+import { after, before, cuesIn, isWithin, sentenceAround } from '../../mentions/surroundings';
+import { foldInPlace, pattern, wordIn } from '../../patterns';
 import type { Cue } from '../../vocabulary/cues';
+import { PARTNER } from '../../vocabulary/people';
+import { AT, FROM } from '../../vocabulary/places';
+import { GEOGRAPHIC_WORD } from '../../vocabulary/towns';
 
 /** A place, with what the words around it say of its part in the trip. */
 export interface Clue extends PlaceMention {
@@ -13,35 +19,87 @@ export interface Clue extends PlaceMention {
   isCarriers: boolean;
   /** The passenger lands or gets off there. */
   isArrival: boolean;
+  /** On no list of places, and shaped or followed like a passenger's name. */
+  isPersonLike: boolean;
+  hasArticle: boolean;
+  hasTimeInSentence: boolean;
+  /** At most a date and a preposition stand between it and a time. */
+  isBesideTime: boolean;
   /** Its side of "from A to B", "A > B" or "A - B". */
   side: 'start' | 'end' | undefined;
 }
 
+/** Ways of naming one end of a trip, each under an example. They run from the plainest to the loosest. */
+export type Wordings = Record<string, (place: Clue) => boolean>;
+
 /** Nothing but a date, a time or a flight stands between two places and the word that links them. */
 const ONLY_A_LINK = /^(?:[ ,()§]|\b(?:ore|h|at|alle)\b){0,40}[^ ]{0,10} ?(?:the )?$/;
+const MAX_ARROW_GAP = 30;
+const GEOGRAPHIC = wordIn(GEOGRAPHIC_WORD);
+const ENDS_IN_ARTICLE = /\b(?:the |al |allo |alla |all'|presso (?:il |l[oa] |l'))$/;
+const PLACE_TO_TIME = pattern`^(?:[-/ ,(§]|\b(?:${AT}|${FROM}|the|il|ore|h|for|per le|verso le)(?![a-z])){1,50}$`;
+const FOLLOWS_PERSON = pattern`^(?: \+| x ?\d| (?:and|ed?|with|con) (?:his|her|me|su[oa]|il suo|la sua|${PARTNER})\b|,? \(?(?:cell|tel|mob)|'s\b)`;
+const JOURNEY_TO = /\b(?:trasferimento|trasporto|passaggio)(?: (?:di|per) [^,§]{3,25})? (?:ad? |al |all[oa] |all')$/;
 
-function isPair(from: Clue, to: Clue, visible: string): boolean {
+function isPersonLike({ folded, phones }: Scan, place: PlaceMention): boolean {
+  if (place.isCertain || place.isTown || GEOGRAPHIC.test(foldInPlace(place.value))) return false;
+  const precedesPhone = phones.some(
+    ({ start }) => start > place.end && /^[-, (]{1,3}$/.test(folded.slice(place.end, start)),
+  );
+  return precedesPhone || hasGivenName(place.value.split(' ', 1).join('')) || FOLLOWS_PERSON.test(after(folded, place));
+}
+
+function isBesideTime({ visible, times }: Scan, place: PlaceMention): boolean {
+  return times.some((time) =>
+    PLACE_TO_TIME.test(visible.slice(Math.min(time.end, place.end), Math.max(time.start, place.start))),
+  );
+}
+
+/** "A car for Ann Lee and her assistant". */
+export function isPassengerName({ value, isCertain, isTown, wordsBefore }: Clue): boolean {
+  return (
+    !isCertain &&
+    !isTown &&
+    /\b(?:for|per) $/.test(wordsBefore) &&
+    value.includes(' ') &&
+    !GEOGRAPHIC.test(foldInPlace(value))
+  );
+}
+
+function isPair(from: Clue, to: Clue, { visible, flights }: Scan): boolean {
   const between = visible.slice(from.end, to.start);
   if (from.wordsBefore.endsWith('between ')) return /^ and (?:the )?$/.test(between);
   const isStacked = between === '\n' && !from.wordsBefore && !to.wordsAfter;
   if (isStacked) return from.isCertain && to.isCertain && (from.isHub || to.isHub);
   if (!to.lead || to.lead === 'from' || from.wordsAfter.length < between.length) return false;
+  if (to.lead === 'at' && cuesIn(between).at(-1) === 'collect') return false;
   if (to.cue === 'arrive' && to.isHub && !from.isAddress) return false;
   if (from.isCarriers && !from.isAddress && !(from.isCertain && to.isAddress && to.isCarriers)) return false;
-  if (between.endsWith('for ') && !to.isCertain && !to.isTown) return false;
+  // "From Munich, LH9452, to Peretola" is the flight's route.
+  const spansFlight = flights.some((flight) => isWithin({ start: from.end, end: to.start }, flight));
+  if (spansFlight && !from.isCertain && !from.cue && to.isHub) return false;
+  if (between.endsWith('for ') && !to.isCertain && !to.isTown && !GEOGRAPHIC.test(foldInPlace(to.value))) return false;
 
-  const isAdjacent = ONLY_A_LINK.test(between);
+  if (from.lead !== 'from' && isPassengerName(to)) return false;
+
+  const isAdjacent = ONLY_A_LINK.test(between) || (to.lead === 'arrow' && between.length <= MAX_ARROW_GAP);
   // "From Via Po 2, in time for the Mass" gives the reason, and not the place.
   if (!isAdjacent && !to.isCertain && /\b(?:the|il|la) $/.test(between)) return false;
   if (from.lead === 'from') return to.lead !== 'dash' && (to.isCertain || isAdjacent || to.lead !== 'at');
   const isDestination = from.lead === 'to' && !/\bfor $/.test(from.wordsBefore);
   if (!isAdjacent || isDestination || to.lead === 'at' || (to.lead === 'cue' && to.cue !== 'carry')) return false;
   if (to.lead === 'arrow' || from.isCertain || from.isTown) return true;
-  return (to.lead === 'to' && (to.isCertain || from.cue === 'vehicle')) || (!from.lead && to.isHub);
+  if (from.isPersonLike || to.isPersonLike) return false;
+  // A sentence's first word has a capital letter without being a name: "Onward to Linate".
+  if (!from.wordsBefore.trim() && !from.value.includes(' ')) return to.lead === 'dash' && to.isHub;
+  const isAnnounced = from.cue === 'vehicle' || (from.isBesideTime && from.wordsBefore.includes('§'));
+  return isAnnounced || (to.lead === 'to' && (to.isCertain || to.isTown)) || (!from.lead && to.isHub);
 }
 
-export function cluesFrom(places: PlaceMention[], visible: string): Clue[] {
+export function cluesFrom(places: PlaceMention[], source: Scan): Clue[] {
+  const { visible } = source;
   const clues = places.map((place): Clue => {
+    const sentence = sentenceAround(source.folded, place);
     const subject = place.cues.find((cue) => cue !== 'leave');
     const isCarriers = subject === 'arrive' || subject === 'carrier';
     return {
@@ -52,13 +110,27 @@ export function cluesFrom(places: PlaceMention[], visible: string): Clue[] {
       wordsAfter: after(visible, place),
       isHub: isHub(place.value),
       isAddress: isAddress(place.value),
+      isPersonLike: isPersonLike(source, place),
+      hasArticle: ENDS_IN_ARTICLE.test(before(visible, place)),
+      hasTimeInSentence: source.times.some((time) => isWithin(sentence, time)),
+      isBesideTime: isBesideTime(source, place),
       isCarriers,
       isArrival: isCarriers && place.cues.includes('arrive') && isLedBy(place, 'at', 'to', 'cue', undefined),
     };
   });
   for (const [index, from] of clues.entries()) {
     const to = clues[index + 1];
-    if (!to || from.side || !isPair(from, to, visible)) continue;
+    if (!to || from.side || !isPair(from, to, source)) continue;
+    // In "Palermo - Villa Igiea to Cefalù" the dash joins a town and its venue.
+    const third = clues[index + 2];
+    if (
+      to.lead === 'dash' &&
+      !from.isCertain &&
+      third &&
+      isPair(to, third, source) &&
+      (third.lead !== 'dash' || (to.isCertain && third.isCertain))
+    )
+      continue;
     from.side = 'start';
     to.side = 'end';
   }
@@ -78,5 +150,15 @@ export function isForCar(place: Clue): boolean {
 }
 
 export function isLodging(place: Clue): boolean {
-  return isLedBy(place, 'at', 'cue') && follows(place, 'stay');
+  return (isLedBy(place, 'at', 'cue') || (!place.lead && place.isAddress)) && follows(place, 'stay');
+}
+
+/** "Staying at the Gritti" names a hotel, where "staying in Atrani" names only its town. */
+export function isNamedLodging(place: Clue): boolean {
+  return isLodging(place) && (place.hasArticle || place.wordsBefore.endsWith(' at '));
+}
+
+/** "Un'auto a Linate" is where the car waits, and "un passaggio a Linate" where it goes. */
+export function endsJourney(place: Clue): boolean {
+  return JOURNEY_TO.test(place.wordsBefore);
 }

@@ -1,5 +1,5 @@
 import { type PlaceMention, placesIn } from '../../mentions/places';
-import { onFirstLeg, type Scan } from '../../mentions/scan';
+import { onFirstLeg, onReturn, type Scan } from '../../mentions/scan';
 import { before, isWithin, sentenceAround } from '../../mentions/surroundings';
 import { agreed, type Answer } from '../../message/passage';
 import { pattern } from '../../patterns';
@@ -23,10 +23,15 @@ function ticketsEnd(source: Scan, places: PlaceMention[]): Answer<string> {
 }
 
 export function readRoute(source: Scan): Route {
-  const places = onFirstLeg(source, placesIn(source)).filter((place) => !NO_END.test(before(source.visible, place)));
+  const allPlaces = placesIn(source).filter((place) => !NO_END.test(before(source.visible, place)));
+  const places = onFirstLeg(source, allPlaces);
   if (source.isTicket) return { pickup: ticketsEnd(source, places), dropoff: undefined };
 
-  const told = toldRoute(source, places);
+  const firstLeg = toldRoute(source, places);
+  // "Collect her at 12 from the clinic and return to Via Po 2" is one leg: its "return" has no date or time.
+  const isSingleLeg =
+    firstLeg.dropoff === undefined && onReturn(source, [...source.dates, ...source.times]).length === 0;
+  const told = isSingleLeg ? { ...firstLeg, dropoff: toldRoute(source, allPlaces).dropoff } : firstLeg;
   const [from, to, arrival, hub, origin] = (['pickup', 'dropoff', 'arrival', 'hub', 'origin'] as const).map((label) =>
     labelledPlace(source, label, places),
   );

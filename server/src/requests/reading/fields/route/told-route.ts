@@ -1,20 +1,41 @@
 import type { PlaceMention } from '../../mentions/places';
 import type { Scan } from '../../mentions/scan';
+import { isWithin } from '../../mentions/surroundings';
 import { type Answer, preferred } from '../../message/passage';
-import { pattern, wordsOf } from '../../patterns';
-import { PLACE_WORD } from '../../vocabulary/places';
-import { type Clue, cluesFrom, follows, isLedBy } from './clues';
-import { dropoffWordings, pickupWordings, type Wordings } from './wordings';
+import { exactly, foldInPlace, pattern, wordIn, wordsOf } from '../../patterns';
+import { CARRIER_ARRIVES } from '../../vocabulary/cues';
+import { OPEN_ADDRESS, PLACE_WORD } from '../../vocabulary/places';
+import { LARGE_CITY } from '../../vocabulary/towns';
+import { type Clue, cluesFrom, follows, isLedBy, type Wordings } from './clues';
+import { getDropoffWordings } from './dropoff-wordings';
+import { getImpliedPickupWordings, getPickupWordings } from './pickup-wordings';
 
 export interface Route {
   pickup: Answer<string>;
   dropoff: Answer<string>;
 }
 
+const A_LARGE_CITY = exactly(LARGE_CITY);
+const ADDRESS_IS_OPEN = wordIn(OPEN_ADDRESS);
+const A_CARRIER_ARRIVES = wordIn(CARRIER_ARRIVES);
+const THEN = /\b(?:then|poi|successivamente|a seguire)\b|, to /;
 const OR_ELSEWHERE = pattern`^,? (?:or|oppure|o) (?:[a-z']{1,5} ?){0,2}${PLACE_WORD}\b`;
 
 function plainest(wordings: Wordings, places: Clue[]): Clue[] {
   return preferred(...Object.values(wordings).map((fits) => places.filter(fits)));
+}
+
+/** Of rival pickups, the one in a sentence with a time, or the first when "then" or another time separates them. */
+function selectFirstPickup(source: Scan, rivals: Clue[]): Clue[] {
+  const timed = rivals.filter((place) => place.isCertain && place.hasTimeInSentence);
+  const [first, second] = preferred(timed, rivals);
+  if (!first || onePlace(rivals) !== null) return rivals;
+  if (!second) return [first];
+  const between = { start: first.end, end: second.start };
+  const isSequence =
+    THEN.test(source.folded.slice(between.start, between.end)) ||
+    (source.times.length > 1 && source.times.some((time) => isWithin(between, time)));
+  return isSequence ? [first] : rivals;
 }
 
 /** "Linate or Malpensa". */
@@ -36,52 +57,61 @@ function onePlace(candidates: Clue[]): Answer<string> {
 }
 
 /** "Da Via Po 2 a Chieri" ends in Chieri, unless the trip is said to go elsewhere: then the street is in Chieri. */
-function withTheirTowns({ text, visible }: Scan, mentions: PlaceMention[]): PlaceMention[] {
-  const places = cluesFrom(mentions, visible);
-  const index = places.findIndex((place) => place.side === 'start' && place.isAddress && !place.value.includes(','));
+function withTheirTowns(source: Scan, mentions: PlaceMention[]): PlaceMention[] {
+  const { text, visible } = source;
+  const places = cluesFrom(mentions, source);
+  const index = places.findIndex(
+    (place) => (place.side === 'start' || !place.lead) && place.isAddress && !place.value.includes(','),
+  );
   const [street, town] = [places[index], places[index + 1]];
   if (!street || !town || town.isCertain || !/^ ad? $/.test(visible.slice(street.end, town.start))) return mentions;
 
   const isDestination = (place: Clue): boolean =>
     !place.isCarriers &&
     !place.value.includes(town.value) &&
-    ((follows(place, 'carry') && isLedBy(place, 'to', 'at', 'cue') && place.start < street.start) ||
+    ((follows(place, 'carry') &&
+      isLedBy(place, 'to', 'at', 'cue') &&
+      (street.lead !== 'from' || (place.start < street.start && (place.isCertain || place.isTown)))) ||
       (place === places[index + 2] &&
-        /^ (?:per|fino|verso|destinazione)\b.{0,8}$/.test(visible.slice(town.end, place.start)) &&
+        /^ (?:per|fino|verso|presso|destinazione)\b.{0,8}$/.test(visible.slice(town.end, place.start)) &&
         (place.isCertain || place.isTown)));
   if (!places.some(isDestination)) return mentions;
   return mentions.toSpliced(index, 2, { ...street, end: town.end, value: text.slice(street.start, town.end) });
-}
-
-/** With the destination known, the one address or station that is left is where the trip starts. */
-function mayBeStart(place: Clue): boolean {
-  if (follows(place, 'carry', 'event')) return false;
-  if (place.isHub) return isLedBy(place, 'at') || (isLedBy(place, 'from') && place.cues.includes('collect'));
-  return place.isAddress && /\d/.test(place.value) && isLedBy(place, 'at', 'dash', undefined);
 }
 
 function mayBeDestination(place: Clue): boolean {
   return !place.isCarriers && (place.isCertain || (place.isTown && isLedBy(place, 'to')));
 }
 
-/** "Rome" or "our hotel in Rome" doesn't tell a driver where to wait. */
+/** "Rome" or "our hotel in Siena" doesn't tell a driver where to wait, though "we land in Rome" does. */
 function isTooWide(place: Clue): boolean {
-  return place.isVague || (!place.isCertain && !place.value.includes(' '));
+  return place.isVague || (A_LARGE_CITY.test(foldInPlace(place.value)) && !place.isArrival);
+}
+
+/** Without the places that are already an end of the trip, under their full name or a shorter one. */
+function excludePlaces(places: Clue[], ends: Clue[]): Clue[] {
+  return places.filter(
+    (place) =>
+      !ends.some(({ value, isHub }) => value.includes(place.value) || (isHub && place.value.startsWith(value))),
+  );
+}
+
+function findDropoffs(places: Clue[], pickups: Clue[], fliesIn: boolean): Clue[] {
+  return plainest(getDropoffWordings(pickups, fliesIn), excludePlaces(places, pickups));
 }
 
 /** The route as prose tells it. */
 export function toldRoute(source: Scan, mentions: PlaceMention[]): Route {
-  const places = cluesFrom(withTheirTowns(source, mentions), source.visible);
-  const fliesIn = source.flights.length > 0 && !places.some((place) => place.isHub);
-  const pickups = plainest(pickupWordings(places, fliesIn), places);
-  const elsewhere = places.filter(
-    (place) =>
-      !pickups.some(({ value, isHub }) => value.includes(place.value) || (isHub && place.value.startsWith(value))),
-  );
-  const dropoffs = plainest(dropoffWordings(pickups, fliesIn), elsewhere);
+  const places = cluesFrom(withTheirTowns(source, mentions), source);
+  const fliesIn =
+    (source.flights.length > 0 || A_CARRIER_ARRIVES.test(source.folded)) && !places.some((place) => place.isHub);
+  const stated = selectFirstPickup(source, plainest(getPickupWordings(places, fliesIn), places));
+  const destinations = findDropoffs(places, stated, fliesIn);
+  const implied = getImpliedPickupWordings(places, fliesIn, destinations.length > 0);
+  const starts = preferred(stated, plainest(implied, excludePlaces(places, destinations)));
+  const dropoffs = preferred(destinations, findDropoffs(places, starts, fliesIn));
 
-  const unexplained = elsewhere.filter((place) => !dropoffs.some(({ value }) => value.includes(place.value)));
-  const starts = preferred(pickups, dropoffs.length > 0 ? unexplained.filter(mayBeStart) : []);
+  const unexplained = excludePlaces(places, [...starts, ...dropoffs]);
   // With no start in sight, a second place may be the destination, and the first one the start.
   const isGuess =
     starts.length === 0 &&
@@ -90,8 +120,11 @@ export function toldRoute(source: Scan, mentions: PlaceMention[]): Route {
   // "From Via Po 2 to Alba for the Fiera del Tartufo" names two ends.
   const hasRival = unexplained.some((place) => place.side === 'end' && !place.isCarriers);
   const isContested = hasRival && !dropoffs.some((place) => place.side === 'end' || follows(place, 'carry'));
+  const awaitsAddress = ADDRESS_IS_OPEN.test(source.folded);
+  const isUnusable = (place: Clue): boolean =>
+    isTooWide(place) || (awaitsAddress && !place.isCertain && !place.isArrival);
   return {
-    pickup: starts.length > 0 && starts.every(isTooWide) ? null : onePlace(starts),
+    pickup: starts.length > 0 && starts.every(isUnusable) ? null : onePlace(starts),
     dropoff: (isGuess || isContested) && dropoffs.length > 0 ? null : onePlace(dropoffs),
   };
 }

@@ -2,32 +2,37 @@ import type { Scan } from '../../mentions/scan';
 import { after, before, cuesBefore, cuesIn, sentenceAround } from '../../mentions/surroundings';
 import type { TimeMention } from '../../mentions/times';
 import { fieldAt } from '../../message/passage';
-import { anyOf, exactly, pattern } from '../../patterns';
+import { anyOf, exactly, pattern, wordIn } from '../../patterns';
 import { LATE_DAY, MORNING } from '../../vocabulary/calendar';
-import { type Cue, CUES } from '../../vocabulary/cues';
-import { HUB, PLAIN_WORD } from '../../vocabulary/places';
+import { type Cue, CUES, RETURN } from '../../vocabulary/cues';
+import { ARTICLE, FROM, HUB, PLAIN_WORD } from '../../vocabulary/places';
 import { TOWN } from '../../vocabulary/towns';
 
 /** What a time is for. `carrier` is a flight's or a train's, with no word on whether it comes or goes. */
 export type Purpose = 'pickup' | 'unstated' | 'arrival' | 'carrier' | 'other';
 
-const NAMED_AFTER = pattern`^ (?:(?:flight|train|ferry)(?! ?[:§]| is| no| number)|(?<pickup>pick[- ]?up)|meeting|appointment|departure)\b`;
+const NAMED_AFTER = pattern`^ (?:o'?clock )?(?:(?:flight|train|ferry|hydrofoil|boat|sailing)(?! ?[:§]| is| no| number)|(?<pickup>pick[- ]?up)|meeting|appointment|(?<departure>departure))\b`;
 const CARRIER_ABOVE = pattern`\b${CUES.carrier}\b[^\n]{0,60}\n[^\n]{0,25}$`;
-const BY_CARRIER = /^ (?:con il|col|on|with) (?:§|volo|treno|flight)/;
+const ABOUT_A_CARRIER = wordIn(anyOf`${CUES.carrier}, ${HUB}`);
+const BY_CARRIER = /^ (?:(?:con il|col|on|with) (?:§|volo|treno|flight)|\(§{4,8}\))/;
 const OPENS_ENTRY = /^[-•§ ,]{0,30}(?:(?:ore|h\.?|at) ?)?$/;
 const THING_AT = /(?:^ ?|\()(?:(?:the|our|my|il|la|lo|i|le) |l')?(?<thing>[a-z]{4,20}) (?:(?:is|e|at|alle|ore) ){0,3}$/;
 const NO_THING = exactly(
-  anyOf`${PLAIN_WORD}, ${TOWN}, ${HUB}, ${MORNING}, ${LATE_DAY}, orario, dalle, magari, meglio, approx, [a-z]{3,15}(?:ly|mente)`,
+  anyOf`${PLAIN_WORD}, ${TOWN}, ${HUB}, ${MORNING}, ${LATE_DAY}, ${RETURN}, orario, dalle, magari, meglio, approx, [a-z]{3,15}(?:ly|mente)`,
 );
-const ONCE_OVER = /\b(?:al termine|alla fine|at the end of|when .{3,30} (?:ends|finishes))\b\D{0,60}$/;
+const ONCE_OVER =
+  /\b(?:al termine|alla fine|at the end of|after (?:the|his|her|our|my|their) [a-z]{3,12}(?=,)|when .{3,30} (?:ends|finishes))\b\D{0,60}$/;
+/** "A car for the wedding, at 10": the event is only the reason for the trip. */
+const AFTER_REASON = pattern`\b${CUES.vehicle}\b.{0,100} (?:for|per|to) (?:${ARTICLE} ?|una? |an? )?${CUES.event}\b[^,(]{0,40}(?:, [^(]{0,50}| ${FROM} [^(]{3,60})$`;
 /** "For the 9.05" is a train or a flight. */
-const NAMES_A_SERVICE = /\b(?:for|on|catch|catching|take|taking|get|getting) the $/;
-const THEREFORE = /§,? (?:so|quindi|percio|per cui) (?<reasoning>[a-z' ]{0,25})$/;
+const NAMES_A_SERVICE = /\b(?:for|on|off|catch|catching|take|taking|get|getting) the $/;
+const THEREFORE = /§(?: [a-z]{4,8})?,? (?:so|quindi|percio|per cui) (?<reasoning>[a-z' ]{0,25})$/;
 const WHERE = /\b(?:where|dove|in time for|in tempo per)\b[^,]{0,60}$/;
 const DUE_THERE =
   /(?<!\b(?:driver|car|you|autista|auto) )\b(?:(?:needs? to|ha(?:ve|s) to|must|wants? to) be (?=at|in|there)|(?:dev[oe]|dobbiamo|devono|dovr[a-z]{1,5}|per) (?:essere|trovar[mcs]i) (?=a|in|li\b|la\b))(?<rest>[^§]{0,80})$/;
 const BEGINS = /\b(?:inizio|start(?:ing)?) \D{0,15}$/;
 const UNTIL = /^ ?(?:-|to|alle(?: ore)?|a) ?$/;
+const TO_LANDING = /^ ?(?:[-/]|-?>|→) ?$/;
 const SHORTEST_HIRE_HOURS = 2;
 
 function isAfterFlight({ folded, flights }: Scan, time: TimeMention): boolean {
@@ -35,12 +40,23 @@ function isAfterFlight({ folded, flights }: Scan, time: TimeMention): boolean {
   return flights.some((flight) => flight.start >= start && flight.end <= time.start);
 }
 
-/** The 19 of "dalle 7.30 alle 19". A shorter span is a vague pickup time. */
+/** The 19 of "dalle 7.30 alle 19". In prose, a shorter span is a vague pickup time. */
 function endsHire(source: Scan, time: TimeMention): boolean {
   const start = source.times.findLast((other) => other.end <= time.start);
   if (!start || !UNTIL.test(source.folded.slice(start.end, time.start))) return false;
-  const isCarriers = cuesBefore(source.folded, start)[0] === 'carrier' || isAfterFlight(source, start);
-  return !isCarriers && Math.abs(parseInt(time.value) - parseInt(start.value)) >= SHORTEST_HIRE_HOURS;
+  if (cuesBefore(source.folded, start)[0] === 'carrier' || isAfterFlight(source, start)) return false;
+  const isBookedSlot = fieldAt(source, time)?.label === 'when';
+  return isBookedSlot || Math.abs(parseInt(time.value) - parseInt(start.value)) >= SHORTEST_HIRE_HOURS;
+}
+
+/** The first time of "BA560 08:15 - 11:50" or "Dep / Arr: 08:15 / 11:50". */
+function isTakeOff(source: Scan, time: TimeMention): boolean {
+  const next = source.times.find((other) => other.start >= time.end);
+  if (!next || !TO_LANDING.test(source.folded.slice(time.end, next.start))) return false;
+  const [cue, earlierCue] = cuesBefore(source.folded, time);
+  if (cue === 'carrier' || (cue === 'arrive' && earlierCue === 'leave')) return true;
+  const flight = source.flights.findLast(({ end }) => end <= time.start);
+  return isAfterFlight(source, time) && cuesIn(source.folded.slice(flight?.end, time.start)).length === 0;
 }
 
 /** A ticket lists its stops as "10:14 Firenze", "13:13 Napoli". */
@@ -58,7 +74,11 @@ function isOfSomethingElse({ visible }: Scan, time: TimeMention): boolean {
 /** "The flight is at 6.30, so I think 4.45 will do." */
 function isConclusion({ visible }: Scan, time: TimeMention): boolean {
   const reasoning = THEREFORE.exec(before(visible, time))?.groups?.reasoning;
-  return reasoning !== undefined && cuesIn(reasoning).length === 0 && !/\b(?:there|li|la)\b/.test(reasoning);
+  return (
+    reasoning !== undefined &&
+    cuesIn(reasoning).every((cue) => cue === 'leave') &&
+    !/\b(?:there|li|la)\b/.test(reasoning)
+  );
 }
 
 /** "To the theatre, where she speaks at 6", "I must be there at 6". */
@@ -100,10 +120,11 @@ function purposeOfDeparture(source: Scan, time: TimeMention, earlier: Cue[]): Pu
 
 export function purposeOf(source: Scan, time: TimeMention): Purpose {
   if (time.isLanding || endsTimetable(source, time)) return 'arrival';
-  if (endsHire(source, time)) return 'other';
+  if (endsHire(source, time) || isTakeOff(source, time)) return 'other';
   const ofEntry = purposeOfEntry(source, time);
   if (ofEntry) return ofEntry;
   const named = NAMED_AFTER.exec(after(source.visible, time));
+  if (named?.groups?.departure) return ABOUT_A_CARRIER.test(source.folded) ? 'other' : 'unstated';
   if (named) return named.groups?.pickup ? 'pickup' : 'other';
   if (isConclusion(source, time)) return 'pickup';
   if (NAMES_A_SERVICE.test(before(source.folded, time)) || isAtDestination(source, time)) return 'other';
@@ -115,7 +136,7 @@ export function purposeOf(source: Scan, time: TimeMention): Purpose {
     case 'arrive':
       return 'arrival';
     case 'event':
-      if (!ONCE_OVER.test(before(source.folded, time))) return 'other';
+      if (![ONCE_OVER, AFTER_REASON].some((phrase) => phrase.test(before(source.folded, time)))) return 'other';
       return earlier.includes('collect') ? 'pickup' : 'unstated';
     case 'carrier':
       return earlier[0] === 'arrive' ? 'arrival' : 'carrier';

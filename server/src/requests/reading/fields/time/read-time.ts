@@ -1,14 +1,15 @@
 import { isAddress, isHub } from '../../mentions/places';
 import type { Scan } from '../../mentions/scan';
-import { before, clauseAround, cuesBefore, isWithin, sentenceAround } from '../../mentions/surroundings';
+import { before, clauseAround, cuesBefore, cuesIn, isWithin, sentenceAround } from '../../mentions/surroundings';
 import type { TimeMention } from '../../mentions/times';
 import { agreed, type Answer, fieldAt, type Found, preferred } from '../../message/passage';
-import { foldInPlace, pattern, type Span, wordIn } from '../../patterns';
-import { OPEN_TIME } from '../../vocabulary/calendar';
-import { CUES, ENDING, RETURN } from '../../vocabulary/cues';
+import { anyOf, foldInPlace, pattern, type Span, wordIn } from '../../patterns';
+import { MORNING, NIGHT_OUT, OPEN_TIME, SECOND_THOUGHT } from '../../vocabulary/calendar';
+import { CARRIER_ARRIVES, CUES, ENDING, RETURN } from '../../vocabulary/cues';
 import { FLYING } from '../../vocabulary/flights';
 import { isInDoubt } from '../doubt';
-import { settledBy } from './half-day';
+import { readLanguage } from '../language';
+import { resolveHalfDay } from './half-day';
 import { type Purpose, purposeOf } from './purpose';
 
 /** Where a leg starts and ends, as far as that is known. */
@@ -19,13 +20,20 @@ export interface Ends {
 
 const ARRIVING = wordIn(CUES.arrive);
 const RETURNING = wordIn(`(?<!and |andata e )${RETURN}`);
+const A_NIGHT_OUT = wordIn(NIGHT_OUT);
+const CORRECTS = wordIn(SECOND_THOUGHT);
+/** In characters. */
+const MIN_STOP_GAP = 12;
+const FINISHES = wordIn(ENDING);
+const FOR_DINNER =
+  /(?<!\b(?:back|return|home|time|before|after|ritorno|rientro|dopo|prima di|per)\b.{1,20})\b(?:dinner|cena)\b/;
+const IN_DAYTIME = wordIn(anyOf`(?<!good )${MORNING}, lunch, pranzo, (?:all|full|the) day, (?<!buona )giornata, tour`);
+const A_CARRIER_ARRIVES = wordIn(CARRIER_ARRIVES);
 const FLIES = wordIn(FLYING);
 const LEFT_TO_OFFICE = pattern`\b(?:${CUES.collect} [^\n.]{0,25}\b(?:hours?|or[ae]) (?:before|earlier|prima)|${OPEN_TIME})\b`;
 const WANTED_LATER = pattern`\b(?:${CUES.collect}|come) [^\n.]{0,25}\b(?:hours?|minut(?:es|i)|or[ae]) (?:after|later|dopo)\b`;
 const AT_HOUR = /,? (?:at|alle ore|alle|ore) $/;
 const ENDS_AT = pattern`\b${ENDING}\b.{0,25}$`;
-/** "At 4" is 16:00 as likely as 04:00, unless there is a plane to catch. */
-const FIRST_PLAUSIBLE = { toHub: '03:30', elsewhere: '06:00' };
 
 function arrivesAt(place: string | undefined, { folded }: Scan, time: TimeMention): boolean {
   return place !== undefined && (before(folded, time).split(ARRIVING).at(-1)?.includes(foldInPlace(place)) ?? false);
@@ -65,31 +73,72 @@ function closestToTrip<Time extends Span>(source: Scan, times: Time[], from: str
   );
 }
 
+/** Times of one day's stops in order, of which the first is the pickup. Words between them rule out "9:00-9:30". */
+function isItinerary({ folded }: Scan, times: Found<string | null>[]): boolean {
+  return times.every((time, index) => {
+    const previous = times[index - 1];
+    if (!previous) return true;
+    const isLater = previous.value !== null && time.value !== null && time.value > previous.value;
+    return (
+      isLater && time.start - previous.end >= MIN_STOP_GAP && !CORRECTS.test(folded.slice(previous.end, time.start))
+    );
+  });
+}
+
+/** "She finishes at Villa Flora at 15:30", when the trip starts at Villa Flora. */
+function isEndingAtPickup({ text, folded }: Scan, time: Span, from: string | undefined): boolean {
+  const { start, end } = sentenceAround(folded, time);
+  const afterVerb = before(folded, time).split(FINISHES).slice(1).at(-1);
+  return (
+    from !== undefined &&
+    text.slice(start, end).includes(from) &&
+    afterVerb !== undefined &&
+    cuesIn(afterVerb).length === 0
+  );
+}
+
+function isStatedWithRoute({ text, folded }: Scan, time: Span, { from, to }: Ends): boolean {
+  const { start, end } = sentenceAround(folded, time);
+  return [from, to].every((place) => place !== undefined && text.slice(start, end).includes(place));
+}
+
 /** When the car is wanted. At an airport or a station that is the arrival, unless another time is given. */
 export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends): Answer<string> {
   const endsAtHub = isHub(to ?? '');
-  const isAboutFlying = source.flights.length > 0 || FLIES.test(source.folded);
-  const startsAtHub = isHub(from ?? '') || (!endsAtHub && !isAddress(from ?? '') && isAboutFlying);
-  const firstPlausible = endsAtHub ? FIRST_PLAUSIBLE.toHub : FIRST_PLAUSIBLE.elsewhere;
-  const appointments = startsAtHub ? [] : times.filter((time) => isAppointment(source, time));
+  const hasCarrier = source.flights.length > 0 || FLIES.test(source.folded) || A_CARRIER_ARRIVES.test(source.folded);
+  const startsAtHub = isHub(from ?? '') || (!endsAtHub && !isAddress(from ?? '') && hasCarrier);
+  const leg = {
+    appointments: startsAtHub ? [] : times.filter((time) => isAppointment(source, time)),
+    startsAtHub,
+    endsAtHub,
+    isItalian: readLanguage([source], '') === 'it',
+    isNightOut: A_NIGHT_OUT.test(source.folded),
+    isForDinner: !startsAtHub && !endsAtHub && FOR_DINNER.test(source.folded) && !IN_DAYTIME.test(source.folded),
+  };
 
   const judged = times.map((written): Found<string | null> & { purpose: Purpose } => {
-    const time = settledBy(appointments, written);
-    const isUnsure = isInDoubt(source, time) || (time.isBare && time.value < firstPlausible);
+    const time = resolveHalfDay(source, written, leg);
+    const isUnsure = isInDoubt(source, time) || time.isBare;
     const purpose = followsStart(from, source, time) ? 'pickup' : purposeOf(source, time);
     const arrivesElsewhere = purpose === 'arrival' && !startsAtHub && !arrivesAt(from, source, time);
     return { ...time, purpose: arrivesElsewhere ? 'other' : purpose, value: isUnsure ? null : time.value };
   });
   const purposes: Purpose[] = source.isTicket ? ['arrival'] : ['pickup', 'arrival', 'unstated'];
   if (startsAtHub && !endsAtHub && !source.isTicket) purposes.push('carrier');
-  const candidates = preferred(...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)));
+  const candidates = preferred(
+    ...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)),
+    judged.filter((time) => isEndingAtPickup(source, time, from)),
+  );
   // In "it's at 9, come an hour before" or "what time do you suggest?", the time given is not the car's.
-  if (candidates[0]?.purpose === 'unstated' && LEFT_TO_OFFICE.test(source.folded)) return null;
+  if (['unstated', 'carrier'].includes(candidates[0]?.purpose ?? '') && LEFT_TO_OFFICE.test(source.folded)) return null;
   if (candidates[0]?.purpose === 'arrival' && WANTED_LATER.test(source.folded)) return null;
 
-  const time = agreed(closestToTrip(source, candidates, from));
+  const closest = closestToTrip(source, candidates, from);
+  const time = agreed(!startsAtHub && isItinerary(source, closest) ? closest.slice(0, 1) : closest);
   if (!time || startsAtHub) return time;
   // A trip starts with its pickup, so an earlier time that nothing explains has as good a claim.
   const rivals = judged.filter(({ purpose, value }) => purpose === 'unstated' && value && value < time.value);
+  const withRoute = [time, ...rivals].filter((rival) => isStatedWithRoute(source, rival, { from, to }));
+  if (withRoute.length === 1) return agreed(withRoute);
   return agreed([time, ...closestToTrip(source, [time, ...rivals], from)]);
 }

@@ -1,0 +1,157 @@
+import { pattern, wordIn } from '../../patterns';
+import { CUES, ENDING, VEHICLE } from '../../vocabulary/cues';
+import { COMPANIONS, TRAVELLER } from '../../vocabulary/people';
+import { ARTICLE, FROM } from '../../vocabulary/places';
+import { type Clue, endsJourney, follows, isForCar, isLedBy, isLodging, isNamedLodging, type Wordings } from './clues';
+
+const NAMES_HOME = /\b(?:abitazione|indirizzo|address)\b.{0,6}$/;
+const NAMES_ADDRESS = /\b(?:indirizzo|address)(?: [a-z]{4,8})?(?::| is| e) $/;
+const ENDS_AT = pattern`\b(?!fine )${ENDING} [^,]{1,60}$`;
+const SENT_TO = pattern`\b(?:send(?:ing)?(?: [a-z]{1,10}){0,3} (?:${VEHICLE}|someone)|report|come)(?: round| over)?(?: (?:at|on|for) §{1,30}){0,2} to (?:${ARTICLE} )?$`;
+const LANDS = wordIn(CUES.arrive);
+/** In "atterra Anna Neri" the name is the verb's subject. */
+const AWAITS_SUBJECT = /\b(?:arriv|atterr|sbarc)(?:a|ano|h?era) $/;
+/** "Guests from Ohio", "consigliati da Bianchi". */
+const PEOPLE_FROM = pattern`\b(?:am|are|is|${COMPANIONS}|${TRAVELLER}|family|group|couple|[a-z]{3,12}(?:at|it|ut)[oaie]) ${FROM} ?(?:the )?$`;
+const SOON_AFTER_A_TIME = /§[ ,-]{1,3}(?:[a-z']{1,6} ?){0,2}$/;
+const STANDS_APART = /(?:(?:^|[-§,:/(]) ?|\bdi )$/;
+
+function isLanding(place: Clue): boolean {
+  return place.isArrival && place.isHub && place.side !== 'end';
+}
+
+function isCollectedAt(place: Clue): boolean {
+  return isLedBy(place, 'from', 'at', 'cue') && follows(place, 'collect') && place.side !== 'end';
+}
+
+function isCarAt(place: Clue): boolean {
+  return isLedBy(place, 'at', 'cue') && follows(place, 'vehicle') && !endsJourney(place);
+}
+
+/**
+ * The words around the place say that the trip starts there.
+ * `fliesIn`: there is a flight or an arriving train, and no airport or station is named.
+ */
+export function getPickupWordings(places: Clue[], fliesIn: boolean): Wordings {
+  const landsAtHub = places.some(isLanding);
+  const isLocal = !fliesIn && !places.some((place) => place.isArrival);
+  const hasAddress = places.some(
+    (place) => place.isAddress && !place.side && (follows(place, 'leave') || (isLocal && isLodging(place))),
+  );
+  const startsByCar =
+    !fliesIn &&
+    places.some(
+      (place) =>
+        !place.isPersonLike &&
+        !place.isCarriers &&
+        (isCollectedAt(place) || (place.isBesideTime && follows(place, 'leave', 'collect'))),
+    );
+  return {
+    'collect us at Via Po 2': (place) => isCollectedAt(place) && place.isCertain,
+    'collect him at his home address, Via Po 2': (place) =>
+      isLodging(place) && place.cues[1] === 'collect' && place.isAddress && NAMES_HOME.test(place.wordsBefore),
+    'from Via Po 2 to Asti': (place) =>
+      place.side === 'start' &&
+      (place.isCertain ? !(landsAtHub && place.isCarriers) : isLedBy(place, 'from') && !landsAtHub && !hasAddress),
+    'partenza in Via Po 2': (place) =>
+      !isLedBy(place, 'to', 'arrow') && place.side !== 'end' && follows(place, 'leave') && place.isAddress,
+    'we land at Linate': isLanding,
+    'from Via Po 2': (place) =>
+      (isLedBy(place, 'from') || (isLedBy(place, 'cue') && follows(place, 'leave'))) && isForCar(place),
+    'send a car to the Gritti': (place) =>
+      SENT_TO.test(place.wordsBefore) &&
+      place.side !== 'end' &&
+      (place.isCertain || place.wordsBefore.endsWith('the ')),
+    'a car at Via Po 2': (place) => isCarAt(place) && place.isCertain,
+    'we are staying at Villa Flora': (place) => isLocal && isLodging(place) && place.isCertain,
+    'pickup outside, Via Po 2': (place) =>
+      isLedBy(place, undefined, 'dash') && follows(place, 'collect') && place.isCertain && place.side !== 'end',
+    'collect us at the Gritti': (place) => isCollectedAt(place) && !isLedBy(place, 'cue'),
+    'we land at Comiso': (place) =>
+      place.isArrival &&
+      !startsByCar &&
+      place.side !== 'end' &&
+      !place.isPersonLike &&
+      !AWAITS_SUBJECT.test(place.wordsBefore) &&
+      (place.isCertain
+        ? place.isBesideTime && places.some((later) => later.start > place.end && follows(later, 'carry'))
+        : place.isTown || isLedBy(place, 'at', 'cue') || / to $/.test(place.wordsBefore)),
+    'pickup Le Calette': (place) => isCollectedAt(place) && !place.isPersonLike,
+    'a car at the Gritti': (place) =>
+      isCarAt(place) && isLedBy(place, 'at') && place.side !== 'end' && (place.isBesideTime || place.hasArticle),
+    'leaving from Asti': (place) =>
+      isLedBy(place, 'from') && follows(place, 'leave', 'vehicle', 'carry') && !place.isCarriers && !fliesIn,
+    'we are staying at the Gritti': (place) => isLocal && isNamedLodging(place),
+    'ore 9 in Via Po 2': (place) =>
+      isLedBy(place, 'at', 'dash', undefined) &&
+      !place.cue &&
+      SOON_AFTER_A_TIME.test(place.wordsBefore) &&
+      isForCar(place) &&
+      place.side !== 'end',
+    'Le Calette - Linate': (place) => place.side === 'start' && !place.isCarriers && !place.isPersonLike,
+  };
+}
+
+/**
+ * No word says where the trip starts, so it is inferred from the position of a place that isn't the destination.
+ * `places` still include the destination.
+ */
+export function getImpliedPickupWordings(places: Clue[], fliesIn: boolean, hasDropoff: boolean): Wordings {
+  const isLocal = !fliesIn && !places.some((place) => place.isArrival);
+  const isUnassigned = (place: Clue): boolean =>
+    follows(place, 'leave', 'vehicle', 'collect', undefined) && !place.isPersonLike;
+  const isLeftOver = (place: Clue): boolean => hasDropoff && !follows(place, 'carry', 'event');
+  return {
+    'he is at Linate, take him to Asti': (place) =>
+      isLeftOver(place) &&
+      place.isHub &&
+      (isLedBy(place, 'at') || (isLedBy(place, 'from') && place.cues.includes('collect'))),
+    'Via Po 2, going to Asti': (place) =>
+      isLeftOver(place) &&
+      place.isAddress &&
+      (isLedBy(place, 'at') || (/\d/.test(place.value) && isLedBy(place, 'dash', undefined))),
+    'Hotel Eden, 7:45pm': (place) =>
+      isUnassigned(place) &&
+      STANDS_APART.test(place.wordsBefore) &&
+      isForCar(place) &&
+      place.hasTimeInSentence &&
+      (!place.isHub || follows(place, 'leave')),
+    'the address is Le Calette': (place) => isLocal && NAMES_ADDRESS.test(place.wordsBefore),
+    'we leave Le Calette at 9': (place) =>
+      isUnassigned(place) &&
+      !place.isCarriers &&
+      place.isBesideTime &&
+      (isLedBy(place, 'from') ? isLocal : isLedBy(place, 'cue') && follows(place, 'leave')),
+    'FR168 into Comiso at 13:05': (place) =>
+      fliesIn &&
+      !place.isCertain &&
+      !place.isPersonLike &&
+      follows(place, 'carrier', undefined) &&
+      (isLedBy(place, 'at')
+        ? place.isBesideTime || LANDS.test(place.wordsAfter)
+        : isLedBy(place, 'to') && place.isTown && LANDS.test(place.wordsAfter)),
+    'she lands at 20:50, Comiso': (place) =>
+      fliesIn &&
+      place.isArrival &&
+      place.isBesideTime &&
+      !place.isPersonLike &&
+      !place.isCertain &&
+      !AWAITS_SUBJECT.test(place.wordsBefore),
+    'she finishes at Villa Flora': (place) => isLocal && isLedBy(place, 'at') && ENDS_AT.test(place.wordsBefore),
+    '7:20 Le Calette, going to Asti': (place) =>
+      isUnassigned(place) &&
+      !place.isCarriers &&
+      place.isBesideTime &&
+      isLedBy(place, 'at', 'dash', undefined) &&
+      place.wordsBefore.includes('§') &&
+      (hasDropoff || follows(place, 'collect', 'leave')),
+    'siamo in tre da Sciacca': (place) =>
+      isLocal &&
+      isLedBy(place, 'from') &&
+      !place.cue &&
+      !place.isPersonLike &&
+      !PEOPLE_FROM.test(place.wordsBefore) &&
+      places.some((other) => other.isHub),
+    'we are staying in Atrani': (place) => isLocal && isLodging(place) && isLedBy(place, 'at'),
+  };
+}

@@ -22,8 +22,8 @@ scene('takings', 'owner', async ({ page, say, shoot }) => {
   await shoot('billing-export');
   await closeSheet(page);
   await pressContaining(page, say('Choose a day', 'Scegli il giorno'));
-  await pressContaining(page, say('Tomorrow', 'Domani'));
-  await shoot('takings-empty');
+  await shoot('date-picker');
+  await closeSheet(page);
   await pressContaining(page, say('To settle', 'Da saldare'));
   await shoot('to-settle');
   await page.goto('/settings/billing');
@@ -49,6 +49,9 @@ scene('invoices', 'owner', async ({ page, say, shoot }) => {
   await shoot('invoice');
   await page.context().setOffline(true);
   await shoot('invoice-offline');
+  await page.context().setOffline(false);
+  await pressContaining(page, say('Undo with a credit note', 'Storna con nota di credito'));
+  await shoot('invoice-credit');
 });
 
 scene('quotes', 'owner', async ({ page, say, shoot }) => {
@@ -66,6 +69,8 @@ scene('quotes', 'owner', async ({ page, say, shoot }) => {
   await shoot('quote-editor');
   await pressContaining(page, /^Lake Como/);
   await shoot('quote-line');
+  await page.goto('/quotes/new');
+  await shoot('quote-new');
 });
 
 scene('a client’s billing', 'owner', async ({ page, say, shoot }) => {

@@ -12,6 +12,7 @@ scene('new job', 'owner', async ({ page, say, shoot }) => {
   await shoot('job-new-incomplete');
 
   await tap('Client:', 'Cliente:');
+  await shoot('job-client');
   await tap('Studio Ferretti', 'Studio Ferretti');
   await tap('Pickup:', 'Partenza:');
   await page.getByRole('dialog').getByText('Milano').first().waitFor();
@@ -27,6 +28,8 @@ scene('new job', 'owner', async ({ page, say, shoot }) => {
   await tap('Lario Limousine', 'Lario Limousine');
   await page.getByRole('checkbox', { name: say('Paid', 'Pagato') }).scrollIntoViewIfNeeded();
   await shoot('job-supplier-and-price');
+  await tap('Back', 'Indietro');
+  await shoot('job-unsaved');
 });
 
 scene('stored job', 'owner', async ({ page, berlina, say, shoot }) => {
@@ -51,6 +54,7 @@ scene('stored job', 'owner', async ({ page, berlina, say, shoot }) => {
   }
 
   await tap('Duplicate', 'Duplica');
+  await shoot('job-copy');
   await tap('Driver: Choose', 'Autista: Scegli');
   await shoot('job-driver');
   await page.getByRole('dialog').getByRole('button', { name: driverName }).click();

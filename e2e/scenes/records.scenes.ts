@@ -20,6 +20,9 @@ scene('a held report', null, async ({ page, berlina, say, shoot }) => {
   await shoot('job-needs-review');
   await press(page, say('Correct the figures', 'Correggi i dati'));
   await shoot('job-correction');
+  await page.keyboard.press('Escape');
+  await press(page, say('Add an expense', 'Aggiungi una spesa'));
+  await shoot('job-office-expense');
 });
 
 scene('the monthly report', 'owner', async ({ page, shoot }) => {

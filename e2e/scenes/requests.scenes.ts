@@ -52,7 +52,6 @@ scene('requests', 'owner', async ({ page, say, shoot }) => {
 
 scene('request sources', 'emptyCompany', async ({ page, berlina, say, shoot }) => {
   await page.goto('/requests');
-  await shoot('requests-empty');
   await page.getByRole('button', { name: say('Mailbox and website', 'Posta e sito web') }).click();
   await shoot('request-sources');
   await page.getByRole('button', { name: say('Connect a mailbox', 'Collega una casella') }).click();
@@ -90,4 +89,6 @@ scene('booking page', null, async ({ page, berlina, say, shoot }) => {
   await shoot('booking-page-fault');
   await page.goto(`/book/${slug}/sent`);
   await shoot('booking-page-sent');
+  await page.goto('/book/unknown');
+  await shoot('booking-page-not-found');
 });

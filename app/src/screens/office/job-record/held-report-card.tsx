@@ -7,7 +7,7 @@ import type { HeldReport } from '@berlina/domain/records/schemas';
 import { useWrite } from '@/api/hooks';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
-import { Detail, Fact, Facts } from '@/components/common/facts';
+import { Detail } from '@/components/common/facts';
 import { Row, Rule } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
 import { askFirst } from '@/components/common/overlays';
@@ -15,23 +15,13 @@ import { describeAction } from '@/components/driving/describe-action';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
+import { VersionComparison } from './version-comparison';
+
 export function HeldReportCard({ job, report }: { job: OfficeJob; report: HeldReport }): ReactElement {
   const t = useTranslate();
   const formats = useFormats();
   const review = useWrite(reviewHeldReport);
   const { driverId, driverName, vehiclePlate, actions, facts } = report;
-
-  function inWords(version: OfficeJob): string {
-    const readings = [version.startKm, version.endKm].flatMap((km) => (km === null ? [] : formats.km(km)));
-    return [
-      t(`job.status.${version.status}`),
-      version.driverName ?? version.supplierName,
-      version.vehiclePlate,
-      ...readings,
-    ]
-      .filter(Boolean)
-      .join('\n');
-  }
 
   async function decide(verdict: 'accept' | 'discard'): Promise<void> {
     const question = {
@@ -55,13 +45,9 @@ export function HeldReportCard({ job, report }: { job: OfficeJob; report: HeldRe
         title={t('record.needsReview')}
         detail={t('record.crossed', { name: driverName })}
       />
-      <Facts>
-        <Fact label={t('record.officeVersion')} value={inWords(job)} />
-        <Fact
-          label={t('record.driverVersion')}
-          value={facts && inWords({ ...job, ...facts, driverName, vehiclePlate })}
-        />
-      </Facts>
+      {facts && (
+        <VersionComparison officeVersion={job} driverVersion={{ ...job, ...facts, driverName, vehiclePlate }} />
+      )}
       <Rule />
       {actions.map((action) => (
         <Detail

@@ -21,7 +21,11 @@ interface OnDevice {
   entries: OutboxEntry[];
 }
 
-export type DriverState = OnDevice & DriverView & { isLoaded: boolean };
+export interface DriverState extends OnDevice, DriverView {
+  isLoaded: boolean;
+  /** Why the last snapshot request failed. Meaningful only while `snapshot` is null. */
+  snapshotError: Error | null;
+}
 
 /** The driver's data in memory, kept in step with the disk and with the browser's other tabs. */
 export interface DriverStore extends StoreApi<DriverState> {
@@ -40,6 +44,7 @@ export function createDriverStore({ memberId, storage, device: { windows, photos
   const store = createStore<DriverState>(() => ({
     isLoaded: false,
     snapshot: null,
+    snapshotError: null,
     entries: [],
     ...viewOf(null, [], memberId),
   }));

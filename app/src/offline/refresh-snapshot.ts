@@ -24,9 +24,11 @@ export async function refreshSnapshot(
   const includedIds = new Set(included.map(idOf));
 
   const have = known?.parts.map(({ digest }) => digest).join('.');
-  const fetched =
-    (await api.callIfChanged(getSnapshot, { query: { have } }, known?.etag)) ??
-    (known && { reply: known, etag: known.etag });
+  const changed = await api.callIfChanged(getSnapshot, { query: { have } }, known?.etag).catch((error: Error) => {
+    if (!known) store.setState({ snapshotError: error });
+    throw error;
+  });
+  const fetched = changed ?? (known && { reply: known, etag: known.etag });
   if (!fetched || isStopped()) return;
 
   await store.change(async ({ snapshot: stored, entries }) => {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Query } from '@/api/hooks';
 import { height, space } from '@/constants/layout';
@@ -10,9 +10,9 @@ import { Loaded } from './loaded';
 interface Props<Item> {
   query: Query<Item[]> & { loadMore?: () => void };
   renderItem: (item: Item, index: number) => ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   /** Scrolls away with the list. */
-  header?: ReactElement;
+  header?: ReactNode;
   footer?: ReactElement;
   /** Such as the search. When it changes, the list goes back to its top. */
   topOn?: string;
@@ -33,6 +33,19 @@ export function CardList<Item extends { id: string }>({
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topOn]);
 
+  // On a small phone, the failed and offline states can be taller than the space that the list has.
+  if (query.data === undefined) {
+    return (
+      <ScrollView
+        contentContainerStyle={styles.emptyContent}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+      >
+        <Loaded query={query}>{() => null}</Loaded>
+      </ScrollView>
+    );
+  }
+
   return (
     <Loaded query={query}>
       {(items) => (
@@ -41,8 +54,11 @@ export function CardList<Item extends { id: string }>({
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
-          ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+          ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : undefined}
           ListEmptyComponent={empty}
+          // Without a focusable row, the keyboard could not scroll it.
+          tabIndex={items.length === 0 ? 0 : undefined}
+          contentContainerStyle={items.length === 0 ? styles.emptyContent : undefined}
           ListFooterComponent={<View style={styles.clearOfButton}>{footer}</View>}
           onLoad={() => opensAt && void list.current?.scrollToIndex({ index: opensAt, viewOffset: -height.mainButton })}
           onEndReached={query.loadMore}
@@ -58,5 +74,6 @@ export function CardList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   item: { gap: space.md, paddingBottom: space.md },
+  emptyContent: { flexGrow: 1 },
   clearOfButton: { paddingBottom: height.mainButton + space.xl },
 });

@@ -31,6 +31,17 @@ function prepareDriver(...jobValues) {
   return { ...app, jobs, accept };
 }
 
+test('offers Retry when the first snapshot request fails', async () => {
+  const { server, open } = prepareApp('driver');
+  server.answer(getSnapshot, () => {
+    throw new Problem('server_error');
+  });
+  await open();
+
+  expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('starts with location refused, after explaining it, and shows a note', async () => {
   const { device, accept, open } = prepareDriver({});
   const starts = accept(startJob, running);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { atHand } from '@/api/hooks';
 import { CardList } from '@/components/common/card-list';
@@ -12,15 +12,16 @@ import { MyJobCard } from './job-cards';
 interface Props {
   jobs: MyJob[];
   groupOf: (job: MyJob) => string;
-  empty: ReactElement;
-  header?: ReactElement;
+  empty?: ReactElement;
+  header?: ReactNode;
   footer?: ReactElement;
 }
 
 export function GroupedJobs({ jobs, groupOf, ...list }: Props): ReactElement {
   const { driver } = useSignedIn();
+  const error = useDriverState('snapshotError');
   // Before the first fetch there is no list at all, which must not look like an empty one.
-  const query = useDriverState('snapshot') ? atHand(jobs) : { data: undefined, error: null, refetch: driver.refresh };
+  const query = useDriverState('snapshot') ? atHand(jobs) : { data: undefined, error, refetch: driver.refresh };
 
   const renderJob = (job: MyJob, index: number): ReactElement => {
     const before = jobs[index - 1];

@@ -36,6 +36,7 @@ export function MyJobsScreen(): ReactElement {
   const isFresh = (job: MyJob): boolean =>
     job.isWithOffice || dayOf(job.pickupAt) === today || now - Date.parse(job.closedAt ?? '') < RECENTLY_MS;
   const done = jobs.filter((job) => job.status === 'closed' && isFresh(job));
+  const noJobsAhead = <EmptyState icon="steering" message={t('myJobs.empty')} />;
 
   const groupOf = ({ status, pickupAt }: MyJob): string => {
     if (status === 'closed') return t('myJobs.done');
@@ -69,10 +70,10 @@ export function MyJobsScreen(): ReactElement {
               <LocationNote job={hero} />
             </>
           ) : (
-            <EmptyState icon="steering" message={t('myJobs.empty')} />
+            done.length > 0 && noJobsAhead
           )
         }
-        empty={<></>}
+        empty={hero ? undefined : noJobsAhead}
         footer={isOnline ? <LastUpdate /> : undefined}
       />
     </Screen>

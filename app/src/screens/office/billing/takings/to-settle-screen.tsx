@@ -60,12 +60,13 @@ function UnsettledCard({ job, onPrice }: { job: TakingsJob; onPrice: () => void 
 
 export function ToSettleScreen(): ReactElement {
   const t = useTranslate();
+  const jobs = usePagedReply(listJobsToSettle, {});
   const [unpriced, setUnpriced] = useState<TakingsJob | null>(null);
   return (
     <Screen fixed title={t('takings.toSettle')}>
       <CardList
-        query={usePagedReply(listJobsToSettle, {})}
-        header={<Text colour="secondary">{t('takings.toSettleHint')}</Text>}
+        query={jobs}
+        header={jobs.data?.length !== 0 && <Text colour="secondary">{t('takings.toSettleHint')}</Text>}
         renderItem={(job) => <UnsettledCard job={job} onPrice={() => setUnpriced(job)} />}
         empty={<EmptyState icon="check-all" message={t('takings.allSettled')} />}
       />

@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background: #c6a15b66;
+      }
       :focus-visible {
         outline: 2px solid #c6a15b;
         outline-offset: -2px;

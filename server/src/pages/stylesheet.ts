@@ -25,7 +25,10 @@ a { color: var(--gold); }
 section { display: grid; gap: 16px; padding: 16px; border-radius: 24px; background: var(--surface); }
 .pair { display: grid; gap: 16px 12px; grid-template-columns: repeat(auto-fit, minmax(150px, 1fr)); }
 .field { display: grid; gap: 6px; align-content: start; min-width: 0; }
-.fold summary { padding: 11px 4px; color: var(--gold); font-weight: 500; cursor: pointer; }
+.fold summary { padding: 11px 4px; color: var(--gold); font-weight: 500; list-style: none; cursor: pointer; }
+.fold summary::-webkit-details-marker { display: none; }
+.fold summary::before { content: '+'; display: inline-block; width: 20px; font-size: 20px; }
+.fold[open] summary::before { content: '\\2212'; }
 .offstage { position: absolute; left: -200vw; }
 .small-print { text-align: center; }
 footer p a { display: inline-block; padding: 11px 0; }
@@ -34,6 +37,7 @@ input, select, textarea { width: 100%; min-height: 52px; padding: 0 20px; border
 select { appearance: none; padding-right: 40px; text-overflow: ellipsis; background: var(--surface) conic-gradient(from -40deg at bottom, var(--secondary) 80deg, transparent 0) right 20px center / 10px 6px no-repeat; }
 input[type='date'], input[type='time'] { min-width: 0; padding: 0 12px 0 16px; appearance: none; }
 textarea { min-height: 96px; padding: 14px 20px; border-radius: 16px; resize: vertical; }
+::selection { background: var(--goldFill); color: var(--onGold); }
 :focus-visible { outline: 2px solid var(--goldFill); outline-offset: 1px; }
 [aria-invalid='true'] { border-color: var(--danger); }
 .error { color: var(--danger); font-size: 14px; line-height: 20px; }

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { shiftMonth } from '@berlina/domain/core/time';
 
+import { radius } from '@/constants/layout';
+import { usePalette } from '@/hooks/use-palette';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
@@ -12,7 +15,7 @@ import { Text } from './text';
 export function MonthStepper({ month, onChange }: { month: string; onChange: (month: string) => void }): ReactElement {
   const t = useTranslate();
   return (
-    <Row spread>
+    <Row spread style={[styles.track, { backgroundColor: usePalette().surface }]}>
       <Button
         round
         look="surface"
@@ -31,3 +34,5 @@ export function MonthStepper({ month, onChange }: { month: string; onChange: (mo
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ track: { borderRadius: radius.pill } });

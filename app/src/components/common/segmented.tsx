@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { height, radius, space } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** Below this window width, four options no longer fit in a row with their usual padding. */
+const COMPACT_BELOW = 360;
 
 export interface Option<Value> {
   value: Value;
@@ -24,6 +27,7 @@ interface Props<Value> {
 
 export function Segmented<Value>({ label, options, value, onChange, answer }: Props<Value>): ReactElement {
   const palette = usePalette();
+  const isCrowded = useWindowDimensions().width < COMPACT_BELOW && options.length > 3;
   return (
     <View style={[styles.track, { backgroundColor: answer ? palette.neutralTint : palette.surface }]}>
       <ScrollView
@@ -47,9 +51,11 @@ export function Segmented<Value>({ label, options, value, onChange, answer }: Pr
                 key={String(option.value)}
                 {...state}
                 onPress={() => onChange(option.value)}
-                style={styles.target}
+                style={[styles.target, isCrowded && answer && styles.halfWidth]}
               >
-                <View style={[styles.option, isChosen && { backgroundColor: palette.ink }]}>
+                <View
+                  style={[styles.option, isCrowded && styles.compact, isChosen && { backgroundColor: palette.ink }]}
+                >
                   <Text
                     variant={isChosen ? 'smallStrong' : 'small'}
                     colour={isChosen ? 'surface' : 'secondary'}
@@ -74,6 +80,8 @@ const styles = StyleSheet.create({
   fitted: { width: '100%', flexWrap: 'wrap' },
   options: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
   target: { flexGrow: 1, minHeight: height.touch, paddingVertical: space.xs, borderRadius: radius.pill },
+  halfWidth: { flexBasis: '50%' },
+  compact: { paddingHorizontal: space.sm },
   option: {
     flexGrow: 1,
     alignItems: 'center',

@@ -7,6 +7,8 @@ import { Fact } from '@/components/common/facts';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** A job's times and kilometres, to stand in `Facts`. Its children come before the driver's note. */
 export function RunFacts({ job, children }: PropsWithChildren<{ job: SharedJob }>): ReactElement {
   const t = useTranslate();
@@ -15,7 +17,7 @@ export function RunFacts({ job, children }: PropsWithChildren<{ job: SharedJob }
 
   function moment(at: string | null, km: number | null = null): string {
     const when = at && formats.timeSeenFrom(dayOf(job.pickupAt), at);
-    return [when, km !== null && formats.km(km)].filter(Boolean).join(', ');
+    return [when, km !== null && formats.km(km).replace(' ', NO_BREAK_SPACE)].filter(Boolean).join(', ');
   }
 
   return (

@@ -63,7 +63,14 @@ export function WholeNumberField<Typed extends FieldValues>(props: Props<Typed>)
   return <TypedNumberField inputMode="numeric" read={readWholeNumber} write={useFormats().number} {...props} />;
 }
 
-/** Holds hundredths: cents, or with `unit="%"` basis points. */
+/** Holds hundredths, such as a quantity's or a rate's basis points, and shows them without trailing zeros. */
+export function DecimalField<Typed extends FieldValues>(props: Props<Typed>): ReactElement {
+  const formats = useFormats();
+  const formatHundredths = (hundredths: number): string => formats.number(hundredths / 100);
+  return <TypedNumberField inputMode="decimal" read={readAmount} write={formatHundredths} {...props} />;
+}
+
+/** Holds cents. */
 export function AmountField<Typed extends FieldValues>(props: Props<Typed>): ReactElement {
   const { money } = useFormats();
   const write = (cents: number): string => money(cents).replace(/[^\d.,-]/g, '');

@@ -53,7 +53,7 @@ export const myJobs = inBothLanguages({
     newVehicle: 'Nuovo veicolo',
     withOffice: 'In verifica',
     arrived: 'Sul posto',
-    onBoard: 'Passeggero a bordo',
+    onBoard: 'A bordo',
     duration: 'Durata prevista',
     collect: { cash: 'Da incassare in contanti', card: 'Da incassare con carta' },
     collectPayment: 'Da incassare',

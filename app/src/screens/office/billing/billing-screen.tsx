@@ -43,7 +43,7 @@ export function BillingScreen({ route }: ScreenProps<'Billing'>): ReactElement {
       <Button
         round={!isWide}
         look="surface"
-        icon="tray-arrow-down"
+        icon="tray-arrow-up"
         label={t('billing.export.title')}
         onPress={() => setExporting(true)}
       />

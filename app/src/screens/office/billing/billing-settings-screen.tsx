@@ -19,7 +19,7 @@ import { Screen } from '@/components/common/screen';
 import { SectionTitle } from '@/components/common/section-title';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormScreen } from '@/components/forms/form-frames';
-import { AmountField, WholeNumberField } from '@/components/forms/number-fields';
+import { DecimalField, WholeNumberField } from '@/components/forms/number-fields';
 import { ChoiceField } from '@/components/forms/picker-fields';
 import { TextField } from '@/components/forms/text-field';
 import { useEditor } from '@/components/forms/use-editor';
@@ -54,7 +54,7 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactElement
   return (
     <FormScreen title={t('billing.settings.title')} editor={editor}>
       <Card>
-        <AmountField
+        <DecimalField
           editor={editor}
           name="defaultVatBasisPoints"
           unit="%"

@@ -20,15 +20,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     onClose();
   }
   const button = (
-    <Button
-      tall
-      grow
-      writes
-      look="gold"
-      icon="tray-arrow-down"
-      label={t('billing.export.download')}
-      onPress={download}
-    />
+    <Button tall grow writes look="gold" icon="tray-arrow-up" label={t('billing.export.download')} onPress={download} />
   );
   return (
     <Sheet title={t('billing.export.title')} onClose={onClose} footer={button}>

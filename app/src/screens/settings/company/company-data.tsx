@@ -23,7 +23,7 @@ export function CompanyData(): ReactElement {
     <SettingsGroup title={t('company.data')}>
       <ActionRow
         writes
-        icon="tray-arrow-down"
+        icon="tray-arrow-up"
         label={t('company.export')}
         detail={t('company.exportHint')}
         onPress={download}

@@ -19,7 +19,7 @@ import { SectionTitle } from '@/components/common/section-title';
 import { Text } from '@/components/common/text';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormScreen } from '@/components/forms/form-frames';
-import { AmountField } from '@/components/forms/number-fields';
+import { DecimalField } from '@/components/forms/number-fields';
 import { DateField, ToggleField } from '@/components/forms/picker-fields';
 import { TextField } from '@/components/forms/text-field';
 import { NOT_SAVED, useEditor } from '@/components/forms/use-editor';
@@ -138,7 +138,7 @@ export function InvoiceFormScreen(props: Props): ReactElement {
       <Card>
         <FieldRow>
           <DateField editor={editor} name="issueDate" label={t('invoicing.issueDate')} />
-          <AmountField editor={editor} name="vatBasisPoints" unit="%" label={t('billing.vatRate')} />
+          <DecimalField editor={editor} name="vatBasisPoints" unit="%" label={t('billing.vatRate')} />
         </FieldRow>
         <ExemptionField editor={editor} name="exemptionCode" rate={rate} />
         <TextField editor={editor} name="notes" kind="notes" label={t('billing.notes')} />

@@ -9,7 +9,7 @@ import { Button } from '@/components/common/button';
 import { Ruled } from '@/components/common/layout';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormSheet } from '@/components/forms/form-frames';
-import { AmountField } from '@/components/forms/number-fields';
+import { AmountField, DecimalField } from '@/components/forms/number-fields';
 import { ToggleField, usePickerField } from '@/components/forms/picker-fields';
 import { TextField } from '@/components/forms/text-field';
 import { useEditor } from '@/components/forms/use-editor';
@@ -56,7 +56,7 @@ function LineSheet({ line, suggestion = '', onDone, onClose }: SheetProps): Reac
     <FormSheet worksOffline title={title} submitLabel={t('common.done')} editor={editor} onClose={onClose}>
       <TextField editor={editor} name="description" label={t('billing.line.description')} autoFocus={!line} />
       <FieldRow>
-        <AmountField editor={editor} name="qty" unit="" label={t('billing.line.qty')} />
+        <DecimalField editor={editor} name="qty" label={t('billing.line.qty')} />
         <AmountField editor={editor} name="unitPriceCents" label={t('billing.priceBeforeVat')} />
       </FieldRow>
       <ToggleField editor={editor} name="isDiscount" label={t('billing.line.discount')} />

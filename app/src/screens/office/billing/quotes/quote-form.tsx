@@ -9,7 +9,7 @@ import { Card, HeroCard } from '@/components/common/card';
 import { SectionTitle } from '@/components/common/section-title';
 import { FieldRow } from '@/components/forms/field-groups';
 import { FormScreen } from '@/components/forms/form-frames';
-import { AmountField, WholeNumberField } from '@/components/forms/number-fields';
+import { DecimalField, WholeNumberField } from '@/components/forms/number-fields';
 import { DateField, TimeField } from '@/components/forms/picker-fields';
 import { TextField } from '@/components/forms/text-field';
 import { useEditor } from '@/components/forms/use-editor';
@@ -48,7 +48,7 @@ export function QuoteFormScreen({ title, request, ...options }: Props): ReactEle
         )}
         <FieldRow>
           <DateField editor={editor} name="validUntil" label={t('quotes.validUntil')} />
-          <AmountField editor={editor} name="vatBasisPoints" unit="%" label={t('billing.vatRate')} />
+          <DecimalField editor={editor} name="vatBasisPoints" unit="%" label={t('billing.vatRate')} />
         </FieldRow>
       </Card>
       <SectionTitle title={t('quotes.lines')} />

@@ -14,6 +14,7 @@ export const stylesheet = `
 * { box-sizing: border-box; }
 body { margin: 0; padding: 16px; background: var(--background); color: var(--ink); font: 16px/22px Outfit, system-ui, sans-serif; }
 main { max-width: 600px; margin: 0 auto; overflow-wrap: anywhere; }
+@media (min-width: 900px) { body { display: grid; min-height: 100vh; padding: 48px; } main { width: 100%; margin: auto; } }
 main, form { display: grid; gap: 12px; grid-template-columns: minmax(0, 1fr); }
 header { display: grid; gap: 8px; padding: 24px; border-radius: 24px; background: var(--hero); color: ${darkPalette.secondary}; }
 header .brand { color: ${darkPalette.gold}; font-size: 18px; font-weight: 500; }

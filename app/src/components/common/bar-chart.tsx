@@ -13,6 +13,8 @@ const SHORTEST = 4;
 export interface Bar {
   key: string;
   value: number;
+  /** Over the bar. */
+  valueLabel?: string;
   /** Under the bar. */
   label: string;
   /** The bar in words, for screen readers. */
@@ -32,7 +34,7 @@ export function BarChart({ bars, selectedKey, onSelect }: Props): ReactElement {
 
   return (
     <View style={styles.chart}>
-      {bars.map(({ key, value, label, description }) => {
+      {bars.map(({ key, value, valueLabel, label, description }) => {
         const isLit = key === (selectedKey ?? key);
         const look = { backgroundColor: isLit ? palette.goldFill : palette.outline, opacity: isLit ? 1 : 0.45 };
         return (
@@ -44,6 +46,11 @@ export function BarChart({ bars, selectedKey, onSelect }: Props): ReactElement {
             onPress={onSelect && (() => onSelect(key))}
             style={styles.column}
           >
+            {valueLabel ? (
+              <Text variant="captionStrong" centred numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {valueLabel}
+              </Text>
+            ) : null}
             <View style={[styles.bar, look, { height: Math.max(SHORTEST, (value / highest) * TALLEST) }]} />
             <Text variant="caption" colour="secondary" centred numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}

@@ -25,7 +25,7 @@ export interface Action {
 
 const looks = {
   gold: { fill: 'goldFill', ink: 'onGold' },
-  outline: { ink: 'ink', border: 'divider' },
+  outline: { ink: 'ink', border: 'buttonBorder' },
   surface: { fill: 'surface', ink: 'ink' },
   plain: { ink: 'gold' },
   quiet: { ink: 'secondary' },

@@ -9,7 +9,7 @@ import { useLargeText } from '@/hooks/use-large-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-/** Lays its `Fact`s out in two columns. */
+/** Lays its `Fact`s out in two columns, or more in a very wide card. */
 export function Facts({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.facts}>{children}</View>;
 }
@@ -63,8 +63,8 @@ export function Detail({ icon, text, colour = 'secondary' }: DetailProps): React
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  fact: { width: '50%', gap: 2, paddingRight: space.sm },
-  fullWidth: { width: '100%' },
+  fact: { width: '50%', maxWidth: 280, gap: 2, paddingRight: space.sm },
+  fullWidth: { width: '100%', maxWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   detail: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 5 },
 });

@@ -8,9 +8,11 @@ import { darkPalette } from '@berlina/domain/core/palette';
 import { height, radius, space } from '@/constants/layout';
 import { PaletteContext } from '@/hooks/use-palette';
 import { useTranslate } from '@/hooks/use-translate';
+import { useWide } from '@/hooks/use-wide';
 
 import { Button } from './button';
 import { Icon } from './icon';
+import { Stack } from './layout';
 import { overlays, type Question, type Toast } from './overlays';
 import { Panel } from './panel';
 import { Rise } from './rise';
@@ -65,14 +67,23 @@ function QuestionPanel({
   answer,
 }: Question & { answer: (agreed: boolean) => void }): ReactElement {
   const t = useTranslate();
+  const isWide = useWide();
   return (
     <Panel label={title} onClose={() => answer(false)}>
       <ScrollView contentContainerStyle={styles.question}>
         <SectionTitle title={title} />
         {message ? <Text colour="secondary">{message}</Text> : null}
       </ScrollView>
-      <Button tall look={destructive ? 'danger' : 'gold'} label={confirmLabel} onPress={() => answer(true)} />
-      <Button label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
+      <Stack style={isWide && styles.dialogButtons}>
+        <Button
+          tall
+          grow={isWide}
+          look={destructive ? 'danger' : 'gold'}
+          label={confirmLabel}
+          onPress={() => answer(true)}
+        />
+        <Button grow={isWide} label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
+      </Stack>
     </Panel>
   );
 }
@@ -104,11 +115,14 @@ const styles = StyleSheet.create({
     minHeight: height.button,
     paddingLeft: space.lg,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: darkPalette.buttonBorder,
     backgroundColor: darkPalette.hero,
     boxShadow: '0 6px 16px rgba(8, 16, 27, 0.3)',
   },
   untouchable: { pointerEvents: 'none' },
   message: { paddingVertical: space.md, paddingLeft: space.sm, paddingRight: space.lg },
   action: { flexShrink: 0, paddingLeft: space.xs },
+  dialogButtons: { flexDirection: 'row-reverse' },
   question: { gap: space.sm, paddingVertical: space.sm },
 });

@@ -30,6 +30,7 @@ function CountedDay({
   const palette = usePalette();
   const { count, label } = useDaySummary(day);
   const { jobs = 0, unassigned = 0 } = count ?? {};
+  const isFilled = isToday && !large;
   const tone = unassigned > 0 && !large ? 'warning' : 'neutral';
   const figure = { variant: 'captionStrong', numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
 
@@ -39,11 +40,11 @@ function CountedDay({
       onPress={() => onPick(day)}
       style={[
         styles.day,
-        large && [styles.large, { borderColor: palette.divider }],
-        isToday && { backgroundColor: palette.ink },
+        large && [styles.large, { borderColor: isToday ? palette.goldFill : palette.divider }],
+        isFilled && { backgroundColor: palette.ink },
       ]}
     >
-      <Text variant={large ? 'heading' : 'strong'} colour={isToday ? 'surface' : 'ink'} maxFontSizeMultiplier={1.4}>
+      <Text variant={large ? 'heading' : 'strong'} colour={isFilled ? 'surface' : 'ink'} maxFontSizeMultiplier={1.4}>
         {Number(day.slice(8))}
       </Text>
       {jobs > 0 && (

@@ -68,7 +68,7 @@ export function RegistriesScreen({ route }: ScreenProps<'Registries'>): ReactEle
   const detail = chosenId ? (
     <EntryDetail key={chosenId} registry={registry} id={chosenId} onGone={choose} beside />
   ) : (
-    <EmptyState icon={registryIcons[registry]} message={t('registries.chooseOne')} />
+    counts?.[show] !== 0 && <EmptyState icon={registryIcons[registry]} message={t('registries.chooseOne')} />
   );
 
   return (

@@ -27,7 +27,15 @@ export function ReportTotals({ rows }: { rows: ReportRow[] }): ReactElement {
   const sumOf = (figure: 'jobs' | 'minutes' | 'km' | 'totalCents' | 'owedCents'): number =>
     rows.reduce((sum, row) => sum + row[figure], 0);
   const bars = rows.flatMap(({ id, name, km }) =>
-    name ? { key: id, value: km, label: name.replace(/ .*/, ''), description: `${name}: ${formats.km(km)}` } : [],
+    name
+      ? {
+          key: id,
+          value: km,
+          valueLabel: formats.number(km),
+          label: name.replace(/ .*/, ''),
+          description: `${name}: ${formats.km(km)}`,
+        }
+      : [],
   );
 
   return (

@@ -59,6 +59,9 @@ scene('a job from start to close', null, async ({ page, berlina, say, shoot }) =
   await press(page, say('Name sign', 'Cartello'));
   await press(page, say('Turn the name', 'Ruota il nome'));
   await shoot('name-sign');
+  await press(page, say('Edit the name', 'Modifica il nome'));
+  await shoot('name-sign-form');
+  await page.keyboard.press('Escape');
   await page.goBack();
   await press(page, say('Job sheet', 'Foglio di servizio'));
   await shoot('job-sheet');

@@ -1,6 +1,6 @@
 import { sql } from '@berlina/server/core/database';
 
-import { pressContaining } from '../support/controls';
+import { press, pressContaining } from '../support/controls';
 import { scene } from '../support/scene';
 
 scene('new job', 'owner', async ({ page, say, shoot }) => {
@@ -14,6 +14,15 @@ scene('new job', 'owner', async ({ page, say, shoot }) => {
   await tap('Client:', 'Cliente:');
   await shoot('job-client');
   await tap('Studio Ferretti', 'Studio Ferretti');
+  await tap('Time:', 'Ora:');
+  await shoot('job-time');
+  await page.keyboard.press('Escape');
+  await tap('Add a passenger', 'Aggiungi passeggero');
+  await shoot('job-passenger');
+  await tap('New passenger', 'Nuovo passeggero');
+  await shoot('job-passenger-form');
+  await page.keyboard.press('Escape');
+  await press(page, say('Close', 'Chiudi'));
   await tap('Pickup:', 'Partenza:');
   await page.getByRole('dialog').getByText('Milano').first().waitFor();
   await shoot('job-address');
@@ -47,6 +56,7 @@ scene('stored job', 'owner', async ({ page, berlina, say, shoot }) => {
   for (const [name, english, italian] of [
     ['confirmation', 'Send confirmation', 'Invia conferma'],
     ['repeat', 'Repeat', 'Ripeti'],
+    ['close-for-driver', 'Close job', 'Chiudi servizio'],
   ]) {
     await tap(english, italian);
     await shoot(`job-${name}`);

@@ -1,9 +1,15 @@
-import { press } from '../support/controls';
+import { button, press } from '../support/controls';
 import { scene } from '../support/scene';
 
 scene('clients', 'owner', async ({ page, say, shoot }) => {
   await page.goto('/registries');
   await shoot('registries-clients');
+  const transferMenu = button(page, say('Import and export', 'Importa ed esporta'));
+  if (await transferMenu.isVisible()) {
+    await transferMenu.click();
+    await shoot('registries-transfer');
+    await page.keyboard.press('Escape');
+  }
   await press(page, /Studio Ferretti/);
   await shoot('registries-client');
 

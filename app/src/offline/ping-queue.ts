@@ -33,7 +33,8 @@ export function createPingQueue(
   const lane = createLane(async (isStopped) => {
     const pings = (await read()).waiting.slice(0, MAX_PINGS_PER_CALL);
     if (pings.length === 0 || isStopped()) return;
-    const reply = await api.call(sendLocations, { body: { pings } }).catch((error: unknown) => {
+    const body = { pings, sentAt: new Date().toISOString() };
+    const reply = await api.call(sendLocations, { body }).catch((error: unknown) => {
       if (!isProblem(error, 'malformed', 'invalid_fields')) throw error;
     });
 

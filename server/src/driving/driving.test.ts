@@ -202,3 +202,16 @@ test('positions show the office the latest of a started job, and are gone after 
   await forgetOldPositions.run(berlina.parts);
   expect(await owner.call(getLastPosition, { params: job })).toEqual({ position: null });
 });
+
+test.each([
+  ['fast', DAY_MS],
+  ['slow', -40 * DAY_MS],
+])('a position’s time is corrected for a phone whose clock is %s', async (_, clockError) => {
+  const { job, driver, owner, report } = await assignedJob();
+  await report(startJob, { startKm: 100 });
+  const pings = [{ jobId: job.id, lat: 45, lng: 9, at: fromNow(clockError - 3 * HOUR_MS) }];
+  await driver.call(sendLocations, { body: { pings, sentAt: fromNow(clockError) } });
+
+  const { position } = await owner.call(getLastPosition, { params: job });
+  expect((Date.now() - Date.parse(position.at)) / HOUR_MS).toBeCloseTo(3, 1);
+});

@@ -5,12 +5,14 @@ import type { Caller } from '../core/access';
 import type { Chore } from '../core/chores';
 import { type Db, sql } from '../core/database';
 import type { Parts, Server } from '../core/parts';
+import { getClockOffset } from './clock-offset';
 
 const oldestKept = sql`now() - interval '30 days'`;
 
 /** Pings travel apart from actions, so one may come before its Start. Those outside the driver's job are dropped. */
-async function storePings(db: Db, { companyId, memberId }: Caller, pings: Ping[]): Promise<void> {
-  const rows = pings.map(({ at, ...ping }) => ({ ...ping, seconds: Date.parse(at) / 1000 }));
+async function storePings(db: Db, { companyId, memberId }: Caller, pings: Ping[], sentAt?: string): Promise<void> {
+  const clockOffset = getClockOffset(sentAt, Date.now());
+  const rows = pings.map(({ at, ...ping }) => ({ ...ping, seconds: (Date.parse(at) + clockOffset) / 1000 }));
   await db.run(sql`
     insert into location_pings (company_id, job_id, member_id, at, lat, lng)
     select j.company_id, j.id, j.driver_id, taken.at, p.lat, p.lng
@@ -26,7 +28,7 @@ export function positionRoutes(server: Server, { db }: Parts): void {
     ...sendLocations,
     handler: async ({ caller, body }) => {
       const pings = 'pings' in body ? body.pings : [body];
-      if (caller.company.trackingEnabled) await storePings(db, caller, pings);
+      if (caller.company.trackingEnabled) await storePings(db, caller, pings, body.sentAt);
       // A phone in the background has no socket, so this reply is how it learns that a job has changed.
       return db.one<ReplyOf<typeof sendLocations>>(sql`
         select (

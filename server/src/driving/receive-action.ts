@@ -1,5 +1,5 @@
 import { isProblem, Problem } from '@berlina/domain/core/problem';
-import { DAY_MS, MINUTE_MS } from '@berlina/domain/core/time';
+import { DAY_MS } from '@berlina/domain/core/time';
 import { type ActionReceipt, type DriverAction, type ExpenseAction, isProgress } from '@berlina/domain/driving/actions';
 import { checkProgress } from '@berlina/domain/driving/progress';
 
@@ -8,14 +8,13 @@ import type { Work } from '../core/work';
 import { insertHistory } from '../jobs/sql';
 import { lockJob } from '../jobs/views';
 import { applyProgress } from './apply-progress';
+import { getClockOffset } from './clock-offset';
 import { applyExpense } from './expenses';
 import { type Background, mustHold } from './must-hold';
 
-function timeOfTap({ at, sentAt }: DriverAction): string {
+function getTapTime({ at, sentAt }: DriverAction): string {
   const now = Date.now();
-  const clockError = sentAt ? now - Date.parse(sentAt) : 0;
-  // A smaller difference is the time that the request took.
-  const tappedAt = Date.parse(at) + (Math.abs(clockError) > MINUTE_MS ? clockError : 0);
+  const tappedAt = Date.parse(at) + getClockOffset(sentAt, now);
   // A clock that was reset between the tap and the send leaves nothing to go by.
   const isPossible = tappedAt <= now && tappedAt > now - 365 * DAY_MS;
   return new Date(isPossible ? tappedAt : now).toISOString();
@@ -50,7 +49,7 @@ async function storeExpense(work: Work, action: ExpenseAction): Promise<void> {
 export async function receiveAction(work: Work, sent: DriverAction): Promise<ActionReceipt> {
   const { tx, caller } = work;
   const { actionId, jobId } = sent;
-  const action = { ...sent, at: timeOfTap(sent), sentAt: undefined };
+  const action = { ...sent, at: getTapTime(sent), sentAt: undefined };
 
   const job = await lockJob(tx, caller, jobId);
   const background = await findBackground(work, action);

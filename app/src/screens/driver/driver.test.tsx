@@ -96,7 +96,7 @@ test('tracks the job started last, and stops in the background once the office h
   device.location.stop.mockClear();
   for (const job of jobs) job.status = 'closed';
   await act(() => script.position.tell({ lat: 45, lng: 9, at: new Date().toISOString() }));
-  expect(pings).toMatchObject([{ body: { pings: [{ jobId: jobs[1].id }] } }]);
+  expect(pings).toMatchObject([{ body: { pings: [{ jobId: jobs[1].id }], sentAt: expect.any(String) } }]);
   await waitFor(() => expect(device.location.stop).toHaveBeenCalled());
 });
 

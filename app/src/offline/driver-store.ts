@@ -6,8 +6,9 @@ import type { Device } from '@/device/device';
 import { type DriverView, type StoredSnapshot, viewOf } from './driver-view';
 import type { MemberStorage } from './member-storage';
 import { idOf, type OutboxEntry, readOutbox, removeEntries, writeEntry } from './outbox';
+import { writeRunningJobs } from './running-jobs';
 
-export const SNAPSHOT_KEY = 'snapshot';
+const SNAPSHOT_KEY = 'snapshot';
 
 export interface DriverParts {
   memberId: string;
@@ -34,6 +35,8 @@ export interface DriverStore extends StoreApi<DriverState> {
   /** Runs a change to what is stored, one at a time across tabs, on entries that include the other tabs' new ones. */
   change: <Result>(work: (state: DriverState) => Promise<Result>) => Promise<Result>;
   amendEntry: (entry: OutboxEntry, changes: Partial<OutboxEntry>) => Promise<void>;
+  /** Within a `change`: shows the snapshot, then stores it and its running jobs. */
+  saveSnapshot: (snapshot: StoredSnapshot) => Promise<void>;
   /** Within a `change`: removes entries, and their photos. */
   dropEntries: (entries: OutboxEntry[]) => Promise<void>;
   close: () => void;
@@ -83,6 +86,11 @@ export function createDriverStore({ memberId, storage, device: { windows, photos
         // On a full disk the entry stays as it was there, and at worst is sent again after a restart.
         await writeEntry(storage.unsent, amended).catch(() => undefined);
       }),
+    saveSnapshot: async (snapshot) => {
+      show({ snapshot });
+      await storage.cache.write(SNAPSHOT_KEY, snapshot);
+      await writeRunningJobs(storage.unsent, snapshot, store.getState().entries, memberId);
+    },
     dropEntries: async (dropped) => {
       if (dropped.length === 0) return;
       await removeEntries(storage.unsent, dropped);

@@ -1,9 +1,9 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { shiftDay } from '@berlina/domain/core/time';
 import { startJob } from '@berlina/domain/driving/endpoints';
 import { cancelJob, getJob } from '@berlina/domain/jobs/endpoints';
-import { deleteExpense } from '@berlina/domain/records/endpoints';
+import { deleteExpense, getJobRecord } from '@berlina/domain/records/endpoints';
 import { sql } from '@berlina/server/core/database';
 import { tap } from '@berlina/server/test/test-company';
 import { startTestServer } from '@berlina/server/test/test-server';
@@ -109,23 +109,89 @@ test('a refused Close is flagged and holds back its job until it is fixed', asyn
   expect(await stored(job)).toMatchObject({ status: 'closed', endKm: 600, closedAt });
 });
 
-test.each([
+const officeChanges = [
   ['cancelled', (company, job) => company.owner.call(cancelJob, { params: job, body: {} })],
   ['reassigned', (company, job) => company.editJob(job, { driverId: company.owner.id })],
   ['vehicleChanged', async (company, job) => company.editJob(job, { vehicleId: (await company.addVehicle()).id })],
-])('a job started here stays until it is closed, with the notice "%s"', async (crossing, officeChange) => {
-  const { company, jobs, phone, shown, stored, record } = await driverWithJobs(1);
-  const [job] = jobs;
-  await record(job, start());
-  await phone.app().syncNow();
-  await officeChange(company, job);
-  await phone.app().syncNow();
-  expect(shown(job)).toMatchObject({ status: 'started', startKm: 100, vehicleId: job.vehicleId, crossing });
+];
 
-  await record(job, close());
-  await phone.app().syncNow();
-  expect(shown(job)).toMatchObject({ status: 'closed', endKm: 200, isWithOffice: true });
-  expect(await stored(job)).toMatchObject({ needsReview: true, endKm: null });
+test.each(officeChanges)(
+  'a job started here stays until it is closed, with the notice "%s"',
+  async (crossing, officeChange) => {
+    const { company, jobs, phone, shown, stored, record } = await driverWithJobs(1);
+    const [job] = jobs;
+    await record(job, start());
+    await phone.app().syncNow();
+    await officeChange(company, job);
+    await phone.app().syncNow();
+    expect(shown(job)).toMatchObject({ status: 'started', startKm: 100, vehicleId: job.vehicleId, crossing });
+
+    await record(job, close());
+    await phone.app().syncNow();
+    expect(shown(job)).toMatchObject({ status: 'closed', endKm: 200, isWithOffice: true });
+    expect(await stored(job)).toMatchObject({ needsReview: true, endKm: null });
+  },
+);
+
+describe('when the session ends during a job', () => {
+  async function signInAgain(phone) {
+    phone.endSession();
+    await phone.revive();
+    await phone.app().syncNow();
+  }
+
+  test.each(officeChanges)(
+    'the Close of a job that is now "%s" is held with its kilometres',
+    async (crossing, officeChange) => {
+      const { company, jobs, phone, shown, record } = await driverWithJobs(1);
+      const [job] = jobs;
+      await record(job, start());
+      await phone.app().syncNow();
+      await officeChange(company, job);
+      await signInAgain(phone);
+      expect(shown(job)).toMatchObject({ status: 'started', startKm: 100, crossing });
+
+      await record(job, close());
+      await phone.app().syncNow();
+      const { held } = await company.owner.call(getJobRecord, { params: job });
+      expect(held).toMatchObject([{ vehicleId: job.vehicleId, facts: { startKm: 100, endKm: 200 } }]);
+    },
+  );
+
+  test('a reassigned job whose Start was still unsent is running after signing in', async () => {
+    const { company, jobs, faults, phone, shown, record } = await driverWithJobs(1);
+    faults.network = () => 'lost';
+    await record(jobs[0], start());
+    await phone.app().syncNow();
+    phone.kill();
+    await company.editJob(jobs[0], { driverId: company.owner.id });
+    faults.network = undefined;
+    await signInAgain(phone);
+    expect(shown(jobs[0])).toMatchObject({ status: 'started', startKm: 100, crossing: 'reassigned' });
+  });
+
+  test('a job stays cancelled if the driver had followed the office', async () => {
+    const { company, jobs, phone, shown, record } = await driverWithJobs(1);
+    await record(jobs[0], start());
+    await phone.app().syncNow();
+    await company.owner.call(cancelJob, { params: jobs[0], body: {} });
+    await phone.app().refresh();
+    await phone.app().takeOfficeVersion(jobs[0].id);
+    await signInAgain(phone);
+    expect(shown(jobs[0])).toMatchObject({ status: 'cancelled', crossing: null });
+  });
+
+  test('the job is kept on the device without its client or route', async () => {
+    const { jobs, phone, record } = await driverWithJobs(1);
+    await record(jobs[0], start());
+    await phone.app().syncNow();
+    phone.endSession();
+    await phone.revive();
+
+    const contents = await phone.readDisk();
+    expect(contents).toContain(jobs[0].reference);
+    expect(contents).not.toMatch(/Ferretti|Malpensa|Manzoni/);
+  });
 });
 
 test('a changed vehicle is marked until the job is opened', async () => {

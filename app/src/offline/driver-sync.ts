@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { DriverAction } from '@berlina/domain/driving/actions';
 
-import { createDriverStore, type DriverParts, type DriverState, SNAPSHOT_KEY } from './driver-store';
+import { createDriverStore, type DriverParts, type DriverState } from './driver-store';
 import type { StoredSnapshot } from './driver-view';
 import { createLane, type Lane } from './lane';
 import { isUnsent, type OutboxEntry } from './outbox';
@@ -54,10 +54,8 @@ export function createDriverSync(parts: DriverParts): DriverSync {
   const sendNow = (): Promise<void> => actions.run().then(photos.run);
 
   const amendSnapshot = (amend: (snapshot: StoredSnapshot) => Partial<StoredSnapshot>): Promise<void> =>
-    store.change(async ({ snapshot: stored }) => {
-      const snapshot = stored && { ...stored, ...amend(stored) };
-      store.show({ snapshot });
-      await parts.storage.cache.write(SNAPSHOT_KEY, snapshot).catch(() => undefined);
+    store.change(async ({ snapshot }) => {
+      if (snapshot) await store.saveSnapshot({ ...snapshot, ...amend(snapshot) }).catch(() => undefined);
     });
 
   return {

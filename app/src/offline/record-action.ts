@@ -4,6 +4,7 @@ import { checkProgress } from '@berlina/domain/driving/progress';
 
 import type { DriverParts, DriverStore } from './driver-store';
 import { inOrder, type OutboxEntry, refusedSteps, writeEntry } from './outbox';
+import { writeRunningJobs } from './running-jobs';
 
 export interface Recording {
   job: { id: string; reference: string };
@@ -13,13 +14,13 @@ export interface Recording {
 
 /** Resolves once the action is on disk, and only then shows it. */
 export function recordAction(
-  { storage, device }: DriverParts,
+  { storage, device, memberId }: DriverParts,
   store: DriverStore,
   { job, report, photoName }: Recording,
 ): Promise<DriverAction> {
   const at = new Date().toISOString();
 
-  return store.change(async ({ jobs, entries }) => {
+  return store.change(async ({ snapshot, jobs, entries }) => {
     const shown = jobs.find(({ id }) => id === job.id);
     // Doing a refused step again is how it is fixed: the new one takes its time and its place in the order.
     const fixed = refusedSteps(entries, job.id, report.kind);
@@ -43,9 +44,13 @@ export function recordAction(
       photo: photoName ? { name: photoName, sent: false } : undefined,
     };
 
-    await writeEntry(storage.unsent, entry).catch(() => {
+    try {
+      if (action.kind === 'start' && snapshot)
+        await writeRunningJobs(storage.unsent, snapshot, [...entries, entry], memberId);
+      await writeEntry(storage.unsent, entry);
+    } catch {
       throw new Problem('device_storage_full');
-    });
+    }
     store.show({ entries: inOrder([...entries, entry]) });
     await store.dropEntries(fixed).catch(() => undefined);
     return action;

@@ -1,8 +1,9 @@
 import { getSnapshot } from '@berlina/domain/driving/endpoints';
 
-import { type DriverParts, type DriverStore, SNAPSHOT_KEY } from './driver-store';
+import type { DriverParts, DriverStore } from './driver-store';
 import { mergeSnapshot } from './merge-snapshot';
 import { hasUnsentPhoto, idOf, isUnsent, type OutboxEntry, writeEntry } from './outbox';
+import { readRunningJobs } from './running-jobs';
 
 /** After a full disk, an action can still read as unsent although its job's later ones went. Those wait for it. */
 function deliveredInOrder(entries: OutboxEntry[]): OutboxEntry[] {
@@ -31,11 +32,10 @@ export async function refreshSnapshot(
   const fetched = changed ?? (known && { reply: known, etag: known.etag });
   if (!fetched || isStopped()) return;
 
-  await store.change(async ({ snapshot: stored, entries }) => {
+  await store.change(async ({ snapshot, entries }) => {
+    const stored = snapshot ?? (await readRunningJobs(storage.unsent));
     const pending = entries.filter((entry) => !includedIds.has(idOf(entry)));
-    const snapshot = mergeSnapshot({ stored, fetched, included, pending, driverId: memberId });
-    store.show({ snapshot });
-    await storage.cache.write(SNAPSHOT_KEY, snapshot);
+    await store.saveSnapshot(mergeSnapshot({ stored, fetched, included, pending, driverId: memberId }));
   });
 
   // Unlike other changes of state, this one must reach the disk before any later entry may go.

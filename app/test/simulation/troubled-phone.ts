@@ -71,10 +71,7 @@ export async function startTroubledPhone(serverUrl: string, member: TestMember, 
       token: async () => member.token,
       language: () => 'en',
       onContact: () => undefined,
-      onSessionLost: () => {
-        isSignedOut = true;
-        kill();
-      },
+      onSessionLost: endSession,
     });
     axios.defaults.adapter = overHttp;
     const device = {
@@ -96,7 +93,11 @@ export async function startTroubledPhone(serverUrl: string, member: TestMember, 
       isDead = true;
       sync.stop();
     }
-    return { sync, kill, isDead: () => isDead, isSignedOut: () => isSignedOut };
+    function endSession() {
+      isSignedOut = true;
+      kill();
+    }
+    return { sync, kill, endSession, isDead: () => isDead, isSignedOut: () => isSignedOut };
   }
 
   let life = launch();
@@ -108,6 +109,8 @@ export async function startTroubledPhone(serverUrl: string, member: TestMember, 
     app: () => life.sync,
     state: () => life.sync.store.getState(),
     kill: () => life.kill(),
+    endSession: () => life.endSession(),
+    readDisk: async () => (await Promise.all((await disk.keys('')).map(disk.read))).join(),
     isSignedOut: () => life.isSignedOut(),
     takePhoto: () => [...photos.add(randomUUID())].at(-1),
     /** Opens the app again if it was killed, signing in again if the session had ended. */

@@ -13,6 +13,8 @@ const pinOf = (lat: number | null, lng: number | null): string | null =>
   lat === null || lng === null ? null : `${lat},${lng}`;
 
 export function placesOf(job: SharedJob): Place[] {
+  // A device keeps a running job without its route after a sign-out.
+  if (!job.pickupAddress) return [];
   const places: Omit<Place, 'index'>[] = [
     { kind: 'pickup', address: job.pickupAddress, coordinates: pinOf(job.pickupLat, job.pickupLng) },
     ...job.stops.map((address) => ({ kind: 'stop' as const, address, coordinates: null })),

@@ -9,11 +9,11 @@ import { Chip } from '@/components/common/chip';
 import { Row, Rule, Stack } from '@/components/common/layout';
 import { Text } from '@/components/common/text';
 import { pinsOf } from '@/components/jobs/map-pins';
-import { RouteRail } from '@/components/jobs/route-rail';
 import { useDevice } from '@/hooks/use-services';
 import { useFormats } from '@/hooks/use-signed-in';
 import type { MyJob } from '@/offline/driver-view';
 
+import { JobRoute } from '../job-parts/job-route';
 import { PickupTime } from '../job-parts/job-summary';
 import { MilestoneButtons } from '../job-parts/next-step';
 import { useNavigate } from '../navigate/use-navigate';
@@ -36,7 +36,7 @@ export function RouteCard({ job }: { job: MyJob }): ReactElement {
         {job.flightNumber ? <Chip tone="gold" icon="airplane-landing" label={job.flightNumber} /> : null}
       </Row>
       {RouteMap && pins.length > 0 ? <RouteMap pins={pins} /> : <Rule />}
-      <RouteRail route={job} onPressPlace={goTo} />
+      <JobRoute job={job} onPressPlace={goTo} />
       {job.notes ? <Banner tone="gold" icon="note-text-outline" message={job.notes} /> : null}
       {nextPlaces(job).length > 0 && (
         <Row gap="sm" wrap>

@@ -7,12 +7,12 @@ import { Card, HeroCard } from '@/components/common/card';
 import { Row, Rule, Stack } from '@/components/common/layout';
 import { Text } from '@/components/common/text';
 import { Touchable } from '@/components/common/touchable';
-import { RouteRail } from '@/components/jobs/route-rail';
 import { useNow, useTimeWords } from '@/hooks/use-clock';
 import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 import type { MyJob } from '@/offline/driver-view';
 
+import { JobRoute } from '../job-parts/job-route';
 import { JobDetails, MyJobChip, PickupTime } from '../job-parts/job-summary';
 import { MilestoneButtons, NextStepButton } from '../job-parts/next-step';
 import { OfficeChangeNotice } from '../job-parts/office-change-notice';
@@ -54,7 +54,7 @@ export function HeroJobCard({ job }: { job: MyJob }): ReactElement {
             </Stack>
             <MyJobChip job={job} />
           </Row>
-          <RouteRail route={job} />
+          <JobRoute job={job} />
           <Rule />
           <JobDetails job={job} />
         </Stack>
@@ -77,7 +77,7 @@ export function MyJobCard({ job }: { job: MyJob }): ReactElement {
         <PickupTime job={job} variant="time" />
         <MyJobChip job={job} />
       </Row>
-      <RouteRail route={job} />
+      <JobRoute job={job} />
       <JobDetails job={job} />
     </Card>
   );

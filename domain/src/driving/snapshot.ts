@@ -14,7 +14,7 @@ export type PartContent = z.infer<typeof partContent>;
 
 /** All that a driver needs away from base. */
 export const driverSnapshot = z.object({
-  /** About one for each day. A part whose digest the phone already has comes without its content. */
+  /** A day, or one of today's jobs. A part whose digest the phone already has comes without its content. */
   parts: z.array(z.object({ digest: z.string(), content: partContent.nullable() })),
   /** The last reading of each vehicle in these jobs, by its id. */
   odometers: z.record(z.string(), z.number()),

@@ -187,6 +187,17 @@ describe('the snapshot', () => {
     const { parts } = await driver.call(getSnapshot, { query: { have } });
     expect(parts).toMatchObject([{ digest: have, content: null }, { content: { jobs: [{ id: added.id }] } }]);
   });
+
+  test('sends only the job that changed among today’s', async () => {
+    const { driver, today, addAssignedJob, editJob } = await berlina.newCompany();
+    await addAssignedJob({ pickupAt: `${today}T10:00` });
+    const job = await addAssignedJob({ pickupAt: `${today}T12:00` });
+    const have = (await driver.call(getSnapshot)).parts.map(({ digest }) => digest).join('.');
+    await editJob(job, { notes: 'Gate 2' });
+
+    const { parts } = await driver.call(getSnapshot, { query: { have } });
+    expect(parts.flatMap(({ content }) => content?.jobs ?? [])).toMatchObject([{ id: job.id, notes: 'Gate 2' }]);
+  });
 });
 
 test('positions show the office the latest of a started job, and are gone after 30 days', async () => {

@@ -16,22 +16,32 @@ import { findExpenses } from './expenses';
 
 // Keeps the snapshot within what Android stores under one key. The furthest jobs come as their day nears.
 const MAX_JOBS = 700;
+// Each part adds a digest to the `have` query, whose length is limited.
+const MAX_SINGLE_JOB_PARTS = 30;
 
 export function digestOf(content: unknown): string {
   return createHash('sha1').update(JSON.stringify(content)).digest('base64url').slice(0, 10);
 }
 
-function splitByDay({ jobs, expenses }: PartContent, firstDay: string, lastDay: string): PartContent[] {
-  const parts = new Map<string, PartContent>();
-  const partFor = (day: string): PartContent => {
+/** One part for each day, and one for each of today's jobs, which change most often. */
+function splitIntoParts({ jobs, expenses }: PartContent, today: string): PartContent[] {
+  const firstDay = shiftDay(today, -SNAPSHOT_DAYS_BACK);
+  const lastDay = shiftDay(today, SNAPSHOT_DAYS_AHEAD);
+  const jobParts: PartContent[] = [];
+  const dayParts = new Map<string, PartContent>();
+  const getDayPart = (day: string): PartContent => {
     const key = day < firstDay ? 'earlier' : day > lastDay ? 'later' : day;
-    const part = parts.get(key) ?? { jobs: [], expenses: [] };
-    parts.set(key, part);
+    const part = dayParts.get(key) ?? { jobs: [], expenses: [] };
+    dayParts.set(key, part);
     return part;
   };
-  for (const job of jobs) partFor(dayOf(job.pickupAt)).jobs.push(job);
-  for (const expense of expenses) partFor(dayOf(expense.createdAt)).expenses.push(expense);
-  return [...parts.values()];
+  for (const job of jobs) {
+    const day = dayOf(job.pickupAt);
+    if (day === today && jobParts.length < MAX_SINGLE_JOB_PARTS) jobParts.push({ jobs: [job], expenses: [] });
+    else getDayPart(day).jobs.push(job);
+  }
+  for (const expense of expenses) getDayPart(dayOf(expense.createdAt)).expenses.push(expense);
+  return [...jobParts, ...dayParts.values()];
 }
 
 export async function takeSnapshot(db: Db, caller: Caller, knownDigests: string[]): Promise<DriverSnapshot> {
@@ -63,7 +73,7 @@ export async function takeSnapshot(db: Db, caller: Caller, knownDigests: string[
       ) as owed_earlier_cents`),
   ]);
 
-  const parts = splitByDay({ jobs, expenses }, firstDay, shiftDay(today, SNAPSHOT_DAYS_AHEAD)).map((content) => {
+  const parts = splitIntoParts({ jobs, expenses }, today).map((content) => {
     const digest = digestOf(content);
     return { digest, content: knownDigests.includes(digest) ? null : content };
   });

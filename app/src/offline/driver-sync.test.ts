@@ -39,6 +39,28 @@ test('an unchanged snapshot costs a 304', async () => {
   expect(phone.state().jobs).toHaveLength(2);
 });
 
+test('a job’s applied actions cause one refresh, after its Close', async () => {
+  const { jobs, faults, phone, record } = await driverWithJobs(1);
+  const urls = [];
+  faults.network = (url) => void urls.push(url);
+  for (const report of [start(), { kind: 'arrive' }, fuel, close()]) {
+    await record(jobs[0], report);
+    await phone.app().sendNow();
+  }
+
+  await expect.poll(() => phone.state().entries).toEqual([]);
+  expect(urls).toEqual(
+    ['start', 'arrive', 'expenses', 'close', 'snapshot'].map((path) => expect.stringContaining(path)),
+  );
+});
+
+test('a held Start shows the office’s change without another refresh being asked for', async () => {
+  const { company, jobs, shown, record } = await driverWithJobs(1);
+  await company.owner.call(cancelJob, { params: jobs[0], body: {} });
+  await record(jobs[0], start());
+  await expect.poll(() => shown(jobs[0])).toMatchObject({ crossing: 'cancelled', isWithOffice: true });
+});
+
 test('a week offline drains by itself once the network is back', async () => {
   const { company, jobs, faults, phone, record } = await driverWithJobs(60);
   faults.network = () => 'lost';

@@ -27,13 +27,24 @@ export interface DriverSync {
   stop: () => void;
 }
 
+/**
+ * An action that the server applied to a running job is already shown as the server stored it, so it waits for the
+ * next refresh. The job's Close causes one at the latest.
+ */
+function needsRefresh({ entries, jobs }: DriverState): boolean {
+  const runningJobIds = new Set(jobs.filter(({ status }) => status === 'started').map(({ id }) => id));
+  return entries
+    .filter(({ state }) => state !== 'waiting')
+    .some(({ outcome, refusal, action }) => refusal || outcome !== 'applied' || !runningJobIds.has(action.jobId));
+}
+
 export function createDriverSync(parts: DriverParts): DriverSync {
   const store = createDriverStore(parts);
   const loading = createLane(store.load);
   const loaded = loading.run();
 
-  /** A lane that one tab runs at a time, and that starts `followers` whenever it has changed an entry. */
-  function laneFor(name: string, work: typeof sendActions, followers: Lane[] = []): Lane {
+  /** A lane that one tab runs at a time, and that calls `onEntriesChanged` whenever it has changed an entry. */
+  function createExclusiveLane(name: string, work: typeof sendActions, onEntriesChanged?: () => void): Lane {
     return createLane(async (isStopped) => {
       await loaded;
       if (!store.getState().isLoaded) await store.load();
@@ -44,13 +55,19 @@ export function createDriverSync(parts: DriverParts): DriverSync {
           async () => isStopped() || work(parts, store, isStopped),
         );
       } finally {
-        if (store.getState().entries !== entries) for (const follower of followers) void follower.run();
+        if (store.getState().entries !== entries) onEntriesChanged?.();
       }
     });
   }
-  const snapshots = laneFor('snapshot', refreshSnapshot);
-  const photos = laneFor('photos', sendPhotos, [snapshots]);
-  const actions = laneFor('actions', sendActions, [photos, snapshots]);
+  const snapshots = createExclusiveLane('snapshot', refreshSnapshot);
+  const refreshIfNeeded = (): void => {
+    if (needsRefresh(store.getState())) void snapshots.run();
+  };
+  const photos = createExclusiveLane('photos', sendPhotos, refreshIfNeeded);
+  const actions = createExclusiveLane('actions', sendActions, () => {
+    void photos.run();
+    refreshIfNeeded();
+  });
   const sendNow = (): Promise<void> => actions.run().then(photos.run);
 
   const amendSnapshot = (amend: (snapshot: StoredSnapshot) => Partial<StoredSnapshot>): Promise<void> =>

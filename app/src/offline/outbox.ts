@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@berlina/domain/core/problem';
-import { type DriverAction, isProgress } from '@berlina/domain/driving/actions';
+import { type ActionReceipt, type DriverAction, isProgress } from '@berlina/domain/driving/actions';
 
 import type { Shelf } from './member-storage';
 
@@ -16,6 +16,8 @@ export interface OutboxEntry {
    * `absorbed`: that has happened too, and only its photo is left to send.
    */
   state: 'waiting' | 'refused' | 'delivered' | 'absorbed';
+  /** What the server did with a delivered action. */
+  outcome?: ActionReceipt['outcome'];
   /** Why the server refused the action or, in a later state, its photo. */
   refusal?: ProblemCode;
   photo?: { name: string; sent: boolean };

@@ -1,6 +1,6 @@
 import { getMembership } from '@berlina/domain/accounts/endpoints';
 import { isProblem, Problem } from '@berlina/domain/core/problem';
-import type { DriverAction } from '@berlina/domain/driving/actions';
+import type { ActionReceipt, DriverAction } from '@berlina/domain/driving/actions';
 import { actionEndpoints, uploadReceipt } from '@berlina/domain/driving/endpoints';
 
 import type { Api } from '@/api/client';
@@ -19,10 +19,11 @@ function isRefusal(error: unknown): error is Problem {
   );
 }
 
-async function deliver(api: Api, action: DriverAction): Promise<void> {
+async function deliverAction(api: Api, action: DriverAction): Promise<ActionReceipt['outcome']> {
   const body = { ...action, sentAt: new Date().toISOString() };
-  const { actionId } = await api.call(actionEndpoints[action.kind], { params: { id: action.jobId }, body });
+  const { actionId, outcome } = await api.call(actionEndpoints[action.kind], { params: { id: action.jobId }, body });
   if (actionId !== action.actionId) throw new Problem('unreachable');
+  return outcome;
 }
 
 /** Sends the waiting actions in order. Throws if any is left to try again. */
@@ -37,8 +38,8 @@ export async function sendActions({ api }: DriverParts, store: DriverStore, isSt
     if (stuckJobs.has(jobId)) continue;
 
     try {
-      await deliver(api, entry.action);
-      await store.amendEntry(entry, { state: 'delivered' });
+      const outcome = await deliverAction(api, entry.action);
+      await store.amendEntry(entry, { state: 'delivered', outcome });
     } catch (error) {
       stuckJobs.add(jobId);
       if (isRefusal(error)) {

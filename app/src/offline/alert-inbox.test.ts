@@ -1,8 +1,10 @@
+import { once } from 'node:events';
 import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { memoryStorage } from '@berlina/dev/stand-ins/memory-storage';
 import { disableMember } from '@berlina/domain/accounts/team';
+import { listAlerts } from '@berlina/domain/alerts/endpoints';
 import { unseenMove } from '@berlina/domain/alerts/rules';
 import { topic } from '@berlina/domain/core/endpoint';
 import { HEARTBEAT_MS, SESSION_ENDED } from '@berlina/domain/core/live';
@@ -13,7 +15,7 @@ import { startTestServer } from '@berlina/server/test/test-server';
 
 import { createApi } from '@/api/client';
 import { singleWindow } from '@/device/single-window';
-import { createSocketGateway } from '@/device/socket-gateway';
+import { createSocketGateway, PROBE_TIMEOUT_MS } from '@/device/socket-gateway';
 
 import { createAlertInbox } from './alert-inbox';
 import { memberStorage } from './member-storage';
@@ -47,7 +49,7 @@ describe('the socket', () => {
     await Promise.resolve();
     gateway.onAlert((alert) => heard.alerts.push(alert));
     gateway.onChange((topics) => heard.changes.push(topics));
-    return { ...heard, socket, closeCode };
+    return { ...heard, gateway, socket, closeCode };
   }
 
   test('carries an alert from another server to its driver alone', async () => {
@@ -94,6 +96,43 @@ describe('the socket', () => {
     expect(sockets.at(-1)).toBe(socket);
     vi.advanceTimersByTime(1);
     expect(sockets.at(-1)).not.toBe(socket);
+  });
+
+  describe('on a return to the app', () => {
+    async function connectDriver() {
+      const { driver } = await officeServer.newCompany();
+      vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'], shouldClearNativeTimers: true });
+      const connection = await listenAs(driver);
+      return { ...connection, returnToApp: () => connection.gateway.register(driver.token) };
+    }
+
+    test('has everything fetched again at once', async () => {
+      const { changes, returnToApp } = await connectDriver();
+      returnToApp();
+      expect(changes).toEqual([topic.options]);
+    });
+
+    test('is kept if it answers the probe', async () => {
+      const { socket, returnToApp } = await connectDriver();
+      returnToApp();
+      await once(socket, 'message');
+      vi.advanceTimersByTime(PROBE_TIMEOUT_MS);
+      expect(sockets.at(-1)).toBe(socket);
+    });
+
+    test('is replaced if the probe times out', async () => {
+      const { socket, returnToApp } = await connectDriver();
+      returnToApp();
+      vi.advanceTimersByTime(PROBE_TIMEOUT_MS);
+      expect(sockets.at(-1)).not.toBe(socket);
+    });
+
+    test('is replaced at once if it missed a heartbeat while timers were suspended', async () => {
+      const { socket, returnToApp } = await connectDriver();
+      vi.setSystemTime(Date.now() + 2 * HEARTBEAT_MS);
+      returnToApp();
+      expect(sockets.at(-1)).not.toBe(socket);
+    });
   });
 
   test('has everything fetched again after the server lost its database', async () => {
@@ -180,6 +219,17 @@ describe('the inbox', () => {
     await (await phone.launch()).markSeen(() => true);
     expect(phone.announced).toEqual(['assigned']);
     expect(await owner.call(getJob, { params: job })).toMatchObject({ alertUnseen: false });
+  });
+
+  test('matches the server’s whole list after fetching only changes', async () => {
+    const { driver, addAssignedJob } = await officeServer.newCompany();
+    const inbox = await phoneOf(driver).launch();
+    for (let index = 0; index < 3; index++) {
+      await (await phoneOf(driver).launch()).markSeen(() => true);
+      await addAssignedJob();
+      await inbox.sync();
+    }
+    expect(inbox.getState().alerts).toEqual((await driver.call(listAlerts)).items);
   });
 
   test('remembers the time that the driver last knew through several moves', async () => {

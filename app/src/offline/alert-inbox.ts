@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { listAlerts, markAlertsRead, MAX_UNREAD_ALERTS } from '@berlina/domain/alerts/endpoints';
+import { listAlerts, markAlertsRead, MAX_READ_ALERTS, MAX_UNREAD_ALERTS } from '@berlina/domain/alerts/endpoints';
 import type { Alert } from '@berlina/domain/alerts/schemas';
 
 import type { Api } from '@/api/client';
@@ -27,9 +27,26 @@ interface Parts {
   onArrival: (alerts: Alert[]) => void;
 }
 
+function getLatestReadAt(alerts: Alert[]): string | undefined {
+  return alerts
+    .flatMap(({ readAt }) => readAt ?? [])
+    .sort()
+    .at(-1);
+}
+
+/** The whole list, from a reply to a `readAfter` query and the read alerts that it omitted. */
+function mergeAlerts(received: Alert[], previous: Alert[]): Alert[] {
+  const receivedIds = new Set(received.map(({ id }) => id));
+  const omitted = previous.filter(({ id, readAt }) => readAt && !receivedIds.has(id));
+  const merged = [...received, ...omitted].sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
+  const overflow = new Set(merged.filter(({ readAt }) => readAt).slice(MAX_READ_ALERTS));
+  return merged.filter((alert) => !overflow.has(alert));
+}
+
 export function createAlertInbox({ api, storage: { cache, unsent }, windows, onArrival }: Parts): AlertInbox {
   const store = createStore<ReturnType<AlertInbox['getState']>>(() => ({ alerts: undefined, error: null }));
   const readHere = new Set<string>();
+  const sentReads = new Set<string>();
   let fetched: Alert[] = [];
   let etag: string | undefined;
   let nextSync: Promise<void> | undefined;
@@ -61,17 +78,22 @@ export function createAlertInbox({ api, storage: { cache, unsent }, windows, onA
   });
 
   async function sendReads(): Promise<void> {
-    const unconfirmed = fetched.filter(({ id, readAt }) => !readAt && readHere.has(id)).map(({ id }) => id);
+    const unconfirmed = fetched
+      .filter(({ id, readAt }) => !readAt && readHere.has(id) && !sentReads.has(id))
+      .map(({ id }) => id);
     const ids = [...new Set([...(await keptReads()), ...unconfirmed])].slice(0, MAX_UNREAD_ALERTS);
     if (ids.length === 0 || isClosed) return;
     await api.call(markAlertsRead, { body: { ids } });
+    for (const id of ids) sentReads.add(id);
     await changeKeptReads((kept) => kept.filter((id) => !ids.includes(id)));
   }
 
   async function fetchList(): Promise<void> {
-    const changed = isClosed ? null : await api.callIfChanged(listAlerts, {}, etag);
+    // The first fetch of a launch takes the whole list, which drops the alerts that the server has deleted.
+    const readAfter = etag && getLatestReadAt(fetched);
+    const changed = isClosed ? null : await api.callIfChanged(listAlerts, { query: { readAfter } }, etag);
     if (!changed || isClosed) return;
-    const { items } = changed.reply;
+    const items = readAfter ? mergeAlerts(changed.reply.items, fetched) : changed.reply.items;
     // The kept list also knows what another tab has already announced.
     const known = new Set([...fetched, ...((await keptList()) ?? [])].map(({ id }) => id));
     etag = changed.etag;
@@ -104,7 +126,8 @@ export function createAlertInbox({ api, storage: { cache, unsent }, windows, onA
       for (const id of ids) readHere.add(id);
       show(fetched);
       await changeKeptReads((kept) => [...kept, ...ids]);
-      await sync();
+      // The server announces the read, which causes a fetch. After a failure, the next sync sends it again.
+      await windows.exclusively(LIST, sendReads).catch(ignore);
     },
     close: () => {
       isClosed = true;

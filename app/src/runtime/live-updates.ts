@@ -8,12 +8,15 @@ import type { Services } from './services';
 
 /** Listens for the company's changes, and catches up on those missed while away. */
 export function keepRepliesFresh({ api, connection, device, replies, session }: Services): Unsubscribe {
+  let membershipEtag: string | undefined;
+  async function fetchMembership(): Promise<void> {
+    const changed = await api.callIfChanged(getMembership, {}, membershipEtag);
+    if (!changed) return;
+    membershipEtag = changed.etag;
+    await session.update(changed.reply);
+  }
   // A failure has already told the connection or the session all there is to know.
-  const checkMembership = (): void =>
-    void api
-      .call(getMembership, {})
-      .then(session.update)
-      .catch(() => undefined);
+  const checkMembership = (): void => void fetchMembership().catch(() => undefined);
 
   const refetch = (topics: readonly Topic[]): void => {
     if (getMembership.config.topics.some((shown) => topics.includes(shown))) checkMembership();
@@ -31,7 +34,7 @@ export function keepRepliesFresh({ api, connection, device, replies, session }: 
     device.push.onChange(refetch),
     device.push.unregister,
     connection.watch(checkMembership),
-    // Sockets die silently in the background. A new one has everything fetched again.
+    // Sockets die silently in the background. Registering again replaces a dead one, and has everything fetched again.
     connection.onResume(listen),
   ];
   return () => stops.forEach((stop) => stop());

@@ -11,6 +11,9 @@ export const SESSION_ENDED = 4401;
 /** The app's first message. The token travels here so that it stays out of URLs and logs. */
 export const liveGreeting = z.object({ token: z.string().max(200) });
 
+/** Any later message from the app. The server answers with a heartbeat. */
+export const LIVE_PROBE = 'probe';
+
 export const alertKind = z.enum(['assigned', 'moved', 'cancelled']);
 
 const pushAlert = z.object({ kind: alertKind, jobId: z.string() });

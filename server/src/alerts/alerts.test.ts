@@ -35,6 +35,17 @@ test('shows the office "Not seen yet" until the driver has read every alert abou
   expect(await isUnseen()).toBe(false);
 });
 
+test('omits the alerts that were read until `readAfter`', async () => {
+  const { driver, addAssignedJob } = await berlina.newCompany();
+  await addAssignedJob();
+  await readAll(driver);
+  const [{ readAt }] = await alertsOf(driver);
+  const laterJob = await addAssignedJob();
+
+  const { items } = await driver.call(listAlerts, { query: { readAfter: readAt } });
+  expect(items).toMatchObject([{ jobId: laterJob.id }]);
+});
+
 test('tells a replaced driver the trip that they knew, and nothing of the new one', async () => {
   const { driver, addMember, addAssignedJob, editJob } = await berlina.newCompany();
   const job = await addAssignedJob();

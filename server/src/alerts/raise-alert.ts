@@ -15,7 +15,7 @@ export async function raiseAlert({ tx, caller: { companyId } }: Work, jobId: str
     returning sent_at + ${mailDelay} + interval '1 millisecond' as mail_at`);
 
   if (raised) {
-    await announce(tx, { companyId, memberId, topics: [], alert: { kind, jobId } });
+    await announce(tx, { companyId, memberId, topics: ['jobs'], alert: { kind, jobId } });
     await nudge(tx, mailUnseenAlerts, raised.mailAt);
   } else {
     // A disabled member can't open anything, so the job would stay "Not seen yet" for good.

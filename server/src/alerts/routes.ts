@@ -6,7 +6,10 @@ import type { Parts, Server } from '../core/parts';
 import { findAlerts, markRead } from './sql';
 
 export function alertRoutes(server: Server, { db }: Parts): void {
-  server.route({ ...listAlerts, handler: async ({ caller }) => wholeList(await findAlerts(db, caller)) });
+  server.route({
+    ...listAlerts,
+    handler: async ({ caller, query }) => wholeList(await findAlerts(db, caller, query.readAfter)),
+  });
 
   server.route({
     ...markAlertsRead,

@@ -31,12 +31,17 @@ async function relay(socket: WebSocket, greeting: string, { db, live }: Parts): 
   const unsubscribe = live.subscribe(caller.companyId, (announcement) => {
     forward(announcement).catch((error) => hangUp(socket, error));
   });
-  const heartbeat = setInterval(() => send({ topics: [] }), HEARTBEAT_MS);
+  const sendHeartbeat = (): void => send({ topics: [] });
+  const heartbeat = setInterval(sendHeartbeat, HEARTBEAT_MS);
+  socket.on('message', () => {
+    // Answers to a client that sends probes but doesn't read must not accumulate in memory.
+    if (socket.bufferedAmount === 0) sendHeartbeat();
+  });
   socket.once('close', () => {
     unsubscribe();
     clearInterval(heartbeat);
   });
-  send({ topics: [] });
+  sendHeartbeat();
 }
 
 function hangUp(socket: WebSocket, cause: unknown): void {
@@ -45,9 +50,9 @@ function hangUp(socket: WebSocket, cause: unknown): void {
 
 export function liveRoutes(server: Server, parts: Parts): void {
   server.get(LIVE_URL, { websocket: true, config: { access: 'public' } }, (socket) => {
-    const patience = setTimeout(() => socket.terminate(), GREETING_WAIT_MS).unref();
+    const greetingTimeout = setTimeout(() => socket.terminate(), GREETING_WAIT_MS).unref();
     socket.once('message', (greeting) => {
-      clearTimeout(patience);
+      clearTimeout(greetingTimeout);
       relay(socket, String(greeting), parts).catch((error) => hangUp(socket, error));
     });
   });

@@ -22,7 +22,9 @@ export async function recordJobChange(
   const alerts = alertsFor(before, after);
   for (const alert of alerts) await raiseAlert(work, id, alert);
   for (const memberId of new Set([before?.driverId, after.driverId])) {
-    if (memberId) await announce(tx, { companyId: caller.companyId, memberId, topics: ['jobs'] });
+    // An alert's event already has the topic, and a second event would cause a second fetch.
+    const isAlerted = alerts.some((alert) => alert.memberId === memberId);
+    if (memberId && !isAlerted) await announce(tx, { companyId: caller.companyId, memberId, topics: ['jobs'] });
   }
   // An alert changes whether the job is "Not seen yet".
   return alerts.length > 0 ? findOfficeJob(tx, caller, id) : after;

@@ -20,6 +20,10 @@ export function addApiRoutes(api: Server, parts: Parts): void {
   api.addHook('onRoute', (route) => {
     route.config = Object.assign({ helmet: apiHeaders }, route.config);
   });
+  // The ETag plugin tags every reply, but the reply to a write is never revalidated.
+  api.addHook('onSend', async ({ method }, reply) => {
+    if (method !== 'GET' && method !== 'HEAD') reply.removeHeader('etag');
+  });
   guardAccess(api, parts);
   announceWrites(api, parts);
   api.addContentTypeParser(

@@ -72,6 +72,8 @@ export function createApi({ serverUrl, token, language, onContact, onSessionLost
         data: input.body ?? (endpoint.method === 'GET' ? undefined : {}),
         ...options,
         headers: {
+          // Shorter than axios's default. The server doesn't negotiate the media type.
+          Accept: '*/*',
           'Accept-Language': language(),
           ...(bearer && { Authorization: `Bearer ${bearer}` }),
           ...options.headers,

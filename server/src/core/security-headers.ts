@@ -9,6 +9,8 @@ export const apiHeaders: FastifyHelmetOptions = {
   crossOriginResourcePolicy: false,
   originAgentCluster: false,
   referrerPolicy: false,
+  // It applies to the whole host, and a browser has it from the app's own files.
+  strictTransportSecurity: false,
   xDnsPrefetchControl: false,
   xDownloadOptions: false,
   xFrameOptions: false,

@@ -12,7 +12,8 @@ const oldestKept = sql`now() - interval '30 days'`;
 /** Pings travel apart from actions, so one may come before its Start. Those outside the driver's job are dropped. */
 async function storePings(db: Db, { companyId, memberId }: Caller, pings: Ping[], sentAt?: string): Promise<void> {
   const clockOffset = getClockOffset(sentAt, Date.now());
-  const rows = pings.map(({ at, ...ping }) => ({ ...ping, seconds: (Date.parse(at) + clockOffset) / 1000 }));
+  // An extreme `sentAt` could otherwise move a time out of PostgreSQL's range.
+  const rows = pings.map(({ at, ...ping }) => ({ ...ping, seconds: Math.max(0, Date.parse(at) + clockOffset) / 1000 }));
   await db.run(sql`
     insert into location_pings (company_id, job_id, member_id, at, lat, lng)
     select j.company_id, j.id, j.driver_id, taken.at, p.lat, p.lng

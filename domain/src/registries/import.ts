@@ -7,6 +7,8 @@ import { type FieldName, fieldsOf } from './fields';
 import { type RegistryName, registrySearch } from './schemas';
 
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+/** A workbook is mostly XML markup: an export of `MAX_IMPORT_ROWS` clients has about 35 MB of it. */
+export const MAX_UNCOMPRESSED_WORKBOOK_BYTES = 100 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;
 
 /** Columns that files have and forms don't. They end up in the name and the phone. */

@@ -1,9 +1,16 @@
+import { buffer } from 'node:stream/consumers';
+import archiver from 'archiver';
 import ExcelJS from 'exceljs';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
 import { clients, registries, vehicles } from '@berlina/domain/registries/endpoints';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, transfersOf } from '@berlina/domain/registries/import';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  MAX_UNCOMPRESSED_WORKBOOK_BYTES,
+  transfersOf,
+} from '@berlina/domain/registries/import';
 
 import { startTestServer } from '../../../test/test-server';
 import { sql } from '../../core/database';
@@ -26,6 +33,12 @@ async function workbookOf(sheets) {
   const book = new ExcelJS.Workbook();
   for (const [name, rows] of Object.entries(sheets)) book.addWorksheet(name).addRows(rows);
   return book.xlsx.writeBuffer();
+}
+
+function buildZipOfZeros(byteCount) {
+  const archive = archiver('zip', { zlib: { level: 1 } }).append(Buffer.alloc(byteCount), { name: 'xl/a.xml' });
+  void archive.finalize();
+  return buffer(archive);
 }
 
 describe('a file as people save it', async () => {
@@ -125,6 +138,26 @@ describe('contacts', () => {
     ]);
     expect(refused).toMatchObject([{ line: 23, code: 'cell_missing' }]);
   });
+
+  test.each(['', ' ', ' \t'])('unfolds a vCard whose lines are padded with %j', async (padding) => {
+    const lines = ['BEGIN:VCARD', 'VERSION:3.0', 'FN:Anna ', ' Keller', 'EMAIL:anna@', ' example.test', 'END:VCARD'];
+    const file = lines.map((line) => `${line}${padding}\r\n`).join('');
+    expect(await valuesIn(file, 'passengers')).toEqual([{ name: 'Anna Keller', email: 'anna@example.test' }]);
+  });
+});
+
+describe('full-width characters', () => {
+  test('are read as ASCII in headings and parsed fields', async () => {
+    expect(await valuesIn('Name,Ｋｉｎｄ,Email\nAurora,ｂｕｓｉｎｅｓｓ,ｉｎｆｏ＠ａｕｒｏｒａ．ｔｅｓｔ')).toEqual([
+      { name: 'Aurora', kind: 'business', email: 'info@aurora.test' },
+    ]);
+  });
+
+  test('are preserved in free text', async () => {
+    expect(await valuesIn('Name,Notes\nＪＴＢ（東京）,24 ㎡', 'suppliers')).toEqual([
+      { name: 'ＪＴＢ（東京）', notes: '24 ㎡' },
+    ]);
+  });
 });
 
 describe('columns', () => {
@@ -182,13 +215,9 @@ describe('refusals', () => {
     ['dates written both ways', 'import_dates_mixed', () => 'Plate;MOT\nAB123CD;31/05/2027\nGH482KL;05/31/2027'],
     ['too many rows', 'import_too_many_rows', () => `Plate\n${'AB123CD\n'.repeat(2 * MAX_IMPORT_ROWS)}`],
     ['too many bytes', 'import_too_large', () => Buffer.alloc(MAX_IMPORT_BYTES + 10, 'a')],
-    [
-      'too many bytes once unpacked',
-      'import_too_large',
-      () => zipSync({ 'xl/a.xml': new Uint8Array(MAX_IMPORT_BYTES + 1) }, { level: 1 }),
-    ],
+    ['too many bytes once unpacked', 'import_too_large', () => buildZipOfZeros(MAX_UNCOMPRESSED_WORKBOOK_BYTES + 1)],
   ])('%s gives %s', async (_kind, code, content) => {
-    expect((await onlooker.refusal(transfersOf('vehicles').preview, upload(content()))).code).toBe(code);
+    expect((await onlooker.refusal(transfersOf('vehicles').preview, upload(await content()))).code).toBe(code);
   });
 });
 
@@ -307,6 +336,19 @@ describe('an export', () => {
       await confirm(to.owner, file, registry);
       expect((await to.owner.call(registries[registry].list)).items).toMatchObject([entry]);
     });
+  });
+
+  test('imports back when its XML is larger than the upload limit', async () => {
+    const { id, owner } = await berlina.newCompany();
+    // XML escaping expands these notes to 10 kB, which exceeds the limit with few rows.
+    const notes = '&'.repeat(2000);
+    const rowCount = Math.ceil(MAX_IMPORT_BYTES / 10_000);
+    await berlina.db.run(sql`
+      insert into suppliers (company_id, name, notes)
+      select ${id}, 'Supplier ' || n, ${notes} from generate_series(1, ${rowCount}::int) n`);
+    const file = await (await owner.send(transfersOf('suppliers').export)).arrayBuffer();
+
+    expect(await confirm(owner, file, 'suppliers')).toMatchObject({ unchanged: rowCount, leftOut: 0 });
   });
 
   test('has headings in the company’s language, and keeps = as text', async () => {

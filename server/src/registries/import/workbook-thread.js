@@ -1,19 +1,29 @@
 // Plain JavaScript, because Node starts a thread from the file as it is. It answers with tables or a problem's code.
 import { parentPort, workerData } from 'node:worker_threads';
 import { unzipSync, zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
+import readWorkbook from 'read-excel-file/universal';
 
 const { bytes, maxBytes, maxRows, maxColumns } = workerData;
 
 const textOf = (cell) => (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''));
 
-async function readTables() {
-  let unpacked = 0;
-  const parts = unzipSync(bytes, { filter: ({ originalSize }) => (unpacked += originalSize) <= maxBytes });
-  if (unpacked > maxBytes) return 'import_too_large';
+/**
+ * The archive without compression, or null if its entries total more than `maxBytes`.
+ * Each entry is truncated at its declared size, so a false size can't take the reader past the limit.
+ */
+function decompressArchive() {
+  let totalBytes = 0;
+  const entries = unzipSync(bytes, {
+    filter: ({ size, originalSize }) => (totalBytes += Math.max(size, originalSize)) <= maxBytes,
+  });
+  return totalBytes > maxBytes ? null : zipSync(entries, { level: 0 });
+}
 
-  // Each part was cut off at the size that it declared, so packing those again holds the reader to the limit.
-  const sheets = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 })));
+async function readTables() {
+  const archive = decompressArchive();
+  if (!archive) return 'import_too_large';
+
+  const sheets = await readWorkbook(archive);
   if (sheets.some(({ data }) => data[0]?.length > maxColumns)) return 'import_too_many_columns';
 
   const tables = sheets.map(({ sheet, data }) => ({

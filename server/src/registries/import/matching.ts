@@ -8,45 +8,56 @@ import { type ImportRecord, UNIQUE_FIELDS } from './records';
 
 // Keeps matching linear when thousands share a name. Their phone, email or address still finds each.
 const MAX_UNDER_ONE_KEY = 20;
+const IDENTITY_FIELD_GROUPS: (readonly (keyof EntryValues)[])[] = [UNIQUE_FIELDS, ['email', 'phone'], ['clientId']];
 const NO_ADDRESS = { street: null, postcode: null, town: null, province: null };
 
+/** A stored entry, or one that the import will add, which has no `id` yet. */
 export type Known = StoredValues & { archived?: boolean };
 
-/** The surest key first. */
-function keysOf(entry: EntryValues): string[] {
-  const unique = UNIQUE_FIELDS.flatMap((field) => (entry[field] ? `${field} ${entry[field]}` : []));
-  if (!entry.name) return unique;
+/** A unique field's name and its value, or a name key and one of the entry's details. */
+type IndexKey = [group: string, value: string];
+
+/** The most specific key first. */
+function listIndexKeys(entry: EntryValues): IndexKey[] {
+  const keys: IndexKey[] = [];
+  for (const field of UNIQUE_FIELDS) {
+    if (entry[field]) keys.push([field, entry[field]]);
+  }
+  if (!entry.name) return keys;
+
   const name = nameKey(entry.name);
-  const telling = [entry.email, entry.phone, entry.billingAddress, entry.notes, entry.clientId].filter(Boolean);
-  return [...unique, ...telling.map((detail) => `${name}\n${detail}`), `${name}\n`];
+  for (const detail of [entry.email, entry.phone, entry.billingAddress, entry.notes, entry.clientId]) {
+    if (detail) keys.push([name, detail]);
+  }
+  keys.push([name, '']);
+  return keys;
 }
 
 /** Namesakes are two people when a tax id differs, or when every way to reach them does. */
 function mayBeOne(a: EntryValues, b: EntryValues): boolean {
-  const compare = (fields: readonly (keyof EntryValues)[]): boolean[] =>
-    fields.filter((field) => a[field] && b[field]).map((field) => a[field] === b[field]);
-  const decisive = [compare(UNIQUE_FIELDS), compare(['email', 'phone']), compare(['clientId'])].find(
-    ({ length }) => length > 0,
-  );
-  return decisive?.includes(true) ?? true;
+  const decisiveFields = IDENTITY_FIELD_GROUPS.find((fields) => fields.some((field) => a[field] && b[field]));
+  return decisiveFields?.some((field) => a[field] && a[field] === b[field]) ?? true;
 }
 
 export class EntryIndex {
-  private readonly byKey = new Map<string, Known[]>();
+  // Nested maps share the entries' own strings. Concatenated keys would copy them, notes included.
+  private readonly groups = new Map<string, Map<string, Known[]>>();
 
   add(entry: Known): void {
-    for (const key of keysOf(entry)) {
-      const sharing = this.byKey.get(key) ?? [];
-      if (sharing.length < MAX_UNDER_ONE_KEY) this.byKey.set(key, [...sharing, entry]);
+    for (const [group, value] of listIndexKeys(entry)) {
+      const buckets = this.groups.get(group) ?? new Map<string, Known[]>();
+      const bucket = buckets.get(value) ?? [];
+      // concat allocates the exact length, where a spread or push would reserve 17 slots for each one-entry bucket.
+      if (bucket.length < MAX_UNDER_ONE_KEY) buckets.set(value, bucket.concat(entry));
+      this.groups.set(group, buckets);
     }
   }
 
-  /** The entries that these values may describe, the likeliest first. */
-  candidatesFor(given: EntryValues): Known[] {
-    if (this.byKey.size === 0) return [];
-    return keysOf(given)
-      .flatMap((key) => this.byKey.get(key) ?? [])
-      .filter((entry) => mayBeOne(entry, given));
+  /** The distinct entries that these values may describe, the likeliest first. */
+  findCandidates(given: EntryValues): Known[] {
+    if (this.groups.size === 0) return [];
+    const entries = listIndexKeys(given).flatMap(([group, value]) => this.groups.get(group)?.get(value) ?? []);
+    return [...new Set(entries)].filter((entry) => mayBeOne(entry, given));
   }
 }
 
@@ -55,7 +66,8 @@ export function overlay(entry: Known, { given, isWholeAddress }: ImportRecord): 
   const { street, postcode, town, province } = entry;
   const sameAddress = given.billingAddress === entry.billingAddress && { street, postcode, town, province };
   const merged = { ...entry, ...(isWholeAddress && NO_ADDRESS), ...given, ...sameAddress };
-  return { ...merged, billingAddress: joinAddress(merged) };
+  merged.billingAddress = joinAddress(merged);
+  return merged;
 }
 
 // Reading a file evens out spaces and restores zeros, which is no reason to rewrite an entry.

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ImportCounts, PreviewRow } from '@berlina/domain/registries/import';
 import { nameKey } from '@berlina/domain/registries/names';
 import { titleOf } from '@berlina/domain/registries/schemas';
@@ -41,7 +39,8 @@ async function linkClients(db: Db, companyId: string, records: ImportRecord[]): 
 
 function stepOnto(entry: Known, record: ImportRecord, changes: string[]): Step {
   const match = { title: titleOf(entry), archived: entry.archived ?? false, changes };
-  return { record, match, entry: overlay(entry, record), outcome: changes.length > 0 ? 'updated' : 'unchanged' };
+  if (changes.length === 0) return { record, match, entry, outcome: 'unchanged' };
+  return { record, match, entry: overlay(entry, record), outcome: 'updated' };
 }
 
 /** What importing would do with each row. It only reads. */
@@ -60,21 +59,22 @@ export async function planImport(db: Db, shelf: Shelf, layout: Layout, companyCo
 
   // An entry answers to one row. Rows that it already holds claim first, so that a second import changes nothing.
   const claimed = new Set<Known | undefined>();
-  await inTurns(records, (record) => claimed.add(holding(record, index.candidatesFor(record.given))));
+  await inTurns(records, (record) => claimed.add(holding(record, index.findCandidates(record.given))));
 
   const steps: Step[] = [];
   await inTurns(records, (record) => {
     const { line, given, isCompany } = record;
-    const candidates = index.candidatesFor(given);
-    const found = holding(record, candidates) ?? candidates.find((entry) => !claimed.has(entry));
+    const candidates = index.findCandidates(given);
+    const identicalEntry = holding(record, candidates);
+    const found = identicalEntry ?? candidates.find((entry) => !claimed.has(entry));
     if (found) {
       claimed.add(found);
-      steps.push(stepOnto(found, record, changesTo(registry, found, record)));
+      steps.push(stepOnto(found, record, identicalEntry ? [] : changesTo(registry, found, record)));
     } else if (registry === 'vehicles' && !given.seats) {
       refused.push({ line, title: titleOf(given), code: 'cell_missing', field: 'seats' });
     } else {
       const kind = isCompany || given.vatNumber ? 'business' : 'person';
-      const entry: Known = { id: randomUUID(), ...(registry === 'clients' && { kind }), ...given };
+      const entry: Known = registry === 'clients' ? { kind, ...given } : given;
       index.add(entry);
       claimed.add(entry);
       steps.push({ record, entry, outcome: 'added' });

@@ -19,6 +19,11 @@ function settleTaxCode(typed: string, country: string): string {
   return tidy;
 }
 
+/** A two-letter code is stored in upper case, so "mi" and "Mi." are "MI". A full name stays as typed. */
+function normaliseProvince(province: string): string {
+  return /^[a-z]{2}\.?$/i.test(province) ? province.slice(0, 2).toUpperCase() : province;
+}
+
 /** The parts count, unless there are none or the line itself was edited. */
 function settleAddress(form: EntryValues, storedLine: string | null | undefined): EntryValues {
   const line = form.billingAddress;
@@ -29,12 +34,12 @@ function settleAddress(form: EntryValues, storedLine: string | null | undefined)
 /** A form's values as they are stored, after the checks that depend on the company's country. */
 export function settleEntry(form: EntryValues, companyCountry: string, stored?: EntryValues): EntryValues {
   const country = form.country ?? companyCountry;
-  const settled = { ...form, ...settleAddress(form, stored?.billingAddress) };
-  return {
-    ...settled,
-    phone: form.phone && normalisePhone(form.phone, companyCountry),
-    vatNumber: form.vatNumber && settleVatNumber(form.vatNumber, country),
-    taxCode: form.taxCode && settleTaxCode(form.taxCode, country),
-    billingAddress: joinAddress(settled),
-  };
+  // Not a spread: V8 gives each extended spread copy its own hidden class, which costs an import kilobytes per row.
+  const settled: EntryValues = Object.assign({}, form, settleAddress(form, stored?.billingAddress));
+  settled.phone &&= normalisePhone(settled.phone, companyCountry);
+  settled.vatNumber &&= settleVatNumber(settled.vatNumber, country);
+  settled.taxCode &&= settleTaxCode(settled.taxCode, country);
+  settled.province &&= normaliseProvince(settled.province);
+  settled.billingAddress = joinAddress(settled);
+  return settled;
 }

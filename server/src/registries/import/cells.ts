@@ -47,10 +47,11 @@ interface CellContext {
   monthFirst: boolean;
 }
 
-/** A spreadsheet that took a code for a number may have grouped its thousands. */
+/** A spreadsheet that took a code for a number may have grouped its thousands or appended zero decimals. */
 function asCode(cell: string): string {
-  const number = readWholeNumber(cell);
-  return typeof number === 'number' && !cell.startsWith('0') ? String(number) : cell;
+  const code = cell.replace(/^(\d+)[.,]00?$/, '$1');
+  const number = readWholeNumber(code);
+  return typeof number === 'number' && !code.startsWith('0') ? String(number) : code;
 }
 
 const wholeNumber = (cell: string): number | undefined =>

@@ -16,7 +16,8 @@ const expiry = (words: string): string =>
   `(data)?(scad(enza)?)?(${words})(scad(enza)?|expir(y|es|ation)|due|until)?(date|on)?`;
 
 const HEADINGS: Record<ColumnField, string> = {
-  firstName: '(first|given|middle|additional|fore)name|secondonome',
+  firstName: '(first|given|fore)name',
+  middleName: '(middle|additional)name|secondonome',
   lastName: '(last|family|sur)name|cognome(o?rag(ione)?soc(iale)?)?',
   name: '(full|display|contact|legal)?name|nominativo|nome(completo|e?cognome)?|cognomee?nome|.*rag(ione)?soc.*|denominazione.*|intestazione',
   company: '(company|business|organi[sz]ation1?)(name)?|(nome)?(azienda|societa|ditta)',

@@ -68,6 +68,11 @@ describe('a file as people save it', async () => {
     ],
     ['stray spaces', csv(table.map((cells) => cells.map((cell) => ` ${cell.replace(' ', '  ')}\u00A0`)))],
     ['dropped zeros', csv(asNumbers)],
+    [
+      'zero decimals',
+      csv(asNumbers.map((cells) => cells.map((cell) => (typeof cell === 'number' ? `${cell}.0` : cell)))),
+    ],
+    ['NUL padding', csv(table).replace('Roma', 'Roma\0\0')],
     ['a workbook of numbers, on its second sheet', await workbookOf({ Notes: [['Read me']], List: asNumbers })],
   ])('reads the same with %s', async (_kind, content) => {
     const { rows, refused, leftOut } = await preview(content);
@@ -97,6 +102,16 @@ describe('contacts', () => {
       { name: 'Anna Maria Keller', kind: 'person', phone: '+393475550118' },
       { name: 'Hotel Aurora', kind: 'business' },
     ]);
+  });
+
+  test('joins a split name in the same order, whatever the order of its columns', async () => {
+    const file = 'Last Name,Middle Name,First Name\nKeller,Maria,Anna';
+    expect(await valuesIn(file)).toMatchObject([{ name: 'Anna Maria Keller' }]);
+  });
+
+  test.each(['mi', 'Mi.'])('reads the province %s as MI', async (province) => {
+    const file = `Name,Town,Province\nPaolo Neri,Rho,${province}`;
+    expect(await valuesIn(file)).toMatchObject([{ billingAddress: 'Rho MI' }]);
   });
 
   test('doesn’t mix Outlook’s business and home addresses', async () => {

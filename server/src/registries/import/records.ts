@@ -61,19 +61,14 @@ function gather({ cells }: TableRow, { columns }: Layout): { cells: Cells; isCom
   if (!under.taxCode && /^[A-Z]/.test(taxId) && isItalianTaxCode(taxId))
     Object.assign(gathered, { vatNumber: [], taxCode: [taxId] });
 
-  const [person] = [...filled('name'), filled('firstName', 'lastName').join(' ')];
+  const [person] = [...filled('name'), filled('firstName', 'middleName', 'lastName').join(' ')];
   const [company] = filled('company');
   const isCompany = Boolean(company && (!person || gathered.vatNumber?.length));
   const name = isCompany ? company : person;
-  return {
-    isCompany,
-    cells: {
-      ...gathered,
-      name: name ? [name] : [],
-      phone: filled('mobile', 'phone'),
-      clientId: filled('clientId', 'company'),
-    },
-  };
+  gathered.name = name ? [name] : [];
+  gathered.phone = filled('mobile', 'phone');
+  gathered.clientId = filled('clientId', 'company');
+  return { isCompany, cells: gathered };
 }
 
 function readRecord(
@@ -118,12 +113,13 @@ function readRecord(
     leftOut.push(failure);
   }
 
-  const { phone, street, ...rest } = read;
+  const { phone, ...form } = read;
   const isWholeAddress =
-    Boolean(street) && !layout.columns.some(({ field }) => field === 'town' || field === 'postcode');
-  const address = street && isWholeAddress ? splitAddress(street) : { street };
+    Boolean(form.street) && !layout.columns.some(({ field }) => field === 'town' || field === 'postcode');
+  if (form.street && isWholeAddress) Object.assign(form, splitAddress(form.street));
   try {
-    const settled = { ...settleEntry({ ...address, ...rest }, companyCountry), phone };
+    const settled = settleEntry(form, companyCountry);
+    settled.phone = phone;
     const given = Object.fromEntries(
       Object.entries(settled).filter(([, value]) => value !== null && value !== undefined),
     );

@@ -1,22 +1,39 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/card';
+import { ListRow } from '@/components/common/list-row';
 import { SectionTitle } from '@/components/common/section-title';
 import { Text } from '@/components/common/text';
 import { radius } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-palette';
+import { useFormats } from '@/hooks/use-signed-in';
 import { useTranslate } from '@/hooks/use-translate';
 
-export function ImportProgress({ progress }: { progress: number }): ReactElement {
+interface Props {
+  fileName: string;
+  rowCount: number;
+  /** From 0 to 1. It stays at 0 while the file is uploaded and checked. */
+  progress: number;
+}
+
+export function ImportProgress({ fileName, rowCount, progress }: Props): ReactElement {
   const t = useTranslate();
-  const { neutralTint, goldFill } = usePalette();
+  const formats = useFormats();
+  const { neutralTint, gold, goldFill } = usePalette();
   const percent = Math.round(progress * 100);
 
   return (
     <Card>
-      <SectionTitle title={t('importing.saving')}>
-        <Text variant="time" figures>{`${percent}%`}</Text>
+      <ListRow
+        icon="file-table-outline"
+        title={fileName}
+        detail={t('importing.rows', { count: rowCount, shown: formats.number(rowCount) })}
+      >
+        <ActivityIndicator aria-hidden color={gold} />
+      </ListRow>
+      <SectionTitle title={t(progress > 0 ? 'importing.saving' : 'importing.checkingRows')}>
+        {progress > 0 && <Text variant="heading" figures>{`${percent}%`}</Text>}
       </SectionTitle>
       <View
         accessible

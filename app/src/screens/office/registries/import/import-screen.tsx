@@ -34,6 +34,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   const registry = registryIn(route.params);
   const importer = useImporter(registry);
   const [reading, setReading] = useState<Reading | null>(null);
+  const [isLoadingPreview, setLoadingPreview] = useState(false);
   const title = t('importing.title', { registry: t(`registryNames.${registry}`).toLowerCase() });
 
   const read = async (source: ImportSource, choices: ReadingChoices = {}): Promise<void> =>
@@ -42,7 +43,9 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   if (!reading) {
     const chooseFile = async (): Promise<void> => {
       const file = await documents.choose();
-      if (file) await read(file);
+      if (!file) return;
+      setLoadingPreview(true);
+      await read(file).finally(() => setLoadingPreview(false));
     };
     return (
       <Screen
@@ -54,7 +57,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
             writes
             look="gold"
             icon="file-outline"
-            label={t('importing.chooseFile')}
+            label={t(isLoadingPreview ? 'importing.readingFile' : 'importing.chooseFile')}
             onPress={chooseFile}
           />
         }
@@ -64,16 +67,17 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
     );
   }
 
+  const { source, choices, preview } = reading;
+  const count = preview.counts.added + preview.counts.updated;
+
   if (importer.progress !== null) {
     return (
       <Screen title={title}>
-        <ImportProgress progress={importer.progress} />
+        <ImportProgress fileName={source.name} rowCount={count} progress={importer.progress} />
       </Screen>
     );
   }
 
-  const { source, choices, preview } = reading;
-  const count = preview.counts.added + preview.counts.updated;
   const label = count > 0 ? t('importing.confirm', { count, shown: number(count) }) : t('importing.nothing');
   const confirm = async (): Promise<void> => {
     const { added, updated } = await importer.confirm(source, choices);

@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { OfficeJob } from '@berlina/domain/jobs/schemas';
 import {
@@ -62,8 +63,10 @@ export function useEntry<Name extends RegistryName>(registry: Name, id: string |
 /** Gives `useEntry` an entry that a list or a save has just brought, so that it shows with no wait. */
 export function useRememberEntry(registry: RegistryName): (entry: Entry) => void {
   const { replies } = useServices();
-  return (entry) =>
-    void replies.setQueryData(cacheKeyOf(registries[registry].get, { params: { id: entry.id } }), entry);
+  return useCallback(
+    (entry) => void replies.setQueryData(cacheKeyOf(registries[registry].get, { params: { id: entry.id } }), entry),
+    [replies, registry],
+  );
 }
 
 export function useEntryCounts(): Query<EntryCounts> {

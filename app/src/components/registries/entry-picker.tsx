@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { type EntryOf, type EntryValues, type RegistryName, titleOf } from '@berlina/domain/registries/schemas';
@@ -39,15 +39,17 @@ export function EntryPicker<Name extends RegistryName>({
 }: PickerProps<Name>): ReactElement {
   const t = useTranslate();
   const remember = useRememberEntry(registry);
-  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
   const [isAdding, setAdding] = useState(false);
-  const q = typed.trim();
 
-  const pick = (entry: EntryOf[Name]): void => {
-    remember(entry);
-    onClose();
-    onPick(entry);
-  };
+  const pickEntry = useCallback(
+    (entry: EntryOf[Name]): void => {
+      remember(entry);
+      onClose();
+      onPick(entry);
+    },
+    [remember, onClose, onPick],
+  );
   const addLabel = q ? t('registries.addNamed', { name: q }) : t(`registries.${registry}.add`);
   const add = <Button grow writes look="tinted" icon="plus" label={addLabel} onPress={() => setAdding(true)} />;
 
@@ -55,17 +57,17 @@ export function EntryPicker<Name extends RegistryName>({
     <Sheet title={title} onClose={onClose} footer={add} fixed>
       <EntrySearch
         registry={registry}
-        typed={typed}
-        onType={setTyped}
+        q={q}
+        onSearch={setQ}
         firstOfClientId={clientId ?? undefined}
-        onPick={pick}
+        onPick={pickEntry}
       />
       {isAdding && (
         <EntryForm
           registry={registry}
           values={{ ...startingValues(registry, q), clientId }}
-          onSaved={pick}
-          onUseExisting={pick}
+          onSaved={pickEntry}
+          onUseExisting={pickEntry}
           onClose={() => setAdding(false)}
         />
       )}

@@ -1,12 +1,13 @@
-import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { memo, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import type { EntryOf, RegistryName } from '@berlina/domain/registries/schemas';
+import type { Entry, EntryOf, RegistryName } from '@berlina/domain/registries/schemas';
 
 import { useEntries } from '@/api/registries';
 import { CardList } from '@/components/common/card-list';
 import { EmptyState } from '@/components/common/empty-state';
 import { Stack } from '@/components/common/layout';
 import { ChoiceSearchBox } from '@/components/common/search-box';
+import { useDebouncedSearch } from '@/hooks/use-debounced-search';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { EntryRow, registryIcons } from './entry-row';
@@ -15,24 +16,55 @@ import { PaperChips } from './paper-chips';
 
 interface Props<Name extends RegistryName> {
   registry: Name;
-  typed: string;
-  onType: (typed: string) => void;
+  /** The latest query passed to `onSearch`. */
+  q: string;
+  onSearch: (q: string) => void;
   firstOfClientId?: string;
   otherThanId?: string;
   onPick: (entry: EntryOf[Name]) => void;
 }
 
+interface SearchBoxProps {
+  onSearch: (q: string) => void;
+  onEnter: (q: string) => void;
+}
+
+function DebouncedChoiceSearchBox({ onSearch, onEnter }: SearchBoxProps): ReactElement {
+  const { value, onChange, flush } = useDebouncedSearch(onSearch);
+  const submitSearch = (): void => {
+    flush();
+    onEnter(value.trim());
+  };
+  return <ChoiceSearchBox value={value} onChange={onChange} onEnter={submitSearch} />;
+}
+
+interface ResultRowProps<Result extends Entry> {
+  entry: Result;
+  onPick: (entry: Result) => void;
+}
+
+function ResultRow<Result extends Entry>({ entry, onPick }: ResultRowProps<Result>): ReactElement {
+  return (
+    <Stack gap="xs">
+      <EntryRow entry={entry} onPress={() => onPick(entry)} />
+      {'plate' in entry && <PaperChips vehicle={entry} />}
+    </Stack>
+  );
+}
+
+// The list re-renders with its previous entries while a search loads. The cast restores the type parameter.
+const MemoisedResultRow = memo(ResultRow) as typeof ResultRow;
+
 /** A search box and its results, to fill a sheet. */
 export function EntrySearch<Name extends RegistryName>({
   registry,
-  typed,
-  onType,
+  q,
+  onSearch,
   firstOfClientId,
   otherThanId,
   onPick,
 }: Props<Name>): ReactElement {
   const t = useTranslate();
-  const q = useDeferredValue(typed.trim());
   const found = useEntries(registry, { q, firstOfClientId });
   const entries = found.data?.filter(({ id }) => id !== otherThanId);
 
@@ -44,24 +76,19 @@ export function EntrySearch<Name extends RegistryName>({
     if (isAnswered) pickBest();
   }, [entered, isAnswered]);
 
-  const type = (text: string): void => {
+  const changeQuery = (nextQuery: string): void => {
     setEntered(null);
-    onType(text);
+    onSearch(nextQuery);
   };
 
   return (
     <>
-      <ChoiceSearchBox value={typed} onChange={type} onEnter={() => setEntered({ q: typed.trim() })} />
+      <DebouncedChoiceSearchBox onSearch={changeQuery} onEnter={(submitted) => setEntered({ q: submitted })} />
       <KeptEntriesNote registry={registry} />
       <CardList
         query={{ ...found, data: entries }}
         topOn={q}
-        renderItem={(entry) => (
-          <Stack gap="xs">
-            <EntryRow entry={entry} onPress={() => onPick(entry)} />
-            {'plate' in entry && <PaperChips vehicle={entry} />}
-          </Stack>
-        )}
+        renderItem={(entry) => <MemoisedResultRow entry={entry} onPick={onPick} />}
         empty={
           <EmptyState
             icon={registryIcons[registry]}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { holdsLink, isSameAddress, pinOf, type Place, readPlace, writePin } from '@berlina/domain/jobs/places';
 
@@ -10,6 +11,7 @@ import { Stack } from '@/components/common/layout';
 import { ListRow } from '@/components/common/list-row';
 import { Sheet } from '@/components/common/sheet';
 import { Input } from '@/components/forms/input';
+import { SEARCH_DEBOUNCE_MS } from '@/hooks/use-debounced-search';
 import { useTranslate } from '@/hooks/use-translate';
 
 const LONGEST_LINK = 2000;
@@ -36,7 +38,8 @@ export function AddressSheet({ title, place, clientId, takesPin, onChoose, onClo
   const [decided, setDecided] = useState(place.pin && place);
   const isPinChosen = decided !== null && isSameAddress(typed, decided.address);
   const pin = isPinChosen ? decided.pin : null;
-  const known = useKnownAddresses({ q: typed === place.address ? '' : typed.slice(0, LONGEST_SEARCH), clientId });
+  const [q] = useDebounce(typed === place.address ? '' : typed.slice(0, LONGEST_SEARCH), SEARCH_DEBOUNCE_MS);
+  const known = useKnownAddresses({ q, clientId });
 
   function type(text: string): void {
     const read = readPlace(text);

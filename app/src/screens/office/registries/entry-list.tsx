@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import type { Entry, RegistryName, RegistrySearch } from '@berlina/domain/registries/schemas';
 
@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { Row, Stack } from '@/components/common/layout';
 import { SearchBox } from '@/components/common/search-box';
 import { EntryRow, registryIcons } from '@/components/registries/entry-row';
+import { useDebouncedSearch } from '@/hooks/use-debounced-search';
 import { useTranslate } from '@/hooks/use-translate';
 
 import { VehicleSummary } from './vehicle-summary';
@@ -24,11 +25,26 @@ interface Props {
   onOpen: (entry: Entry) => void;
 }
 
+function DebouncedSearchBox({ label, onSearch }: { label: string; onSearch: (q: string) => void }): ReactElement {
+  const { value, onChange } = useDebouncedSearch(onSearch);
+  return <SearchBox label={label} value={value} onChange={onChange} />;
+}
+
+type EntryCardProps = Pick<Props, 'onOpen'> & { entry: Entry; isSelected: boolean };
+
+// Memoised, because the list re-renders with its previous entries while a search or the next page loads.
+const EntryCard = memo(function EntryCard({ entry, isSelected, onOpen }: EntryCardProps): ReactElement {
+  return (
+    <Card outline={isSelected ? 'goldFill' : undefined} onPress={() => onOpen(entry)}>
+      {'plate' in entry && !entry.archived ? <VehicleSummary vehicle={entry} /> : <EntryRow entry={entry} />}
+    </Card>
+  );
+});
+
 export function EntryList({ registry, show, onShow, chosenId, onOpen }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
-  const q = useDeferredValue(typed.trim());
+  const [q, setQ] = useState('');
   const inArchive = show === 'archived';
 
   const importAll: Action = {
@@ -51,7 +67,7 @@ export function EntryList({ registry, show, onShow, chosenId, onOpen }: Props): 
     <>
       <Row gap="sm">
         <Stack grow>
-          <SearchBox label={t(`registries.${registry}.search`)} value={typed} onChange={setTyped} />
+          <DebouncedSearchBox label={t(`registries.${registry}.search`)} onSearch={setQ} />
         </Stack>
         {onShow && (
           <Button
@@ -66,11 +82,7 @@ export function EntryList({ registry, show, onShow, chosenId, onOpen }: Props): 
       <CardList
         query={useEntries(registry, { q, show })}
         topOn={`${show} ${q}`}
-        renderItem={(entry) => (
-          <Card outline={entry.id === chosenId ? 'goldFill' : undefined} onPress={() => onOpen(entry)}>
-            {'plate' in entry && !entry.archived ? <VehicleSummary vehicle={entry} /> : <EntryRow entry={entry} />}
-          </Card>
-        )}
+        renderItem={(entry) => <EntryCard entry={entry} isSelected={entry.id === chosenId} onOpen={onOpen} />}
         empty={empty}
       />
     </>

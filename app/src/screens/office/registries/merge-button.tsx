@@ -30,14 +30,14 @@ function MergeSheet({ registry, entry, onGone, onClose }: Props & { onClose: () 
   const { summaryOf } = useEntryWords();
   const remember = useRememberEntry(registry);
   const merge = useWrite(mergeInto(registry));
-  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
   const [other, setOther] = useState<Entry | null>(null);
   const [keptId, setKeptId] = useState(entry.id);
 
   if (!other) {
     return (
       <Sheet title={t('entry.merge.choose')} onClose={onClose} fixed>
-        <EntrySearch registry={registry} typed={typed} onType={setTyped} otherThanId={entry.id} onPick={setOther} />
+        <EntrySearch registry={registry} q={q} onSearch={setQ} otherThanId={entry.id} onPick={setOther} />
       </Sheet>
     );
   }

@@ -39,10 +39,17 @@ interface Column {
   field: ColumnField | null;
 }
 
+interface MappedColumn {
+  field: ColumnField;
+  index: number;
+}
+
 export interface Layout {
   sheets: string[];
   sheet: string;
   columns: Column[];
+  /** The columns that have a field, in order of precedence. */
+  mappedColumns: MappedColumn[];
   /** The rows that are records: no titles, headings or totals. */
   records: TableRow[];
 }
@@ -74,6 +81,15 @@ function guessedFields(examples: string[], allowed: readonly ColumnField[]): (Co
   return looks.map((field, index) =>
     wordy.length === 1 && wordy[0] === index ? (allowed.includes('name') ? 'name' : 'model') : field,
   );
+}
+
+/** "E-mail 1" precedes "E-mail 2" wherever it is in the file. Otherwise the order is left to right. */
+function listMappedColumns(columns: Column[]): MappedColumn[] {
+  return columns
+    .flatMap(({ field, heading }, index) =>
+      field ? { field, index, ordinal: Number(/\d+/.exec(heading)?.[0] ?? 1) } : [],
+    )
+    .sort((a, b) => a.ordinal - b.ordinal);
 }
 
 export function layOut(all: Table[], registry: RegistryName, choices: ReadingChoices): Layout {
@@ -111,5 +127,11 @@ export function layOut(all: Table[], registry: RegistryName, choices: ReadingCho
     example,
     field: allowed.find((field) => field === fields[index]) ?? null,
   }));
-  return { sheets: tables.map(({ name }) => name), sheet: table.name, columns, records };
+  return {
+    sheets: tables.map(({ name }) => name),
+    sheet: table.name,
+    columns,
+    mappedColumns: listMappedColumns(columns),
+    records,
+  };
 }

@@ -109,6 +109,11 @@ describe('contacts', () => {
     expect(await valuesIn(file)).toMatchObject([{ name: 'Anna Maria Keller' }]);
   });
 
+  test('prefers the lowest-numbered email column, whatever the order of the columns', async () => {
+    const file = 'Name,E-mail 2 - Value,E-mail 1 - Value\nAnna Keller,work@example.test,home@example.test';
+    expect(await valuesIn(file)).toMatchObject([{ email: 'home@example.test' }]);
+  });
+
   test.each(['mi', 'Mi.'])('reads the province %s as MI', async (province) => {
     const file = `Name,Town,Province\nPaolo Neri,Rho,${province}`;
     expect(await valuesIn(file)).toMatchObject([{ billingAddress: 'Rho MI' }]);

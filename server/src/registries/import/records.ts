@@ -42,9 +42,9 @@ export interface ImportRecord {
 
 type Cells = Partial<Record<FieldName, string[]>>;
 
-function gather({ cells }: TableRow, { columns }: Layout): { cells: Cells; isCompany: boolean } {
+function gather({ cells }: TableRow, { mappedColumns }: Layout): { cells: Cells; isCompany: boolean } {
   const under: Partial<Record<ColumnField, string[]>> = {};
-  columns.forEach(({ field }, index) => field && (under[field] ??= []).push(tidyCell(cells[index])));
+  for (const { field, index } of mappedColumns) (under[field] ??= []).push(tidyCell(cells[index]));
   const filled = (...fields: ColumnField[]): string[] => fields.flatMap((field) => under[field] ?? []).filter(Boolean);
   const gathered: Cells = Object.fromEntries(Object.entries(under).map(([field, all]) => [field, all.filter(Boolean)]));
 

@@ -33,11 +33,13 @@ function readPhone(source: Scan): Found<string> | undefined {
   return samePersons.find((phone) => phone.isMobile) ?? likeliest[0];
 }
 
-/** The signature reverses the header's name, and the mailbox has the header's order: "ann.lee@" signs "Lee Ann". */
+/** The signature reverses the header's name, whose order a known given name or the mailbox confirms. */
 function isSurnameFirst(signedName: string, headerName: string, email: string | null): boolean {
   const headerWords = wordsOf(headerName);
   const isReversed = wordsOf(signedName).reverse().join() === headerWords.join();
-  return isReversed && !hasGivenName(signedName) && (email?.startsWith(headerWords.join('.')) ?? false);
+  const [givenName = '', surname = ''] = headerWords;
+  const isHeaderInOrder = hasGivenName(givenName) || (email?.startsWith(`${givenName}.${surname}`) ?? false);
+  return isReversed && isHeaderInOrder && !hasGivenName(surname);
 }
 
 function writerName({ origin, author, body, signature }: Part): Found<string> | null {

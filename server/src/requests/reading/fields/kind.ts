@@ -134,7 +134,8 @@ function isOfficeMatter({ trip, words, ownSubject, details, asks, goesSomewhere,
   if (SUPPLIERS_MATTER.test(words) && !saysWhoTravels && !asks) return true;
   if (OFFICE_MATTER.test(ownSubject) && !saysWhoTravels && !ORDERS.test(words)) return true;
   // A booking may well mention its invoice, so the word counts only where no trip is in sight.
-  const mayBeTrip = asks && (isComingTrip || (goesSomewhere && details >= 3));
+  const isTimedTrip = isComingTrip && trip.time !== null && trip.dropoff !== null;
+  const mayBeTrip = isTimedTrip || (asks && (isComingTrip || (goesSomewhere && details >= 3)));
   return OFFICE_MATTER.test(words) && !mayBeTrip && details < 4 && !ASKS_FOR_A_CAR.test(words);
 }
 

@@ -5,9 +5,9 @@ import { isHub } from '../mentions/places';
 import { onReturn, type Scan } from '../mentions/scan';
 import { before } from '../mentions/surroundings';
 import type { Answer } from '../message/passage';
-import { anyOf, pattern, wordIn, wordsOf } from '../patterns';
+import { anyOf, matchesOf, pattern, wordIn, wordsOf } from '../patterns';
 import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
-import { RETURN, SECOND_LEG } from '../vocabulary/cues';
+import { ONE_WAY, OTHER_WAY_BACK, RETURN, SECOND_LEG } from '../vocabulary/cues';
 import { FLYING } from '../vocabulary/flights';
 import { STREET } from '../vocabulary/places';
 import { readDate } from './date';
@@ -23,6 +23,9 @@ const ON_NEXT_DAY = wordIn(NEXT_DAY);
 const ON_LATER_DAY = wordIn(LATER_DAY);
 const RETURNING = wordIn(RETURN);
 const HEADS_DEPARTURE = pattern`^[^a-z]{0,4}(?!leg|journey|transfer|tratta|servizio)${SECOND_LEG}(?::| \d)`;
+const IS_ONE_WAY = wordIn(ONE_WAY);
+const NEEDS_NO_CAR = wordIn(OTHER_WAY_BACK);
+const SAME_TIME = /\b(?:same time|stess[oa] ora(?:rio)?)\b/;
 const FLIES = wordIn(FLYING);
 const STREET_WORD = wordIn(anyOf`${STREET}, hotel`);
 
@@ -36,6 +39,12 @@ function leadsBack(words: string, { from = '', to = '' }: FirstLeg): boolean {
     ((isHub(from) || isHub(to)) && FLIES.test(words)) ||
     (isHub(from) && HEADS_DEPARTURE.test(words))
   );
+}
+
+/** "Back on the 25th, at the same time". */
+function findSameTime(source: Scan, { time }: FirstLeg): Answer<string> {
+  const [words] = onReturn(source, matchesOf(SAME_TIME, source.folded));
+  return words && time ? { start: words.start, end: words.end, value: time } : undefined;
 }
 
 export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string>; time: Answer<string> } {
@@ -54,8 +63,10 @@ export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string
   const times = onReturn(source, source.times).map((time) =>
     isSameOuting && first.time ? firstAfter(first.time, time) : time,
   );
-  const time = readTime(source, times, { from: first.to, to: first.from });
+  const time =
+    times.length > 0 ? readTime(source, times, { from: first.to, to: first.from }) : findSameTime(source, first);
   const date = readDate(source, dates, time);
+  if (IS_ONE_WAY.test(source.folded) || (!time && NEEDS_NO_CAR.test(words))) return { date: null, time: null };
   if (!time || !first.date) return { date, time };
 
   const isEarlier = first.time !== undefined && time.value <= first.time;

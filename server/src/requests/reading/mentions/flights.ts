@@ -12,7 +12,7 @@ const KNOWN_AIRLINE = exactly(AIRLINE_CODE);
 const ORDINARY_WORD = exactly(NOT_AN_AIRLINE);
 const ANNOUNCED = pattern`\b(?:flight|flt|volo)\b[^\d]{0,25}$`;
 const DIRECTLY_ANNOUNCED = /\b(?:flight|flt|volo):? $/;
-const SOMETHING_ELSE = pattern`\b(?:${TRAIN}\b[^,]{0,16}|(?:${NOT_A_PHONE}|targa|plate)[ .:#n]{0,5})$`;
+const SOMETHING_ELSE = pattern`\b(?:${TRAIN}\b[^,]{0,16}|(?:${NOT_A_PHONE}|request|richiesta|reservation|job|voucher|confirmed|targa|plate)[ .:#n]{0,5})$`;
 const AIR_TRAVEL = wordIn(anyOf`${FLYING}, ${AIRPORT}`);
 const RAIL_TRAVEL = wordIn(anyOf`${TRAIN}, ${STATION}, station, stazione`);
 /** Also Ryanair's. */
@@ -46,7 +46,9 @@ export function flightsIn(passage: Passage, visible: string): Found<string>[] {
     if (!isAnnounced && (SOMETHING_ELSE.test(lead) || fieldAt(passage, match)?.label === 'unrelated')) return [];
     const isFlight = isAnnounced
       ? isKnown || looksLikeCode
-      : isKnown && [looksLikeCode, isAboutFlying, number.length > 2].filter(Boolean).length >= 2;
+      : isKnown &&
+        (isAboutFlying || !match.text.includes('-')) &&
+        [looksLikeCode, isAboutFlying, number.length > 2].filter(Boolean).length >= 2;
     return isFlight ? [{ start, end, value: (airline + number).toUpperCase() }] : [];
   });
 }

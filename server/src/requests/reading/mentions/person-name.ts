@@ -5,12 +5,12 @@ import { WEEKDAYS } from '../vocabulary/calendar';
 import { GIVEN_NAME, SURNAME_TOO } from '../vocabulary/given-names';
 import { FAREWELL } from '../vocabulary/mail';
 import { NUMBER_WORD } from '../vocabulary/numbers';
-import { ADULTS, ORGANISATION, PEOPLE, SHORT_TITLE, SURNAME_LINK, TITLE } from '../vocabulary/people';
+import { ADULTS, ORGANISATION, PEOPLE, RELIGIOUS_TITLE, SHORT_TITLE, SURNAME_LINK, TITLE } from '../vocabulary/people';
 import { AIRPORT, PLAIN_WORD, STREET } from '../vocabulary/places';
 
 const REACH = 80;
 const MAX_WORDS = 5;
-const TITLES = pattern`^(?:i\. ?a\. |[c2-4]/[oe] )?(?:(?:${TITLE} |(?:${SHORT_TITLE}|on|m(?=\. [a-z]{2,20} [a-z]))\. ?)(?:(?:and|&|e) )?){0,3}`;
+const TITLES = pattern`^(?:i\. ?a\. |[c2-4]/[oe] )?(?:(?:(?:${TITLE}|${RELIGIOUS_TITLE}) |(?:${SHORT_TITLE}|on|m(?=\. [a-z]{2,20} [a-z]))\. ?)(?:(?:and|&|e) )?){0,3}`;
 const A_GIVEN_NAME = exactly(GIVEN_NAME);
 const A_SURNAME_TOO = exactly(SURNAME_TOO);
 const LINK = exactly(SURNAME_LINK);

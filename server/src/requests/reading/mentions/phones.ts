@@ -9,7 +9,7 @@ export interface PhoneMention extends Found<string> {
 }
 
 const DIGITS =
-  /(?:(?=\+)|(?<![\w+/#-]|\d[.:]))(?!\d\d?[./-]\d\d?[./-]\d\d)\(?(?:\+ ?)?\(?\d(?:(?!(?<=[\d .]{9}) [-/] \d{3})[ ./()-]{0,3}\d){7,17}/;
+  /(?:(?=\+)|(?<![\w+/#-]|\d[.:]))(?!\d\d?[./-]\d\d?(?:[./-]\d\d|\. ))\(?(?:\+ ?)?\(?\d(?:(?!(?<=[\d .]{9})(?: [-/] \d{3}|\. ))[ ./()-]{0,3}\d){7,17}/;
 const OTHER_NUMBER = pattern`\b${NOT_A_PHONE}(?: (?:n|no|nr|number|numero))?[ .:#°]{0,4}$`;
 const DATE_OR_TIME = /^\d\d?[./]\d\d?[ /-]|^[0-2]\d[0-5]\d[ -][0-2]\d[0-5]\d$/;
 /** Airline systems write a contact number with its country code and no plus. */

@@ -24,6 +24,8 @@ export interface PlaceName {
   isTown: boolean;
   /** The name seems to go on, in words that can't be told from the rest of the sentence. */
   isCutShort: boolean;
+  /** A single unlisted word ends the sentence after it, and may be part of the name: "Monza Circuit paddock". */
+  hasTrailingWord: boolean;
 }
 
 /** What the words taken so far amount to. */
@@ -41,7 +43,7 @@ interface SoFar {
 const COUNT = pattern`^(?:nr?[.°]{0,2} ?)?\d{1,5} ?(?:${PEOPLE}|${ADULTS}|${EQUIPMENT})\b(?![ :]{1,2}[\d§])`;
 const ENDS_ADDRESS = pattern`^\d{1,3}(?:/?[a-z])?(?:[,.)](?!\d)|\n|$| (?:${TO}|${AT})\b)`;
 const NUMBERED_STREET = pattern`^\d{1,4}[a-z]?,? (?:(?:[a-z']{2,15} ){1,3}${STREET_SUFFIX}|${STREET})\b`;
-const DESCRIBES_VENUE = /^(?:train|bus|ferry|main|international|city) /;
+const DESCRIBES_VENUE = /^(?:train|bus|ferry|main|international|city|private|cargo) /;
 const LINKED = pattern`^${LINKED_NAME}\b`;
 /** "Casa al Pino" is a name, and "casa al Duomo" two places. */
 const LINKED_HOUSE = pattern`^(?:casa|palazzo|${LODGING}) (?:al|alla|alle|ai|agli) `;
@@ -63,6 +65,10 @@ const TRAILING_DOOR = /^(?:entrance|gate|door|bay|reception(?! (?:is|at|will)))\
 const NAME_PREFIX = /^(?:san|sant[ao]|porta|ponte|monte)$/;
 /** "Vico Equense", "Borgo Egnazia": a street of its own may follow. */
 const MAY_NAME_TOWN = /^(?:vico|borgo|riva|loc|fraz|contrada)/;
+/** After "Via Po 2 -": a postcode, or a town that the destination still follows. */
+const ENDS_WITH_TOWN = pattern`^(?:\d{5}\b|${TOWN},? (?:ed?|and|to|con|ad?|al|all[oa']|fino)\b)`;
+/** A German street, or a district of Venice. */
+const ONE_WORD_STREET = /(?:stra(?:ss|ß)e|gasse|platz|weg|cannaregio|dorsoduro|giudecca)$/;
 const POSTCODE = /^\d{5}$/;
 
 function soFar(words: Word[], last: Word): SoFar {
@@ -91,7 +97,8 @@ function link({ awaitsName }: SoFar, [, next, third]: Word[]): number {
 function houseNumber({ words, last, hasStreet, isHub }: SoFar, number: Word): number {
   if (number.folded.startsWith('km')) return hasStreet ? 1 : 0;
   if (COUNT.test(number.rest) || (last.kind === 'number' && !POSTCODE.test(number.folded))) return 0;
-  const endsUnlistedStreet = words.length > 1 && !isHub && ENDS_ADDRESS.test(number.rest);
+  const endsUnlistedStreet =
+    ONE_WORD_STREET.test(last.folded) || (words.length > 1 && !isHub && ENDS_ADDRESS.test(number.rest));
   return hasStreet || last.kind === 'venue' || endsUnlistedStreet ? 1 : 0;
 }
 
@@ -126,13 +133,15 @@ function afterComma({ words, last, hasStreet, isHub, isUnnamed }: SoFar, [, next
 /** "Hotel Aurora in Via Po", "Via Po 2 in Asti". */
 function whereItIs(place: SoFar, word: Word, next: Word | undefined, isDestinationAhead: boolean): number {
   if (/^(?:in|on|at|-)$/.test(word.folded) && isAmong(next, 'street')) return place.hasStreet || place.isHub ? 0 : 2;
-  if (word.folded === '-' && place.hasStreet && POSTCODE.test(next?.folded ?? '')) return 2;
+  if (word.folded === '-' && place.hasStreet && ENDS_WITH_TOWN.test(next?.rest ?? '')) return 2;
   const givesTown =
-    /^(?:in|at)$/.test(word.folded) || (/^(?:ad?|al|alla|all')$/.test(word.folded) && !isDestinationAhead);
+    word.folded === 'in' ||
+    (word.folded === 'at' && place.words.some(({ kind }) => kind === 'venue')) ||
+    (/^(?:ad?|al|alla|all')$/.test(word.folded) && !isDestinationAhead);
   const needsTown =
     (!place.isHub || place.isUnnamed || (place.last.kind === 'venue' && word.folded === 'in')) &&
     !NAMES_NOTHING.test(place.last.folded);
-  return givesTown && needsTown && isAmong(next, 'name') ? 2 : 0;
+  return givesTown && needsTown && isAmong(next, 'name') && !NAMES_NOTHING.test(next?.folded ?? '') ? 2 : 0;
 }
 
 function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean): number {
@@ -145,6 +154,7 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
   if (NAMED_DOOR.test(word.rest) && !place.isHub && !place.isUnnamed && isAmong(next, 'name')) return 2;
   if (NAME_PREFIX.test(word.folded) && word.kind === 'unknown' && isAmong(next, 'unknown', 'name'))
     return NAME_PREFIX.test(next?.folded ?? '') ? 1 : 2;
+  if (word.folded === 'angolo' && place.hasStreet && isAmong(next, 'street')) return 2;
   if (TRAILING_DOOR.test(word.rest) && !place.isHub && !place.isUnnamed) return 1;
   const qualifiesNoun =
     word.kind === 'unknown' && next && (TRAILING_DOOR.test(next.rest) || FOLLOWS_ITS_NAME.test(next.folded));
@@ -170,7 +180,7 @@ function wordsToAdd(taken: Word[], coming: Word[], isDestinationAhead: boolean):
         (last.isCapitalised && LINKED_HOUSE.test(last.rest) && taken.length === 1) ||
         (place.awaitsName && ARTICLE.test(word.folded))
       )
-        return isAmong(next, 'name', 'hub') ? 2 : 0;
+        return isAmong(next, 'name', 'hub') || (last.kind === 'street' && isAmong(next, 'venue')) ? 2 : 0;
       if (word.folded === '(') return place.isUnnamed && NAMES_NOTHING.test(last.folded) ? 0 : bracketedAddress(coming);
       return word.folded === ',' ? afterComma(place, coming) : whereItIs(place, word, next, isDestinationAhead);
   }
@@ -210,13 +220,14 @@ export function placeNameAt(
     isNumbered ||
     A_HOTEL_BRAND.test(visible.slice(from, end)) ||
     taken.some((word) => isAmong(word, 'street', 'venue', 'hub'));
-  // "Sarroch refinery" is not the town.
-  const describesNoun =
-    !isCertain && isAmong(words[length], 'unknown') && /^[,.\n]?$/.test(words[length + 1]?.folded ?? '');
+  const hasTrailingWord = isAmong(words[length], 'unknown') && /^[,.\n]?$/.test(words[length + 1]?.folded ?? '');
+  // "Sarroch smelter" is not the town.
+  const describesNoun = !isCertain && hasTrailingWord;
   const lacksItsNumber = !taken.some((word) => word.kind === 'number') && GOES_ON.test(text.slice(end, end + 80));
   return {
     end,
     isCutShort: describesNoun || lacksItsNumber,
+    hasTrailingWord: hasTrailingWord && taken.at(-1)?.kind !== 'number',
     isTown: taken.some((word) => A_TOWN.test(word.folded)),
     isCertain,
   };

@@ -35,7 +35,7 @@ const WORD = new RegExp(anyOf`
   ${MARKED_NUMBER},
   (?:st|ss|[a-z])\.(?= ?[a-z]),
   (?:d|l|de|un|[a-z]{1,2}ll)',
-  \d{1,5}(?:°|/?[a-z]\b|/\d{1,3}|[a-z]{2,9})?,
+  \d{1,5}(?:°|/?[a-z]\b|[-/]\d{1,3}| (?:bis|ter)\b|[a-z]{2,9})?,
   [a-zß-ž][a-zß-ž\d]{0,30}(?:['-][a-z]{1,20}){0,3}'?,
   [^ ]`);
 const TRIP_WORD = anyOf`${CUES.collect}, ${CUES.carry}, ${CUES.arrive}, ${CUES.leave}, ${CUES.carrier}, ${CUES.stay}`;
@@ -46,15 +46,16 @@ const KINDS = [
   ['hub', exactly(anyOf`${KNOWN_HUB}, t[1-5]`)],
   ['name', exactly(anyOf`${TOWN}, ${LEGAL_FORM}, \d{1,3}°`)],
   ['link', exactly(NAME_LINK)],
-  ['number', exactly(anyOf`\d{1,5}(?:/?[a-z]|/\d{1,3})?, ${MARKED_NUMBER}`)],
+  ['number', exactly(anyOf`\d{1,5}(?:/?[a-z]|[-/]\d{1,3}| ?(?:bis|ter))?, ${MARKED_NUMBER}`)],
   ['plain', exactly(PLAIN)],
 ] as const;
 const AFTER_STREET = pattern`^${STREET} (?:${NAME_LINK} ?)?$`;
 const AFTER_ARTICLE_LINK = /. (?:della|delle|dei|degli) $/;
 const AFTER_LODGING = /^(?:(?:hotel|resort|villa|ristorante|agriturismo) ){1,2}$/;
 const WRITTEN_AS_NAME = /^\p{Lu}(?:\p{Ll}{3}|\p{Ll}{1,2} \p{Lu})/u;
-/** The ordinal of "Corso Umberto I 24", the letter of "Molo A", and the district of Rome. */
-const NAME_IN_CAPITALS = /^(?:I,? (?:\d|d['’e]\b|Maggio)|[A-E](?:[,.)](?: |$)|\.?\n|$)|EUR\b(?! ?\d))/;
+/** The ordinal of "Corso Umberto I 24", the letters of "Molo A" and "Via X Giornate", a hotel chain and the district of Rome. */
+const NAME_IN_CAPITALS =
+  /^(?:I,? (?:\d|d['’e]\b|Maggio)|[A-E](?:[,.)](?: |$)| (?:to|per|at|alle|and) |\.?\n|$)|X (?=\p{Lu}\p{Ll})|UNA(?= Hotel)|EUR\b(?! ?\d))/u;
 /** Ends in a word that is a title or a cue anywhere else: "via don Minzoni", "NH Collection". */
 const PART_OF_NAME = pattern`\b(?:${STREET} (?:don|suor|monsignor)|${COLLECTION_BRAND} collection)$`;
 const A_HUB = exactly(HUB);

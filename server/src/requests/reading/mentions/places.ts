@@ -51,7 +51,7 @@ const UNLISTED_VENUE = new RegExp(
   'u',
 );
 /** A person's role, a door of some place, "the plant at" an address, or "porto" as a verb. */
-const NO_PLACE = pattern`^(?:${TRAVELLER}|${SHORT_TITLE}|${DOOR}|${PREMISES} (?:at|in|on|di) ${STREET}|(?=porto )${CUES.carry})\b`;
+const NO_PLACE = pattern`^(?:${TRAVELLER}|${SHORT_TITLE}|${SHIP_PREFIX}|${DOOR}|${PREMISES} (?:at|in|on|di) ${STREET}|(?=porto )${CUES.carry})\b`;
 /** "Our Milan office in Via Dante". */
 const DESCRIBES_ADDRESS = pattern`^ ${PREMISES}(?:,| in| at| on)? \(?${STREET} `;
 const AFTER_TITLE = pattern`(?<![a-z'])(?:${TITLE}|${SHIP_PREFIX})\.? (?<earlierNames>(?:(?!${PLAIN_WORD} )[a-z'-]{2,20} ){0,2}(?:dal(?:la)? )?)$`;

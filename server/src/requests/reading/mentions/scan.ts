@@ -1,17 +1,18 @@
 import { rowsOf } from '../message/layout';
+import { stackLegColumns } from '../message/leg-columns';
 import type { Line } from '../message/lines';
-import { type Found, type Passage, passageOf } from '../message/passage';
+import { type Found, type Passage, passageOf, preferred } from '../message/passage';
 import { anyOf, hide, matchesOf, pattern, type Span, wordIn } from '../patterns';
 import { MONTH } from '../vocabulary/calendar';
 import { CUES, TICKET } from '../vocabulary/cues';
 import { NUMBER_WORD } from '../vocabulary/numbers';
-import { LODGING, STREET } from '../vocabulary/places';
+import { LODGING, PLAIN_WORD, STREET } from '../vocabulary/places';
 import { withoutAsides } from './asides';
 import { type DateMention, datesIn } from './dates';
 import { flightsIn } from './flights';
 import { type PhoneMention, phonesIn } from './phones';
 import { returnStretches } from './return-stretches';
-import { isWithin } from './surroundings';
+import { before, isWithin } from './surroundings';
 import { type TimeMention, timesIn } from './times';
 
 /** A passage with everything in it that can be recognised by its shape. */
@@ -34,9 +35,20 @@ const ABOUT_A_CAR = wordIn(
 );
 const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
 const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
+const AWAITS_HOUSE_NUMBER = pattern`\b${STREET}(?: (?!(?:${PLAIN_WORD}|il|del) )[a-z'.]{1,20}){1,3},? $`;
+
+/** "Via Po 12/3" is an address, unless the passage has no other date. */
+function excludeHouseNumbers(folded: string, dates: DateMention[]): DateMention[] {
+  const isHouseNumber = (date: Span): boolean =>
+    /^[1-9]\d?\/[1-9]\d?$/.test(folded.slice(date.start, date.end)) && AWAITS_HOUSE_NUMBER.test(before(folded, date));
+  return preferred(
+    dates.filter((date) => !isHouseNumber(date)),
+    dates,
+  );
+}
 
 export function scan(lines: Line[], writtenOn: string, country: string): Scan {
-  const passage = passageOf(rowsOf(lines));
+  const passage = passageOf(rowsOf(stackLegColumns(lines)));
   const { folded } = passage;
   let visible = hide(folded, matchesOf(LINK, folded));
   const take = <Mention extends Span>(mentions: Mention[]): Mention[] => {
@@ -45,7 +57,9 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
   };
 
   const phones = take(phonesIn(visible, country));
-  const allDates = take(datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn));
+  const allDates = take(
+    excludeHouseNumbers(visible, datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn)),
+  );
   const flights = take(flightsIn(passage, visible));
   const { dates, times } = withoutAsides(
     passage,

@@ -15,7 +15,7 @@ export interface TimeMention extends Found<string> {
 
 const HOUR = String.raw`(?<hour>[0-2]?\d)`;
 const MINUTE = String.raw`(?<minute>[0-5]\d)`;
-const MERIDIEM = String.raw`(?<meridiem>[ap])(?:\.m\.?|m\b)`;
+const MERIDIEM = String.raw`(?<meridiem>[ap])(?:\.m\.?|m\b|(?<=[:.]\d\dp)\b)`;
 const MINUTES = String.raw`(?:${Object.keys(MINUTE_WORDS).join('|')}|[0-5]?\d)\b`;
 const ENGLISH_MINUTES = anyOf`half, quarter, five, ten, fifteen, twenty[ -]five, twenty, thirty, forty[ -]five, forty, fifty`;
 const NOT_AN_AMOUNT = String.raw`(?! ?(?:%|€|euro?\b|km\b))`;
@@ -34,12 +34,14 @@ const FORMS = Object.values({
   'HK1 0620 1030': pattern`(?<=(?<landing>${AIRLINE_DEPARTURE}))(?<hour>[0-2]\d)${MINUTE}(?![\d+])`,
   'ten past six': pattern`\b(?:(?<plus>${ENGLISH_MINUTES}|[12]?[05]) (?:past|after)|(?<past>half)|(?<!from )(?<minus>${ENGLISH_MINUTES}) to) (?<hour>1?\d|${NUMBER_WORD})(?: ?${MERIDIEM}|\b${NOT_A_COUNT})`,
   'at six thirty': pattern`${INTRODUCED}(?<hour>${NUMBER_WORD})[ -](?<plus>${ENGLISH_MINUTES})(?: ?${MERIDIEM}|\b${NOT_A_COUNT})`,
-  '6.30pm': pattern`${ALONE}${HOUR}(?:[:.]?${MINUTE}(?::00)?)? ?${MERIDIEM}`,
-  '18:30': pattern`${ALONE}${HOUR}[:.he;']${MINUTE}(?::\d\d)?(?!\d|[./]\d)${NOT_AN_AMOUNT}`,
+  '6.30pm': pattern`${ALONE}${HOUR}(?:[:. ]?${MINUTE}(?::00)?)? ?${MERIDIEM}`,
+  'PM 6:30': pattern`(?<!\d ?)\b(?<meridiem>p)m ${HOUR}:${MINUTE}\b`,
+  '18:30': pattern`${ALONE}${HOUR}(?:[:.he;']| [:h] (?=\d\d(?![:.,]\d)))${MINUTE}(?::\d\d)?(?!\d|[./]\d)${NOT_AN_AMOUNT}`,
   'mezzanotte e un quarto': pattern`\b(?:(?<past>half|quarter) past )?(?:(?<noon>${NOON})|${MIDNIGHT})\b${SPOKEN_MINUTES}`,
-  'ore 14,30': pattern`${INTRODUCED}${HOUR}[, ]${MINUTE}\b${NOT_A_COUNT}`,
+  'Hour: 9, Minutes: 30': pattern`(?<=\b(?:hour|ora): )${HOUR}\nminut(?:i|es?): ${MINUTE}\b`,
+  'ore 14,30': pattern`${INTRODUCED}${HOUR}(?:[, ]|-(?=00|[3-5]))${MINUTE}\b${NOT_A_COUNT}`,
   'ETA 1435': pattern`(?:${INTRODUCED}|(?<=(?:§,?|\b(?:(?:eta|arr)(?: [a-z]{3,12})?|dep|pu|p/u|pick[- ]?up(?: is)?|lands|landing|arriving|arrives|time|airport|apt|${AIRPORT})):? )|\b(?=\d{4} ?(?:hrs?|h|lt|hours|local)\b)|(?<=^|\n|[a-z],? )(?=0\d\d[05](?:[,.]? [a-z]|[,.]?\n)))(?<hour>[0-2]\d)${MINUTE}(?![\d/-])${NOT_A_COUNT}`,
-  'alle sei e mezza': pattern`(?:${INTRODUCED}|(?<=\b(?:all|(?:verso|per) l)')(?=una)|(?:(?<=[,?] )|(?<= )(?=\d))(?=[a-z\d]{1,7} e (?:mezz[ao]|un quarto)\b)|(?<=§ )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
+  'alle sei e mezza': pattern`(?:${INTRODUCED}|(?<=\b(?:all|(?:verso|per) l)')(?=una)|(?:(?<=[,?] )|(?<= )(?=\d))(?=[a-z\d]{1,7} e (?:mezz[ao]|un quarto)\b)|(?<=§,? )(?=\d\d? e (?:[1-5][05]|mezz[ao]|un quarto)\b))(?<hour>[0-2]?\d|\b${NUMBER_WORD})\b(?![.,:/]\d)${NOT_A_COUNT}${SPOKEN_MINUTES}`,
   "six o'clock": pattern`\b(?<hour>[0-2]?\d|${NUMBER_WORD})(?=h\b(?<=\b${BEFORE_HOUR} \d\d?h)|-?ish\b| o'?clock| (?:in the|di|del) (?:${MORNING}|${LATE_DAY}))`,
 });
 
@@ -47,7 +49,7 @@ const DAY_PART = wordIn(
   `(?<!good |buona |buon )(?:(?<morning>${MORNING})|(?<late>afternoon|pomeriggio|(?<evening>${LATE_DAY}))|(?<night>${NIGHT}))`,
 );
 const GOES_TO_DINNER =
-  /^(?:(?!(?:alle|at|ore|le) \d|\d[.:]\d|back|ritorn|rientr).){0,80}\b(?:to dinner|for dinner|a cena|per cena)\b/;
+  /^(?:(?!(?:alle|at|ore|le) \d|\d[.:]\d|back|ritorn|rientr|restiamo|rimaniamo|stay for).){0,80}\b(?:to dinner|for dinner|a cena|per cena)\b/;
 
 function minutesFrom(words: string | undefined): number {
   return words ? (MINUTE_WORDS[words.replace('-', ' ')] ?? Number(words)) : 0;

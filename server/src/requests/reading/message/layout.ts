@@ -1,5 +1,5 @@
-import { matchesOf, pattern, type Span } from '../patterns';
-import { MONTH } from '../vocabulary/calendar';
+import { anyOf, matchesOf, pattern, type Span } from '../patterns';
+import { BEFORE_HOUR, MONTH, SHORT_WEEKDAYS, WEEKDAYS } from '../vocabulary/calendar';
 import type { Label } from '../vocabulary/labels';
 import { AT, FROM, NAME_LINK, TO } from '../vocabulary/places';
 import { bareLabel, labelBeforeColon } from './labels';
@@ -20,6 +20,8 @@ const OPENS_SENTENCE =
   /^(?:Return|Back|Outbound|Pick[- ]?up|Drop|We|Please|Thanks?|Andata|Ritorno|Rientro|Partenza|Ritiro|Arrivo|Siamo|Grazie)\b/;
 const LEFT_HANGING = pattern`(?:,| (?:${FROM}|${TO}|${AT}|${NAME_LINK}|the))$`;
 const PAIRED: (Label | undefined)[] = ['dropoff', 'when', 'phone', 'flight'];
+const CALENDAR_WORD = anyOf`${MONTH}, ${[...WEEKDAYS, ...SHORT_WEEKDAYS].join('|')}, ${BEFORE_HOUR}, [ap]m`;
+const ONLY_DATE_AND_TIME = pattern`^(?=.{1,40}\d)(?:[^a-z]|${CALENDAR_WORD}(?![a-z])){1,50}$`;
 const MAX_COLUMNS = 20;
 const MAX_HEADING = 45;
 const MAX_ROWS = 400;
@@ -104,6 +106,12 @@ function continues(previous: Line | undefined, line: Line): boolean {
   );
 }
 
+/** "Pickup: 21 Nov, 6:20" has its address on the next line. */
+function awaitsPlace({ folded }: Line): boolean {
+  const label = labelBeforeColon(folded);
+  return (label === 'pickup' || label === 'dropoff') && ONLY_DATE_AND_TIME.test(folded.slice(folded.indexOf(':')));
+}
+
 function isValue(line: Line): boolean {
   return !bareLabel(cellsOf(line)[0]?.text ?? '') && !/^[^:\d]{1,40}:/.test(line.folded);
 }
@@ -133,7 +141,10 @@ export function rowsOf(allLines: Line[]): Row[] {
         ...columns.slice(0, cells.length).map((label, column) => field(label, ...cells.slice(column, column + 1))),
       );
     else if (across) rows.push(...across);
-    else if (bareLabel(line.text) && value && isValue(value)) {
+    else if (awaitsPlace(line) && valueIndex === index + 1 && value && isValue(value)) {
+      rows.push([line, value]);
+      skipUntil = valueIndex + 1;
+    } else if (bareLabel(line.text) && value && isValue(value)) {
       rows.push(field(line, value));
       skipUntil = valueIndex + 1;
     } else if (continues(lines[index - 1], line)) rows.at(-1)?.push(line);

@@ -35,6 +35,7 @@ interface Opening {
 const MARK = pattern`^[-_ ]{0,40}(?:begin |inizio )?(?:(${FORWARD_MARK})|${ORIGINAL_MARK})[-_: ]{0,40}$`;
 const FROM = pattern`^${FROM_HEADER} ?:`;
 const DATE = pattern`^${DATE_HEADER} ?:`;
+const SENT = /^(?:sent|inviato|gesendet) ?:/;
 const SUBJECT = pattern`^${SUBJECT_HEADER} ?:`;
 const HEADER = pattern`^(?:${FROM_HEADER}|${DATE_HEADER}|${SUBJECT_HEADER}|${OTHER_HEADER}) ?:`;
 const ATTRIBUTION = pattern`^(?:on|il|in data|le|am) .{6,200}\b${WROTE} ?:$`;
@@ -65,7 +66,9 @@ function headersOpening(lines: Line[], expectsHistory: boolean): Opening | undef
     return text?.slice(text.indexOf(':') + 1);
   });
   // A voucher also has From, To and Date, and a form From and Subject.
-  const isMail = subject !== undefined || (expectsHistory && from?.includes('@'));
+  const isMail =
+    subject !== undefined ||
+    (expectsHistory && (from?.includes('@') === true || headers.some((line) => SENT.test(line.folded))));
   if (!mark && !(from && date && isMail)) return undefined;
   return {
     length: skipped + headers.length,

@@ -76,7 +76,7 @@ export const MINUTE_WORDS: Record<string, number> = {
 
 /** Directly before a date or time that is not the trip's. */
 export const DEADLINE = anyOf`
-  (?<!ready |road |ship |outside |reaches |leave |away |off |depart )by, until, till, through, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], dated,
+  (?<!ready |road |ship |outside |reaches |leave |away |off |depart )by, until, till, through, before, after, since, than, entro, fino, dopo, prima d[a-z]{1,4}, scade, expires?, born, nat[oa], (?:sono|siamo|e) stat[oaie] [a-z' ]{3,25} il, (?:i|we) (?:was|were) [a-z' ]{3,25} on, dated,
   (?:booked|sent|submitted|issued|created|received|placed|paid)(?: on| at)?, (?:inviat|ricevut|compilat|emess|creat)[oa](?: il)?,
   (?:telefonata|mail|preventivo|ordine|accordi) (?:di|del), (?:(?<!lobby |crew )call|spoke|earlier|confirm|reply|know), (?:fattura|ordine|ordine di servizio|determina|delibera|contratto|offerta|preventivo|prot\.?|ricevuta|lettera|circolare) (?:(?:n|nr|num)[.°]? ?)?(?:[a-z]{0,4}[\d/-]{1,12} )?del, (?:e-?mail|message|letter|quote|quotation|invoice|call) of, last (?:year|time|month),?(?: on)?, (?:anno|mese) scorso,?, scorso (?:anno|mese),?, (?:ultima|altra|scorsa) volta,?,
   instead of(?: at| on)?, rather than(?: at| on)?, invece (?:che|di|del|delle), anziche, (?:and )?not(?: at| on)?, e non`;

@@ -41,13 +41,13 @@ export const HUB = anyOf`${HUB_WORD}, ${KNOWN_HUB}`;
 
 export const PLACE_WORD = anyOf`${STREET}, ${VENUE}, ${KNOWN_HUB}, ${TOWN}`;
 
-/** Before a place that the trip only passes, or avoids. */
-export const ON_THE_WAY_PAST = anyOf`stop(?:s|ping)?(?: off)?, passing, passando, sosta, tappa, fermata intermedia, not, non, instead of, rather than, anziche, invece che`;
+/** Before a place that the trip only passes or avoids, or that is billed. */
+export const ON_THE_WAY_PAST = anyOf`stop(?:s|ping)?(?: off)?, passing, passando, sosta, tappa, fermata intermedia, not, non, instead of, rather than, anziche, invece che, fermata, invoice, bill(?:ed)?, fattura(?:re|zione)?(?: intestata)?, intestare`;
 
 /** Lower-case words inside a name: Piazza della Vittoria. */
 export const NAME_LINK = anyOf`di, del, dello, della, dei, degli, delle, dell', d', de', de, sul, sull', sulla, of, du, des, la, &, sui, sugli, sulle`;
 /** Inside a name only straight after these: Teatro alla Scala, Ponte a Ema, Greve in Chianti. */
-export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|fortezza|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), ${GIVEN_NAME} da, [a-z]{3,12} (?:in|nel) chianti, [a-z]{2,12} by (?=hilton|marriott|wyndham|sheraton|radisson|hyatt|melia), [a-z]{3,15} (?:al|a|alla|ai) (?:lago|mare|monte|parco|colle|ponte|lambro|cremano|piano)(?! d[ie]| [a-z]{4})`;
+export const LINKED_NAME = anyOf`(?:teatro|hotel|ristorante|trattoria|osteria|locanda|fortezza|ponte|bagno|poggio|via|porta) (?:a|al|alla|alle|ai|da), ${GIVEN_NAME} da, [a-z]{3,12} (?:in|nel) chianti, [a-z]{2,12} by (?=hilton|marriott|wyndham|sheraton|radisson|hyatt|melia), [a-z]{3,15} (?:al|a|alla|ai) (?:lago|mare|monte|parco|colle|ponte|lambro|cremano|piano)(?! d[ie]| [a-z]{4}), (?:via|strada) per, [a-z]{3,15} da(?= [a-z]{3,15},? \d{1,3}\b)`;
 
 /** Ends the name of a firm. */
 export const LEGAL_FORM = anyOf`s\.p\.a\.?, s\.r\.l\.?, s\.n\.c\.?, s\.a\.s\.?, srl, snc`;
@@ -80,7 +80,7 @@ export const SHIP_PREFIX = anyOf`msc, norwegian, celebrity, viking, carnival, se
 /** Starts an instruction that follows an address in a form's field. */
 export const REMARK_OPENER = anyOf`
   please, pls, then, (?:s?he|we|they|i) (?:will|is|are|am), (?:s?he|we|they|i)'(?:ll|s|re|m), (?:the )?driver, call, ring, wait, waiting, meet, with, and back,
-  poi, citofon[a-z]{1,3}, suonare, chiamare, attendere, attesa, con (?:cartello|attesa|sosta), (?:l')?autista, si prega, e ritorno, ${TRAIN}(?! station), fr ?\d{4}, (?:[a-z]{3,10} )?flight, volo`;
+  poi, citofon[a-z]{1,3}, suonare, chiamare, attendere, attesa, con (?:cartello|attesa|sosta), (?:l')?autista, si prega, e ritorno, ${TRAIN}(?! station), (?:fr|ec|ic|av|rj) ?\d{2,4}, (?:[a-z]{3,10} )?flight, volo`;
 
 /** Never part of a name of a place or a person, even with a capital letter. */
 export const PLAIN_WORD = anyOf`

@@ -24,7 +24,7 @@ export const TOWN = anyOf`
 export const TOWN_PREFIX = anyOf`borgo, cascina, castello, marina, porto, riva, terme`;
 
 /** Too large for its name alone to tell a driver where to wait. */
-export const LARGE_CITY = anyOf`roma, rome, milano?, napoli, naples, torino, turin, firenze, florence, genova, genoa, palermo, bologna`;
+export const LARGE_CITY = anyOf`roma, rome, milano?, napoli, naples, torino, turin, firenze, florence`;
 
 /** Found in the names of places, and seldom in those of people. */
 export const GEOGRAPHIC_WORD = anyOf`

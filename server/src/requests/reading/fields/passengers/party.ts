@@ -25,9 +25,11 @@ const TWO_TITLED_NAMES = String.raw`(?<!\b${TITLE}\b.{3,40})${TITLE}\.?(?: [a-z'
 const COUPLE = wordIn(anyOf`
   ${WITH} ${A_PARTNER}(?! (?:non|can't|cannot|won't|isn't)\b), (?<=\+ )${A_PARTNER}, ${PARTNER} (?:and (?:i|me|myself)|ed? io), ${PARTNER} (?:[a-z]{2,10} ){0,2}(?:with (?:me|him|her)|con (?:me|lui|lei)),
   con (?:me|lui|lei) (?:[a-z']{2,8} ){1,3}${A_PARTNER}, mr\.? (?:and|&) mrs, (?:siamo|sono|ho|abbiamo|per) una coppia(?! di (?:amici|auto)), (?:we are|we're|they are|have|for) a couple(?! of), 
-  both of (?:us|them), io e (?:lui|lei), ${TWO_TITLED_NAMES}, (?:us|them|we) both, (?:me|io) ?[+&] ?${A_PARTNER}, (?:accompanied by the|accompagnat[oa] dal(?:la)?) ${TRAVELLER}, (?:devo|dovrei) (?:portare|accompagnare) mi[oa] ${PARTNER}, coniugi, gli sposi, (?:my|i miei) (?:parents|genitori|in-laws|suoceri) ${CUES.arrive}, (?:for my|per i miei) (?:parents|genitori|in-laws|suoceri)(?! (?:and|ed?|with|con)\b), bride and groom`);
+  both of (?:us|them), io e (?:lui|lei), ${TWO_TITLED_NAMES}, (?:us|them|we) both, (?:me|io) ?[+&] ?${A_PARTNER}, (?:accompanied by the|accompagnat[oa] dal(?:la)?) ${TRAVELLER}, (?:devo|dovrei) (?:portare|accompagnare) mi[oa] ${PARTNER}, (?:viene anche|mi accompagna) ${A_PARTNER}, l[oa] accompagno io, coniugi, gli sposi, (?:my|i miei) (?:parents|genitori|in-laws|suoceri) ${CUES.arrive}, (?:mum|mom|mamma),? (?:and |e )?(?:dad|papa), (?:for my|per i miei) (?:parents|genitori|in-laws|suoceri)(?! (?:and|ed?|with|con)\b), bride and groom`);
 const AND_ANOTHER = pattern`^ (?:and|ed?) (?:(?:a|con|da) )?${A_PARTNER}\b`;
 const LIST_GOES_ON = pattern`^(?:(?:,|,? (?:and|ed?|plus)) (?:my|our|his|her|mi[oa]|su[oa]|i miei|i suoi|nostr[oaie])| (?:and|ed?) (?:the|il|la)) (?!(?:[a-z]{3,10} )?${EQUIPMENT}\b|flight|train|number|mobile|phone|cell|name)`;
+/** "Con papà e damigella": without articles, the next word may be another person. */
+const BARE_LIST = pattern`^(?:con|with) ${PARTNER} (?:ed?|and) (?!${PARTNER}\b|${EQUIPMENT}\b)[a-z]{4}`;
 const OTHERS = anyOf`${COMPANIONS}, family, famiglia, parents, genitori, team, group, gruppo`;
 const MORE_PEOPLE = pattern`(?:(?:\b${WITH}|[+§],?) (?:\S{1,10} ){0,3}${OTHERS}\b|\b${OTHERS},? (?:${WITH} |§)|\b(?:my|our|mi[oa]) ${PARTNER}, (?:[a-z]{2,6} )?§)`;
 /** In "our guests, Mr and Mrs Lee" the guests are the pair. */
@@ -64,7 +66,10 @@ export function smallParty(source: Scan): Count[] {
   if (MORE_PEOPLE.test(`${lead}§${after(source.folded, pair)}`)) return [];
   const third = AND_ANOTHER.exec(after(source.visible, pair))?.[0];
   const party = third ? { ...pair, end: pair.end + third.length, value: 3 } : pair;
-  const isWhole = pairs.every(({ end }) => end <= party.end) && !LIST_GOES_ON.test(after(source.visible, party));
+  const isWhole =
+    pairs.every(({ end }) => end <= party.end) &&
+    !LIST_GOES_ON.test(after(source.visible, party)) &&
+    !BARE_LIST.test(source.visible.slice(party.start, party.end + 20));
   return isWhole ? [party] : [];
 }
 

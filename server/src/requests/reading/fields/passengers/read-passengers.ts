@@ -2,7 +2,7 @@ import { onFirstLeg, type Scan } from '../../mentions/scan';
 import { after, isWithin } from '../../mentions/surroundings';
 import { agreed, type Answer, fieldAt, fieldsLabelled, type Found, preferred } from '../../message/passage';
 import { pattern } from '../../patterns';
-import { VEHICLE } from '../../vocabulary/cues';
+import { CUES, VEHICLE } from '../../vocabulary/cues';
 import type { Label } from '../../vocabulary/labels';
 import { NUMBER_WORD, numberFrom } from '../../vocabulary/numbers';
 import {
@@ -27,14 +27,18 @@ const TOTAL_AFTER = pattern`${COUNT} (?:${PEOPLE} |of (?:us|them) )?(?:in )?${TO
 const CONCLUSION = pattern`\b(?:so|quindi|that's|that makes|making) (?:in |that's )?${COUNT}(?: ${PEOPLE}| of (?:us|them))?(?=[.,)](?!\d)|\n|$)`;
 const SELF_INCLUDED = pattern`(?:\b(?:so|quindi|in) ${COUNT} (?:with|con) me\b)`;
 const ALL_INCLUDED = pattern`${COUNT}(?: ${PEOPLE}| of us)?,? \(?(?:(?:including|counting|compres[oa]|inclus[oa]) (?:me|myself|lui|lei|him|her)|me (?:included|compres[oa]|inclus[oa]))\b`;
-const PEOPLE_COUNT = pattern`${COUNT}(?: sol[oa])?[ ']?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostr[ie]|ns\.?|miei) ${PEOPLE})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
+const PEOPLE_COUNT = pattern`${COUNT}(?: sol[oa])?[ ']?(?:${PEOPLE}|of (?:us|them|our [a-z]{4,12})|(?:nostr[ie]|ns\.?|miei) ${COMPANIONS})\b(?! ?:| \d\d?\b(?! ?[a-z]))`;
 const TRADE_COUNT = pattern`${COUNT} ${TRADESPEOPLE}\b`;
 const COUNT_AFTER_WORD = pattern`\b(?:pax|passengers|passeggeri|persone)[ :.nx]{1,4}${COUNT}${NOTHING_ELSE}`;
 const VEHICLE_FOR = pattern`\b${VEHICLE} (?:for|per|x) (?!una? )${COUNT}${NOTHING_ELSE}`;
 const TIMES_NAME = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){0,3} x ?${COUNT}${NOTHING_ELSE}`;
 const COUNT_AFTER_NAME = /(?<=[a-z] )(?:x ?|\()(?<count>\d)\)?(?=\n|$)/;
-const FOR_COUNT = pattern`(?<=§,? )(?:for|per) (?!una?\b|one\b)(?=[a-z])${COUNT}(?=[.,]|\n)`;
+const FOR_COUNT = pattern`\b(?:for|per) (?!una?\b|one\b)(?=[a-z])${COUNT}(?=[.,]|\n)`;
 const COUNT_AFTER_TITLE = pattern`\b${TITLE}\.?(?: [a-z'-]{2,20}){1,3} \((?<count>\d)\)`;
+const ENDS_PARTY = pattern`^(?:[,)]|\.?$| [-(]| (?:${CUES.arrive}|${CUES.leave}|from|da|need|will)\b)`;
+const SEVERAL_COUPLES = /\b(?:couples|coppie)\b/;
+const SEAT_COUNT = pattern`(?<!\b(?:${VEHICLE}|da|a|with|con) )${COUNT} (?:seats|posti)\b`;
+const COUNT_AS_SENTENCE = pattern`(?<=[a-z)§][.?!] )(?=[a-z])${COUNT}(?=\.| in the car)`;
 const ALL_OF_US = pattern`\b(?:tutt[ie] e|all) ${COUNT}${NOTHING_ELSE}`;
 const COMPANION_COUNT = pattern`\b(?:for|per) ${COUNT} (?:nostr[ie] )?${COMPANIONS}\b`;
 const ADULT_COUNT = pattern`${COUNT} ?(?:x )?${ADULTS}\b`;
@@ -79,7 +83,7 @@ function isInNameField(source: Scan, count: Count): boolean {
 
 function nameAndOthers(source: Scan): Count[] {
   return countsOf(source, PLUS_OTHERS, 1).filter(
-    (count) => /^(?:[,)]|\.?$| [-(])/.test(after(source.visible, count)) || isInNameField(source, count),
+    (count) => ENDS_PARTY.test(after(source.visible, count)) || isInNameField(source, count),
   );
 }
 
@@ -91,7 +95,8 @@ function wordings(source: Scan): Record<string, Found<number | null>[]> {
   const couples = couplesIn(source);
   const groups = wholeParties(source, people);
   const isFamily = couples.length === 1 && people.length === 0 && children.length > 0;
-  const onePlus = (others: RegExp): Count[] => (couples.length === 0 ? counts(others, 1) : []);
+  const onePlus = (others: RegExp): Count[] =>
+    couples.length === 0 && !SEVERAL_COUPLES.test(source.visible) ? counts(others, 1) : [];
   return {
     'Passengers: 3': labelledCounts(source, 'traveller'),
     'Adults: 2, Children: 1': labelledFamily(source),
@@ -122,6 +127,8 @@ function wordings(source: Scan): Record<string, Found<number | null>[]> {
     'per otto soci': wholeParties(source, counts(COMPANION_COUNT)),
     '5 importatori': wholeParties(source, counts(TRADE_COUNT)),
     'at 9:00 for two': source.times.length > 0 ? counts(FOR_COUNT) : [],
+    'tre posti': counts(SEAT_COUNT),
+    'To Asti. Four.': counts(COUNT_AS_SENTENCE),
     'i signori Neri (2)': counts(COUNT_AFTER_TITLE),
   };
 }

@@ -39,6 +39,7 @@ const GEOGRAPHIC = wordIn(GEOGRAPHIC_WORD);
 const ENDS_IN_ARTICLE = /\b(?:the |al |allo |alla |all'|presso (?:il |l[oa] |l'))$/;
 const PLACE_TO_TIME = pattern`^(?:[-/ ,(§]|\b(?:${AT}|${FROM}|the|il|ore|h|for|per le|verso le)(?![a-z])){1,50}$`;
 const FOLLOWS_PERSON = pattern`^(?: \+| x ?\d| (?:and|ed?|with|con) (?:his|her|me|su[oa]|il suo|la sua|${PARTNER})\b|,? \(?(?:cell|tel|mob)|'s\b)`;
+const WE_LEAVE = /, (?:(?:quindi |noi )?partiamo da|(?:so )?we leave from) $/;
 const JOURNEY_TO = /\b(?:trasferimento|trasporto|passaggio)(?: (?:di|per) [^,§]{3,25})? (?:ad? |al |all[oa] |all')$/;
 
 function isPersonLike({ folded, phones }: Scan, place: PlaceMention): boolean {
@@ -101,7 +102,8 @@ export function cluesFrom(places: PlaceMention[], source: Scan): Clue[] {
   const clues = places.map((place): Clue => {
     const sentence = sentenceAround(source.folded, place);
     const subject = place.cues.find((cue) => cue !== 'leave');
-    const isCarriers = subject === 'arrive' || subject === 'carrier';
+    // "The flight is at 7, we leave from Clusone" has moved on to the car.
+    const isCarriers = (subject === 'arrive' || subject === 'carrier') && !WE_LEAVE.test(before(visible, place));
     return {
       ...place,
       side: undefined,

@@ -35,7 +35,7 @@ export function getDropoffWordings(pickups: Clue[], fliesIn: boolean): Wordings 
     'take us to Asti': isCarriedTo,
     'we are staying at the Four Seasons': (place) => hasArrived && isNamedLodging(place),
     'my flight is from Linate': (place) =>
-      leavesHome && place.isHub && isLedBy(place, 'from', 'at', undefined) && !place.cues.includes('arrive'),
+      leavesHome && place.isHub && isLedBy(place, 'from', 'at', 'cue', undefined) && !place.cues.includes('arrive'),
     'we fly from Pisa': (place) =>
       leavesHome && place.isTown && place.isCarriers && isLedBy(place, 'from') && FLIES_OUT.test(place.wordsBefore),
     'a car to Barolo': (place) =>

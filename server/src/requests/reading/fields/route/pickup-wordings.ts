@@ -100,9 +100,17 @@ export function getImpliedPickupWordings(places: Clue[], fliesIn: boolean, hasDr
   const isLocal = !fliesIn && !places.some((place) => place.isArrival);
   const isUnassigned = (place: Clue): boolean =>
     follows(place, 'leave', 'vehicle', 'collect', undefined) && !place.isPersonLike;
-  const isLeftOver = (place: Clue): boolean => hasDropoff && !follows(place, 'carry', 'event');
+  const hasDestination = hasDropoff || places.some((place) => place.isHub && place.isCarriers && !place.isArrival);
+  const isLeftOver = (place: Clue): boolean => hasDestination && !follows(place, 'carry', 'event');
   return {
+    'our flight to Linate lands at 9': (place) =>
+      place.isHub &&
+      place.isCarriers &&
+      !isLedBy(place, 'from') &&
+      !follows(place, 'leave') &&
+      LANDS.test(place.wordsAfter),
     'he is at Linate, take him to Asti': (place) =>
+      hasDropoff &&
       isLeftOver(place) &&
       place.isHub &&
       (isLedBy(place, 'at') || (isLedBy(place, 'from') && place.cues.includes('collect'))),
@@ -115,7 +123,9 @@ export function getImpliedPickupWordings(places: Clue[], fliesIn: boolean, hasDr
       STANDS_APART.test(place.wordsBefore) &&
       isForCar(place) &&
       place.hasTimeInSentence &&
-      (!place.isHub || follows(place, 'leave')),
+      (!place.isHub || follows(place, 'leave') || LANDS.test(place.wordsAfter)),
+    'Linate. Going to Hotel Eden.': (place) =>
+      isLeftOver(place) && place.isHub && !place.cue && isLedBy(place, 'dash', undefined) && place.isBesideTime,
     'the address is Le Calette': (place) => isLocal && NAMES_ADDRESS.test(place.wordsBefore),
     'we leave Le Calette at 9': (place) =>
       isUnassigned(place) &&

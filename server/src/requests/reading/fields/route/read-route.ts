@@ -1,14 +1,20 @@
 import { type PlaceMention, placesIn } from '../../mentions/places';
 import { onFirstLeg, onReturn, type Scan } from '../../mentions/scan';
 import { before, isWithin, sentenceAround } from '../../mentions/surroundings';
-import { agreed, type Answer } from '../../message/passage';
-import { pattern } from '../../patterns';
+import { agreed, type Answer, type Found } from '../../message/passage';
+import { anyOf, pattern, wordIn } from '../../patterns';
+import { CUES } from '../../vocabulary/cues';
 import { AT, FROM, ON_THE_WAY_PAST, TO } from '../../vocabulary/places';
 import { purposeOf } from '../time/purpose';
 import { labelledPlace } from './labelled-places';
 import { type Route, toldRoute } from './told-route';
 
 const NO_END = pattern`\b${ON_THE_WAY_PAST} (?:(?:${AT}|${FROM}|${TO}) ?)?(?:the )?$`;
+const ROUTE_LABELS = ['pickup', 'dropoff', 'arrival', 'hub', 'address', 'origin'] as const;
+const INBOUND = wordIn(anyOf`${CUES.arrive}, from (?:the )?airport, airport (?:to|pick[- ]?up), dall'aeroporto`);
+const OUTBOUND = wordIn(
+  anyOf`departure, partenza, imbarco, embarkation, to (?:the )?airport, airport drop, (?:verso|per) l'aeroporto`,
+);
 
 function firstBesides(other: Answer<string>, answers: Answer<string>[]): Answer<string> {
   return answers.find((answer) => answer === null || (answer && answer.value !== other?.value));
@@ -22,6 +28,13 @@ function ticketsEnd(source: Scan, places: PlaceMention[]): Answer<string> {
   return agreed(stops.filter((place) => (line ? isWithin(line, place) : place.cues[0] === 'arrive')));
 }
 
+/** A form that names an airport and an address, and says elsewhere in which direction the trip goes. */
+function orientTransfer({ folded }: Scan, hub: Found<string>, address: Found<string>): Route {
+  const isInbound = INBOUND.test(folded);
+  if (isInbound === OUTBOUND.test(folded)) return { pickup: undefined, dropoff: undefined };
+  return isInbound ? { pickup: hub, dropoff: address } : { pickup: address, dropoff: hub };
+}
+
 export function readRoute(source: Scan): Route {
   const allPlaces = placesIn(source).filter((place) => !NO_END.test(before(source.visible, place)));
   const places = onFirstLeg(source, allPlaces);
@@ -32,11 +45,11 @@ export function readRoute(source: Scan): Route {
   const isSingleLeg =
     firstLeg.dropoff === undefined && onReturn(source, [...source.dates, ...source.times]).length === 0;
   const told = isSingleLeg ? { ...firstLeg, dropoff: toldRoute(source, allPlaces).dropoff } : firstLeg;
-  const [from, to, arrival, hub, origin] = (['pickup', 'dropoff', 'arrival', 'hub', 'origin'] as const).map((label) =>
-    labelledPlace(source, label, places),
-  );
-  // "Airport" and "Arrivo" are whichever end of the trip the other labels leave open.
-  const openEnd = hub ?? arrival;
+  const [from, to, arrival, hub, address, origin] = ROUTE_LABELS.map((label) => labelledPlace(source, label, places));
+  if (hub && address && from === undefined && to === undefined) return orientTransfer(source, hub, address);
+
+  // "Airport", "Address" and "Arrivo" are whichever end of the trip the other labels leave open.
+  const openEnd = [hub, address, arrival].find((end) => end && end.value !== from?.value && end.value !== to?.value);
   // "Origin" comes last, since it may be where the flight starts.
   const pickup = firstBesides(to, to ? [from, openEnd, told.pickup, origin] : [from, told.pickup]);
   return { pickup, dropoff: firstBesides(pickup, [to, from === undefined ? undefined : openEnd, told.dropoff]) };

@@ -125,6 +125,9 @@ export function toldRoute(source: Scan, mentions: PlaceMention[]): Route {
     isTooWide(place) || (awaitsAddress && !place.isCertain && !place.isArrival);
   return {
     pickup: starts.length > 0 && starts.every(isUnusable) ? null : onePlace(starts),
-    dropoff: (isGuess || isContested) && dropoffs.length > 0 ? null : onePlace(dropoffs),
+    dropoff:
+      (isGuess || isContested || dropoffs.every((place) => place.hasTrailingWord)) && dropoffs.length > 0
+        ? null
+        : onePlace(dropoffs),
   };
 }

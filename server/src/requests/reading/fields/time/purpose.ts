@@ -18,7 +18,7 @@ const BY_CARRIER = /^ (?:(?:con il|col|on|with) (?:§|volo|treno|flight)|\(§{4,
 const OPENS_ENTRY = /^[-•§ ,]{0,30}(?:(?:ore|h\.?|at) ?)?$/;
 const THING_AT = /(?:^ ?|\()(?:(?:the|our|my|il|la|lo|i|le) |l')?(?<thing>[a-z]{4,20}) (?:(?:is|e|at|alle|ore) ){0,3}$/;
 const NO_THING = exactly(
-  anyOf`${PLAIN_WORD}, ${TOWN}, ${HUB}, ${MORNING}, ${LATE_DAY}, ${RETURN}, orario, dalle, magari, meglio, approx, [a-z]{3,15}(?:ly|mente)`,
+  anyOf`${PLAIN_WORD}, ${TOWN}, ${HUB}, ${MORNING}, ${LATE_DAY}, ${RETURN}, hour, timing, orario, dalle, magari, meglio, approx, [a-z]{3,15}(?:ly|mente)`,
 );
 const ONCE_OVER =
   /\b(?:al termine|alla fine|at the end of|after (?:the|his|her|our|my|their) [a-z]{3,12}(?=,)|when .{3,30} (?:ends|finishes))\b\D{0,60}$/;

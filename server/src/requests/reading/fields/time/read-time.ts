@@ -3,13 +3,12 @@ import type { Scan } from '../../mentions/scan';
 import { before, clauseAround, cuesBefore, cuesIn, isWithin, sentenceAround } from '../../mentions/surroundings';
 import type { TimeMention } from '../../mentions/times';
 import { agreed, type Answer, fieldAt, type Found, preferred } from '../../message/passage';
-import { anyOf, foldInPlace, pattern, type Span, wordIn } from '../../patterns';
-import { MORNING, NIGHT_OUT, OPEN_TIME, SECOND_THOUGHT } from '../../vocabulary/calendar';
+import { foldInPlace, pattern, type Span, wordIn } from '../../patterns';
+import { OPEN_TIME, SECOND_THOUGHT } from '../../vocabulary/calendar';
 import { CARRIER_ARRIVES, CUES, ENDING, RETURN } from '../../vocabulary/cues';
 import { FLYING } from '../../vocabulary/flights';
 import { isInDoubt } from '../doubt';
-import { readLanguage } from '../language';
-import { resolveHalfDay } from './half-day';
+import { gatherHalfDayEvidence, resolveHalfDay } from './half-day';
 import { type Purpose, purposeOf } from './purpose';
 
 /** Where a leg starts and ends, as far as that is known. */
@@ -20,14 +19,10 @@ export interface Ends {
 
 const ARRIVING = wordIn(CUES.arrive);
 const RETURNING = wordIn(`(?<!and |andata e )${RETURN}`);
-const A_NIGHT_OUT = wordIn(NIGHT_OUT);
 const CORRECTS = wordIn(SECOND_THOUGHT);
 /** In characters. */
-const MIN_STOP_GAP = 12;
+const MIN_STOP_GAP = 8;
 const FINISHES = wordIn(ENDING);
-const FOR_DINNER =
-  /(?<!\b(?:back|return|home|time|before|after|ritorno|rientro|dopo|prima di|per)\b.{1,20})\b(?:dinner|cena)\b/;
-const IN_DAYTIME = wordIn(anyOf`(?<!good )${MORNING}, lunch, pranzo, (?:all|full|the) day, (?<!buona )giornata, tour`);
 const A_CARRIER_ARRIVES = wordIn(CARRIER_ARRIVES);
 const FLIES = wordIn(FLYING);
 const LEFT_TO_OFFICE = pattern`\b(?:${CUES.collect} [^\n.]{0,25}\b(?:hours?|or[ae]) (?:before|earlier|prima)|${OPEN_TIME})\b`;
@@ -107,17 +102,11 @@ export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends)
   const endsAtHub = isHub(to ?? '');
   const hasCarrier = source.flights.length > 0 || FLIES.test(source.folded) || A_CARRIER_ARRIVES.test(source.folded);
   const startsAtHub = isHub(from ?? '') || (!endsAtHub && !isAddress(from ?? '') && hasCarrier);
-  const leg = {
-    appointments: startsAtHub ? [] : times.filter((time) => isAppointment(source, time)),
-    startsAtHub,
-    endsAtHub,
-    isItalian: readLanguage([source], '') === 'it',
-    isNightOut: A_NIGHT_OUT.test(source.folded),
-    isForDinner: !startsAtHub && !endsAtHub && FOR_DINNER.test(source.folded) && !IN_DAYTIME.test(source.folded),
-  };
+  const appointments = startsAtHub ? [] : times.filter((time) => isAppointment(source, time));
+  const evidence = gatherHalfDayEvidence(source, { appointments, startsAtHub, endsAtHub });
 
   const judged = times.map((written): Found<string | null> & { purpose: Purpose } => {
-    const time = resolveHalfDay(source, written, leg);
+    const time = resolveHalfDay(source, written, evidence);
     const isUnsure = isInDoubt(source, time) || time.isBare;
     const purpose = followsStart(from, source, time) ? 'pickup' : purposeOf(source, time);
     const arrivesElsewhere = purpose === 'arrival' && !startsAtHub && !arrivesAt(from, source, time);
@@ -130,8 +119,10 @@ export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends)
     judged.filter((time) => isEndingAtPickup(source, time, from)),
   );
   // In "it's at 9, come an hour before" or "what time do you suggest?", the time given is not the car's.
-  if (['unstated', 'carrier'].includes(candidates[0]?.purpose ?? '') && LEFT_TO_OFFICE.test(source.folded)) return null;
-  if (candidates[0]?.purpose === 'arrival' && WANTED_LATER.test(source.folded)) return null;
+  const [first] = candidates;
+  const isUnconfirmed = first?.purpose === 'carrier' || (first?.purpose === 'unstated' && !fieldAt(source, first));
+  if (isUnconfirmed && LEFT_TO_OFFICE.test(source.folded)) return null;
+  if (first?.purpose === 'arrival' && WANTED_LATER.test(source.folded)) return null;
 
   const closest = closestToTrip(source, candidates, from);
   const time = agreed(!startsAtHub && isItinerary(source, closest) ? closest.slice(0, 1) : closest);

@@ -3,8 +3,8 @@ import type { ProblemList } from '../core/problem-list';
 export const importProblems = {
   import_too_large: {
     status: 413,
-    en: 'This file is over 20 MB, or over 100 MB once unpacked. Split it, and import each part.',
-    it: 'Il file supera i 20 MB, o i 100 MB una volta decompresso. Dividilo e importa ogni parte.',
+    en: 'This file is over 20 MB, counted unpacked. Split it, or save it as CSV.',
+    it: 'Il file supera i 20 MB, una volta decompresso. Dividilo o salvalo come CSV.',
   },
   import_too_many_rows: {
     status: 413,

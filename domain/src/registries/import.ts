@@ -7,8 +7,6 @@ import { type FieldName, fieldsOf } from './fields';
 import { type RegistryName, registrySearch } from './schemas';
 
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
-/** An uncompressed workbook is mostly XML markup: an export of `MAX_IMPORT_ROWS` clients with every field filled is about 50 MB. */
-export const MAX_UNCOMPRESSED_WORKBOOK_BYTES = 100 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;
 
 /** Columns that files have and forms don't. They end up in the name and the phone. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import { Problem, type ProblemCode } from '@berlina/domain/core/problem';
-import { MAX_UNCOMPRESSED_WORKBOOK_BYTES } from '@berlina/domain/registries/import';
+import { MAX_IMPORT_BYTES } from '@berlina/domain/registries/import';
 
 import { MAX_COLUMNS, MAX_TABLE_ROWS, type Table } from './table';
 
@@ -11,7 +11,7 @@ const MEMORY_MB = 512;
 /** The library reads a workbook in one go, so it gets a thread of its own, where running out of memory harms nothing else. */
 export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
   const thread = new Worker(new URL('./workbook-thread.js', import.meta.url), {
-    workerData: { bytes, maxBytes: MAX_UNCOMPRESSED_WORKBOOK_BYTES, maxRows: MAX_TABLE_ROWS, maxColumns: MAX_COLUMNS },
+    workerData: { bytes, maxBytes: MAX_IMPORT_BYTES, maxRows: MAX_TABLE_ROWS, maxColumns: MAX_COLUMNS },
     resourceLimits: { maxOldGenerationSizeMb: MEMORY_MB },
   });
   const answer: Table[] | ProblemCode = await once(thread, 'message').then(

@@ -1,6 +1,9 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The automatic cleanup first yields to the event loop, where a due timer of the tab navigator sets state outside act().
+afterEach(cleanup);
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 

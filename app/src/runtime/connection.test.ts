@@ -3,7 +3,7 @@ import { createListeners } from '@/device/listeners';
 import { createConnection } from './connection';
 
 function watchConnection() {
-  const networkListeners = createListeners<void>();
+  const networkListeners = createListeners<boolean>();
   const connection = createConnection({ onChange: networkListeners.add });
   const onResume = jest.fn();
   connection.onResume(onResume);
@@ -12,7 +12,7 @@ function watchConnection() {
     connection.setState({ online: false });
     connection.setState({ online: true });
   };
-  return { onResume, reconnect, stopWatching, changeNetwork: networkListeners.tell };
+  return { onResume, reconnect, stopWatching, changeNetwork: () => networkListeners.tell(true) };
 }
 
 beforeEach(() => jest.useFakeTimers());

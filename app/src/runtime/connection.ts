@@ -18,7 +18,7 @@ export interface Connection extends StoreApi<{ online: boolean }> {
 /** Online means that our server answered the last call. The device's own reports only prompt a new one. */
 export function createConnection(network: Network): Connection {
   const store = createStore(() => ({ online: true }));
-  const reconnectListeners = createListeners<void>();
+  const reconnectListeners = createListeners<undefined>();
 
   return {
     ...store,
@@ -32,7 +32,7 @@ export function createConnection(network: Network): Connection {
     },
     watch: (probe) => {
       // When a proxy fails one request and passes the others, each retry toggles `online` and would retry again.
-      const reconnectThrottle = createBackoffThrottle(() => void reconnectListeners.tell());
+      const reconnectThrottle = createBackoffThrottle(() => void reconnectListeners.tell(undefined));
       const probeTimer = setInterval(() => !store.getState().online && probe(), PROBE_MS);
       const unsubscribeStore = store.subscribe(({ online }, previous) => {
         if (online && !previous.online) reconnectThrottle.trigger();

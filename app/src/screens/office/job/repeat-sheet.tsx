@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   weekday: {
     flexGrow: 1,
     maxWidth: '16%',
+    minWidth: height.touch,
     minHeight: height.touch,
     alignItems: 'center',
     justifyContent: 'center',

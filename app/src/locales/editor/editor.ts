@@ -40,6 +40,7 @@ export const editor = inBothLanguages({
       paidBy: '%{method}, paid',
       use: 'Use %{amount}.',
       last: {
+        unconverted: 'Last price for this route: %{client}, %{day}.',
         net: 'Last price for this route, %{amount} before VAT: %{client}, %{day}.',
         gross: 'Last price for this route, %{amount} with VAT: %{client}, %{day}.',
       },
@@ -96,6 +97,7 @@ export const editor = inBothLanguages({
       paidBy: '%{method}, pagato',
       use: 'Usa %{amount}.',
       last: {
+        unconverted: 'Ultimo prezzo della tratta: %{client}, %{day}.',
         net: 'Ultimo prezzo della tratta, %{amount} IVA esclusa: %{client}, %{day}.',
         gross: 'Ultimo prezzo della tratta, %{amount} IVA inclusa: %{client}, %{day}.',
       },

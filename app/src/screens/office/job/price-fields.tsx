@@ -33,13 +33,14 @@ function LastPriceOffer({ editor, job, method }: JobFieldsProps & { method: stri
   if (!last) return null;
   const offeredCents = convertPrice(last, method);
   if (offeredCents === priceCents) return null;
+  const messageKey = offeredCents === last.priceCents ? 'unconverted' : priceBasisOf(last.paymentMethod);
 
   return (
     <Banner
       tone="gold"
       icon="history"
       title={t('editor.price.use', { amount: formats.money(offeredCents) })}
-      message={t(`editor.price.last.${priceBasisOf(last.paymentMethod)}`, {
+      message={t(`editor.price.last.${messageKey}`, {
         amount: formats.money(last.priceCents),
         client: last.clientName,
         day: formats.day(dayOf(last.pickupAt)),

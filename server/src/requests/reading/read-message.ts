@@ -3,8 +3,10 @@ import { parsedRequest, type Reading, type ReadingContext } from '@berlina/domai
 import { readContact } from './fields/contact';
 import { readKind } from './fields/kind';
 import { readLanguage } from './fields/language';
+import { inferSoleTraveller } from './fields/passengers/sole-traveller';
 import { readTrip } from './fields/trip';
 import { isOwn } from './message/customer';
+import { preferred } from './message/passage';
 import { type Message, threadOf } from './message/thread';
 
 const MAX_KEPT_CHARACTERS = 200_000;
@@ -21,12 +23,15 @@ export function readMessage(message: Message, context: ReadingContext): Reading 
   const thread = threadOf({ ...message, body: tidyText(message.body.slice(0, MAX_KEPT_CHARACTERS)) }, context);
   const trip = readTrip(thread.sources);
   const places = [trip.pickup, trip.dropoff].flatMap((place) => place?.value ?? []);
-  const found = { ...trip, ...readContact(thread.parts, thread.sources, places) };
+  const customerParts = thread.parts.filter((part) => !isOwn(part.author, context.ownAddresses));
+  const contact = readContact(preferred(customerParts, thread.parts), thread.sources, places);
+  const found = { ...trip, ...contact, passengers: trip.passengers ?? inferSoleTraveller(thread.sources, contact) };
   const fields = parsedRequest.keyof().options;
   const parsed = parsedRequest.parse(Object.fromEntries(fields.map((field) => [field, found[field]?.value ?? null])));
-  const customer = thread.parts.map((part) => part.author).find((author) => !isOwn(author, context.ownAddresses));
+  const customer = customerParts[0]?.author;
   return {
-    kind: readKind(message, thread, parsed),
+    // An inferred passenger count is no evidence of a booking.
+    kind: readKind(message, thread, { ...parsed, passengers: trip.passengers?.value ?? null }),
     parsed,
     text: thread.text,
     highlights: fields.flatMap((field) => {

@@ -84,7 +84,7 @@ describe('what is in doubt stays blank', () => {
     ['Ritiro tra le 9 e le 10', { time: null }],
     ['Siamo a Roma dal 10 al 15 marzo e ci servirà un van', { date: null }],
     ['We are 2 adults and 3 littluns', { passengers: null }],
-    ['A car for me, my wife, and my in-laws', { passengers: null }],
+    ['A car for me, my wife, and my cousins', { passengers: null }],
     ['Saremo 3 o 4 persone', { passengers: null }],
     ['Collect us from our hotel in Rome', { pickup: null }],
     ['Pickup: to be confirmed', { pickup: null }],

@@ -9,12 +9,12 @@ export interface PhoneMention extends Found<string> {
 }
 
 const DIGITS =
-  /(?:(?=\+)|(?<![\w+/#-]|\d[.:]))(?!\d\d?[./-]\d\d?(?:[./-]\d\d|\. ))\(?(?:\+ ?)?\(?\d(?:(?!(?<=[\d .]{9})(?: [-/] \d{3}|\. ))[ ./()-]{0,3}\d){7,17}/;
-const OTHER_NUMBER = pattern`\b${NOT_A_PHONE}(?: (?:n|no|nr|number|numero))?[ .:#°]{0,4}$`;
+  /(?:(?=\+)|(?<![\w+/#-]|\d[.:]))(?!\d\d?[./-]\d\d?(?:[./-]\d\d|\. )|[1-9]\d?\. )\(?(?:\+ ?)?\(?\d(?:(?!(?<=[\d .]{9})(?: [-/] \d{3}|\. ))[ ./()-]{0,3}\d){7,17}/;
+const OTHER_NUMBER = pattern`\b${NOT_A_PHONE}(?: (?:n|no|nr|number|numero))?[ .:#°]{0,4}(?<![a-z]{5}\. )$`;
 const DATE_OR_TIME = /^\d\d?[./]\d\d?[ /-]|^[0-2]\d[0-5]\d[ -][0-2]\d[0-5]\d$/;
 /** Airline systems write a contact number with its country code and no plus. */
 const AIRLINE_CONTACT = /\bctc[mp]? ?$/;
-const MOBILE_LABEL = /\b(?:[cm]|gsm|mob|mobile|cell|cellulare|whatsapp)[ .:]{1,3}$/;
+const MOBILE_LABEL = /\b(?:[cm]|gsm|mob|mobile?|handy|cell|cellulare|whatsapp)[ .:]{1,3}$/;
 /** Groupings of digits that identify a country without its code: "(212) 555-0100", "07400 123456". */
 const NATIONAL_FORMATS = [
   { country: 'US', format: /^(?:\(\d{3}\) ?|1-\d{3}-|[24-9]\d\d[-.])\d{3}[-.]\d{4}$/ },

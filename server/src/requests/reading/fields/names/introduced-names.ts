@@ -4,9 +4,9 @@ import { fieldAt, type Found, type Passage } from '../../message/passage';
 import { matchesOf, MAX_MENTIONS, pattern } from '../../patterns';
 import { GREETING } from '../../vocabulary/mail';
 import { NOT_TRAVELLING, PARTNER, SPELLED_TITLE, TITLE } from '../../vocabulary/people';
-import { STREET } from '../../vocabulary/places';
+import { LODGING, STREET } from '../../vocabulary/places';
 
-const SOMEONE_ELSE = pattern`\b(?:${GREETING}[ .]{1,2}|(?:${STREET}|${NOT_TRAVELLING}|(?<=\bfrom .{3,60})to)[ .,']{1,2}(?:il |la |l')?)$`;
+const SOMEONE_ELSE = pattern`\b(?:${GREETING}[ .]{1,2}|${LODGING} |(?:${STREET}|${NOT_TRAVELLING}|(?<=\bfrom .{3,60})to)[ .,']{1,2}(?:il |la |l')?)$`;
 const BEFORE_SURNAME = pattern`\b(?:${TITLE}|cartello|cognome|surname|nome|name)[.: ]`;
 const MAY_STAND_ALONE = pattern`\b(?!signor)(?:${SPELLED_TITLE}|${PARTNER}) $`;
 

@@ -8,7 +8,7 @@ import type { Label } from '../../vocabulary/labels';
 import { OCCUPATION, REFERRAL, TITLE, TRAVELLER } from '../../vocabulary/people';
 import { AT, FROM } from '../../vocabulary/places';
 import { namesAfter } from './introduced-names';
-import { isSaidToTravel, strangersIn, travellerAmong } from './strangers';
+import { chooseTraveller, findMentionedPeople, isSaidToTravel, type NameContext, strangersIn } from './strangers';
 
 const NAMELY = String.raw`(?: on the day)?(?:'s| is| e| will be| sara| is called)?[,:]? \(?(?:il |la |l'|on\. |sen\. )?`;
 const BY_OCCUPATION = pattern`\b${OCCUPATION}${NAMELY}`;
@@ -24,6 +24,7 @@ const COLLECT = pattern`\b(?:pick up|collect|meet|fetch|prendere|prelevare|accog
 const CARRY = pattern`\b(?:take|drive|bring|portare|accompagnare) `;
 const WHERE_FROM = pattern`^,? (?:${FROM}\b|\()`;
 const WHERE_OR_WHEN = pattern`^ (?:(?:${FROM}|${AT}|to|ore)\b|\()`;
+const AS_COMPANION = pattern`\b(?:with|con|anche|io ed?|(?:me|myself) and) (?:(?:il |la )?(?:my|mi[oa]) [a-z]{3,12},? |il |la |l')?(?:${TITLE}\.? )?$`;
 const REFERS = wordIn(REFERRAL);
 const AIRLINE_STYLE = /(?<![A-Z])(?<last>[A-Z'-]{2,30})\/(?<first>[A-Z]{2,30}) (?:MRS?|MS|DR)\b/;
 
@@ -63,29 +64,39 @@ function inFull(name: Found<string>, others: Found<string>[]): Found<string> {
   return others.find(({ value }) => value.endsWith(` ${name.value}`)) ?? name;
 }
 
-/**
- * The lead passenger, where the message names one, and null where it names someone who may or may not be.
- * `taken` are the names of the trip's ends and of the writer.
- */
-export function readTravellerName(source: Scan, taken: Record<'places' | 'writers', string[]>): Answer<string> {
+/** When a known writer is in the car, only a full name that is plainly a person's can be the lead passenger's. */
+function isOutweighedByWriter({ text }: Passage, name: Found<string>, context: NameContext): boolean {
+  const isCapitalised = /\p{Lu}/u.test(text.slice(name.start, name.end));
+  const isPlainName = isFullName(name.value) && (isCapitalised || hasGivenName(name.value));
+  return context.writerTravels && context.writers.length > 0 && !isPlainName;
+}
+
+/** The lead passenger, where the message names one, and null where it names someone who may or may not be. */
+export function readTravellerName(source: Scan, context: NameContext): Answer<string> {
   const isNoneOf = (names: string[]) => (name: Found<string>) => !names.some((other) => other.includes(name.value));
   const isNoReferrer = (name: Found<string>): boolean =>
     !REFERS.test(before(source.folded, name).slice(-30) + after(source.folded, name).slice(0, 40));
   const given = labelledName(source, 'firstName') ?? labelledName(source, 'name');
   const family = labelledName(source, 'lastName');
-  const strangers = strangersIn(source)
+  const isOtherPerson = (name: Found<string>): boolean =>
+    isNoReferrer(name) && isNoneOf([...context.places, ...context.writers])(name);
+  const strangers = strangersIn(source).filter(isOtherPerson);
+  const travelling = strangers
+    .filter((name) => isSaidToTravel(source, name))
+    .filter((name) => !context.writerTravels || hasGivenName(name.value));
+  const told = [...toldNames(source), ...travelling]
     .filter(isNoReferrer)
-    .filter(isNoneOf([...taken.places, ...taken.writers]));
-  const told = [...toldNames(source), ...strangers.filter((name) => isSaidToTravel(source, name))]
-    .filter(isNoReferrer)
-    .filter(isNoneOf(taken.places))
+    .filter(isNoneOf(context.places))
+    .filter((name) => !(context.writerTravels && AS_COMPANION.test(before(source.folded, name))))
     .map((name) => inFull(name, strangers));
-  return (
+  const traveller =
     labelledName(source, 'traveller') ??
     (given && family ? { ...given, value: `${given.value} ${family.value}` } : given) ??
     ticketedName(source) ??
     told.find((name) => isFullName(name.value)) ??
-    told[0] ??
-    travellerAmong(source, strangers)
-  );
+    told.find((name) => !hasGivenName(name.value)) ??
+    chooseTraveller(source, strangers, context);
+  if (traveller && isOutweighedByWriter(source, traveller, context)) return undefined;
+  if (traveller !== undefined || context.writerTravels) return traveller;
+  return findMentionedPeople(source).some(isOtherPerson) ? null : undefined;
 }

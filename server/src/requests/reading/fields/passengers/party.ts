@@ -1,101 +1,133 @@
-import { isFullName, personNamed } from '../../mentions/person-name';
-import type { Scan } from '../../mentions/scan';
+import { hasGivenName } from '../../mentions/person-name';
+import { onFirstLeg, type Scan } from '../../mentions/scan';
 import { after, before } from '../../mentions/surroundings';
-import { fieldsLabelled } from '../../message/passage';
-import { anyOf, matchesOf, MAX_MENTIONS, pattern, wordIn } from '../../patterns';
-import { CUES } from '../../vocabulary/cues';
-import { NUMBER_WORD, numberFrom } from '../../vocabulary/numbers';
-import {
-  CHILDREN,
-  COMPANIONS,
-  EQUIPMENT,
-  ESCORT,
-  ONE_PERSON,
-  PARTNER,
-  TITLE,
-  TRAVELLER,
-} from '../../vocabulary/people';
-import { COUNT, type Count, countsOf } from './counts';
+import { fieldAt, type Found, preferred } from '../../message/passage';
+import { anyOf, pattern, type Span, wordIn } from '../../patterns';
+import { NUMBER_WORD } from '../../vocabulary/numbers';
+import { EQUIPMENT, NOT_TRAVELLING, POSSESSIVE, TITLE } from '../../vocabulary/people';
+import { findMembers, type Member } from './members';
 
-export const A_PARTNER = String.raw`(?:(?:my|his|her|an?|one|il|la|un|una) |un'|l')?(?:(?:mi[oa]|su[oa]) )?${PARTNER}`;
-export const CHILD_COUNT = pattern`(?:${COUNT}|\ban?|\bour(?= (?:baby|toddler|child)\b)) ?(?:x |small |young |little )?${CHILDREN}\b(?! ${EQUIPMENT})`;
+const AND = anyOf`and, ed?, plus, piu`;
+const WITH = anyOf`(?:together |along )?with, con, col, accompanied by, accompagnat[oa] da(?:l|lla|ll)?, (?:in|as)sieme a(?:d|l|lla|ll)?`;
+/** What may follow a member inside a list: a remark in brackets, a phone number. */
+const ASIDE = String.raw`(?: \([^()\n]{1,60}\)|,? §{9,22}\)?)?`;
+const TRAVELS = String.raw`(?:(?:who|che|is|will|be) ){0,3}(?:travel|viagg|arriv|part|com|fl|atterr|land|leav|v[ie])[a-z]{0,6} `;
+const CONJUNCTION = pattern`^${ASIDE},? ?(?:\(?[+&]|${AND}(?: (?:per|for|a|da|con))?|(?:${TRAVELS})?${WITH})[ ']?$`;
+const SEPARATOR = pattern`^${ASIDE} ?[,;/] ?$`;
+const COMPANION_OF_NAME = /\b(?:his|her|su[oa])\b|^(?:wife|husband|moglie|marito)$/;
+const NAME_AFTER_NOUN = /^[,:]? ?$/;
 
-const WITH = anyOf`and, e per, e, ed, with, con, col, plus, piu, accompanied by, accompagnat[oa] da(?:l|lla)?, insieme a(?:l|lla)?, me,, myself,, io,?`;
-const TWO_TITLED_NAMES = String.raw`(?<!\b${TITLE}\b.{3,40})${TITLE}\.?(?: [a-z'-]{2,20}){1,3} (?:and|ed?) (?:il |la |l')?${TITLE}\b(?!.{0,40}\b${TITLE}\b)`;
-const COUPLE = wordIn(anyOf`
-  ${WITH} ${A_PARTNER}(?! (?:non|can't|cannot|won't|isn't)\b), (?<=\+ )${A_PARTNER}, ${PARTNER} (?:and (?:i|me|myself)|ed? io), ${PARTNER} (?:[a-z]{2,10} ){0,2}(?:with (?:me|him|her)|con (?:me|lui|lei)),
-  con (?:me|lui|lei) (?:[a-z']{2,8} ){1,3}${A_PARTNER}, mr\.? (?:and|&) mrs, (?:siamo|sono|ho|abbiamo|per) una coppia(?! di (?:amici|auto)), (?:we are|we're|they are|have|for) a couple(?! of), 
-  both of (?:us|them), io e (?:lui|lei), ${TWO_TITLED_NAMES}, (?:us|them|we) both, (?:me|io) ?[+&] ?${A_PARTNER}, (?:accompanied by the|accompagnat[oa] dal(?:la)?) ${TRAVELLER}, (?:devo|dovrei) (?:portare|accompagnare) mi[oa] ${PARTNER}, (?:viene anche|mi accompagna) ${A_PARTNER}, l[oa] accompagno io, coniugi, gli sposi, (?:my|i miei) (?:parents|genitori|in-laws|suoceri) ${CUES.arrive}, (?:mum|mom|mamma),? (?:and |e )?(?:dad|papa), (?:for my|per i miei) (?:parents|genitori|in-laws|suoceri)(?! (?:and|ed?|with|con)\b), bride and groom`);
-const AND_ANOTHER = pattern`^ (?:and|ed?) (?:(?:a|con|da) )?${A_PARTNER}\b`;
-const LIST_GOES_ON = pattern`^(?:(?:,|,? (?:and|ed?|plus)) (?:my|our|his|her|mi[oa]|su[oa]|i miei|i suoi|nostr[oaie])| (?:and|ed?) (?:the|il|la)) (?!(?:[a-z]{3,10} )?${EQUIPMENT}\b|flight|train|number|mobile|phone|cell|name)`;
+/** Before or after a list, these add one person whom it leaves out: "with my wife", "my son comes with me". */
+const ACCOMPANIED_BEFORE = pattern`\b${anyOf`
+  ${WITH}, (?<=, )plus, (?:con|with) (?:me|lui|lei|him|her)(?: [a-z']{2,10}){0,3}, (?:viene|vengono|verra) anche, (?:mi|l[oa]) accompagna(?:no)?,
+  (?:devo|dovrei|vorrei) (?:portare|accompagnare), accompagno`}[ ']$`;
+const ACCOMPANIED_AFTER = /^ (?:[a-z]{2,10} ){1,3}(?:with (?:me|him|her)|con (?:me|lui|lei))\b(?! [a-z]{4})/;
+const PLURAL_SUBJECT = /\b(?:we|us|they|them|noi|[a-z]{1,12}(?:iamo|remo|remmo|ranno)|arrivano|viaggiano|partono)\b/;
+const NOT_A_PARTY = pattern`\b${NOT_TRAVELLING}(?<=with|con) $`;
+/** "A car for my mother and I will pay": the list is an object, so a verb after it belongs to a new clause. */
+const OBJECT_LEAD = /\b(?:for|per|is|am|of|to|collect|pick up|take|with|con) $/;
+const FINITE_VERB = /^ (?:will|would|am|is|was|ha(?:ve|s)|needs?|wants?|can|shall)\b/;
+const STAYS_BEHIND = /^ (?:non|can't|cannot|won't|isn't)\b/;
+const UNKNOWN_ENTRY = pattern`^(?:,? (?:${AND}|\+) (?:(?:il |la |i |le )?${POSSESSIVE}|\d\d?|(?!una?\b)${NUMBER_WORD})|, ${POSSESSIVE}| ${AND} (?:the|il|la)) (?!(?:[a-z]{3,10} )?${EQUIPMENT}\b|flight|train|volo|treno|num|mobile|phone|cell|name|§)`;
 /** "Con papà e damigella": without articles, the next word may be another person. */
-const BARE_LIST = pattern`^(?:con|with) ${PARTNER} (?:ed?|and) (?!${PARTNER}\b|${EQUIPMENT}\b)[a-z]{4}`;
-const OTHERS = anyOf`${COMPANIONS}, family, famiglia, parents, genitori, team, group, gruppo`;
-const MORE_PEOPLE = pattern`(?:(?:\b${WITH}|[+§],?) (?:\S{1,10} ){0,3}${OTHERS}\b|\b${OTHERS},? (?:${WITH} |§)|\b(?:my|our|mi[oa]) ${PARTNER}, (?:[a-z]{2,6} )?§)`;
-/** In "our guests, Mr and Mrs Lee" the guests are the pair. */
-const INTRODUCES_PAIR = /\b(?:our|nostri|ns\.?) (?:guests|clients|ospiti|clienti),? $/;
-const NAME = String.raw`\p{Lu}\p{Ll}{2,20}`;
-const WRITER_AND_ONE_NAME = new RegExp(
-  String.raw`\b(?:[Ii]o ed?|[Mm]e and|[Mm]yself and) ${NAME}(?: ${NAME})?(?![\p{L}]|,? (?:and |e |con |with )?\p{Lu})|(?<=^|\n|[.!?] )${NAME} (?:and I|ed io)\b|(?<=\b(?:take|collect|drive|for) )${NAME} and (?:me|myself)\b`,
-  'u',
-);
-const DETERMINER = String.raw`(?:(?:my|our|the|an?|il|la|lo|i|le|mi[oae]|miei|nostr[oaie]) |l'){0,2}`;
-const MEMBER = String.raw`${DETERMINER}(?:(?:\d\d?|${NUMBER_WORD}) ${COMPANIONS}|(?:una? |un'|(?<=(?:my|our) )[a-z]{3,12} )?(?:${PARTNER}|${ESCORT}|${ONE_PERSON}))\b(?! ${EQUIPMENT}\b|')`;
-const LAST_LINK = String.raw`,? ?(?:[+&]|\b(?:and|ed?|plus|piu)\b) ?`;
-const ENUMERATION = pattern`\b(?:me|myself|io)(?:(?:, |${LAST_LINK})${MEMBER}){0,4}${LAST_LINK}${MEMBER}`;
-const ENUMERATION_BEGAN = pattern`\b(?:${OTHERS}|${PARTNER}), $`;
-const ENUMERATION_GOES_ON = pattern`^.{0,40}\b(?:${OTHERS}|${PARTNER}|${ESCORT})\b`;
-const LISTED_MEMBER = pattern`\b${MEMBER}`;
-const LISTED_COUNT = pattern`\b(?:\d\d?|${NUMBER_WORD})\b`;
-const BETWEEN_NAMES = / ?[,;/&+] ?| (?:and|ed?) /;
-const PLURAL_LABEL = /(?:[si]|pax|who)\b/;
-const MAX_LIST = 300;
+const UNKNOWN_BARE_ENTRY = pattern`^ (?:${AND}|\+) (?!${EQUIPMENT}\b)[a-z]{4}`;
+const MAY_INCLUDE_WRITER = pattern`^(?:\d|${NUMBER_WORD}\b).{1,30} (?:with|con) me$`;
+const HEAD_COUNT = /^\w{1,10} (?:pax|person|people|passe)/;
+const WRITERS_OWN = /\b(?:my|mi[oa])\b/;
+const A_TITLE = wordIn(TITLE);
 
-/** "With my wife", "Mr and Mrs Lee". */
-export function couplesIn(source: Scan): Count[] {
-  return countsOf(source, COUPLE, 1);
+/** A run of members, with the rest of its sentence on either side. */
+interface MemberList extends Span {
+  members: Member[];
+  words: string;
+  lead: string;
+  rest: string;
+  hasConjunction: boolean;
 }
 
-/** Two or three people told one by one, in a sentence that speaks of nobody else. */
-export function smallParty(source: Scan): Count[] {
-  const named = matchesOf(WRITER_AND_ONE_NAME, source.text).map(({ start, end }) => ({ start, end, value: 2 }));
-  const pairs = [...couplesIn(source), ...named];
-  const [pair] = pairs;
-  if (!pair) return [];
-  const lead = before(source.folded, pair).replace(INTRODUCES_PAIR, '');
-  if (MORE_PEOPLE.test(`${lead}§${after(source.folded, pair)}`)) return [];
-  const third = AND_ANOTHER.exec(after(source.visible, pair))?.[0];
-  const party = third ? { ...pair, end: pair.end + third.length, value: 3 } : pair;
-  const isWhole =
-    pairs.every(({ end }) => end <= party.end) &&
-    !LIST_GOES_ON.test(after(source.visible, party)) &&
-    !BARE_LIST.test(source.visible.slice(party.start, party.end + 20));
-  return isWhole ? [party] : [];
+/** In "three people, me and…" and "Ann Lee, our director, and…", what precedes the comma is restated after it. */
+function isRestatement([first, second]: Member[], next: Member, nextWords: string): boolean {
+  if (!first || second) return false;
+  return first.value !== 1 || (first.kind === 'name' && next.kind !== 'name' && !COMPANION_OF_NAME.test(nextWords));
 }
 
-/** "Me, my wife, 3 kids and the nanny": the writer, and a list that ends with its last person. */
-export function countEnumeratedParty({ visible }: Scan): Count[] {
-  return matchesOf(ENUMERATION, visible)
-    .slice(0, MAX_MENTIONS)
-    .filter((list) => !ENUMERATION_GOES_ON.test(after(visible, list)) && !ENUMERATION_BEGAN.test(before(visible, list)))
-    .map(({ start, end, text }) => {
-      const counts = matchesOf(LISTED_MEMBER, text).map((member) => LISTED_COUNT.exec(member.text)?.[0] ?? '1');
-      return { start, end, value: counts.reduce((total, count) => total + numberFrom(count), 1) };
-    });
+/** Runs of members with only a comma or a conjunction between them. A noun and the name after it are one member. */
+function groupMembers({ visible }: Scan, members: Member[]): Member[][] {
+  const groups: Member[][] = [];
+  for (const member of members) {
+    const group = groups.at(-1);
+    const previous = group?.at(-1);
+    if (!group || !previous) {
+      groups.push([member]);
+      continue;
+    }
+    const previousWords = visible.slice(previous.start, previous.end);
+    const gap = visible.slice(previous.end, member.start);
+    const isSeparated = SEPARATOR.test(gap) || (previousWords === 'io' && gap === ' ');
+    if (previous.kind === 'noun' && member.kind === 'name' && NAME_AFTER_NOUN.test(gap)) {
+      // In "our guests, Ann and Tom Lee" the names are counted in place of the plural.
+      const counted = previous.value === 1 || previousWords.includes('mrs') ? previous : member;
+      group.splice(-1, 1, { ...counted, start: previous.start, end: member.end });
+    } else if (CONJUNCTION.test(gap)) group.push(member);
+    else if (isSeparated && !isRestatement(group, member, visible.slice(member.start, member.end))) group.push(member);
+    else groups.push([member]);
+  }
+  return groups;
 }
 
-/** "Passengers: Ann Lee, Tom Lee". A single name may be only the leader's. */
-export function listedNames(source: Scan): Count[] {
-  const fields = [...fieldsLabelled(source, 'traveller'), ...fieldsLabelled(source, 'name')];
-  return fields
-    .filter(({ labelText }) => PLURAL_LABEL.test(labelText))
-    .flatMap(({ start, end }) => {
-      const names = source.text
-        .slice(start, end)
-        .replace(/ ?\([^)]{0,60}\)/g, '')
-        .split(BETWEEN_NAMES);
-      const isList =
-        end - start <= MAX_LIST && names.length > 1 && names.every((name) => isFullName(personNamed(name)));
-      return isList ? [{ start, end, value: names.length }] : [];
-    });
+/** A list ends with the member after its last conjunction. */
+function buildList({ visible }: Scan, group: Member[]): MemberList {
+  const lastIndex = group.findLastIndex(
+    (member, index) => index > 0 && CONJUNCTION.test(visible.slice(group[index - 1]?.end, member.start)),
+  );
+  const hasConjunction = lastIndex > 0;
+  const members = hasConjunction ? group.slice(0, lastIndex + 1) : group;
+  const span = { start: members[0]?.start ?? 0, end: members.at(-1)?.end ?? 0 };
+  const words = visible.slice(span.start, span.end);
+  return { ...span, members, words, lead: before(visible, span), rest: after(visible, span), hasConjunction };
+}
+
+function hasImpliedMember({ members, words, lead, rest }: MemberList): boolean {
+  if (members.some(({ kind }) => kind === 'pronoun') || HEAD_COUNT.test(words)) return false;
+  return ACCOMPANIED_BEFORE.test(lead) || ACCOMPANIED_AFTER.test(rest);
+}
+
+/** Outside a labelled field, capitalised words may be places, and "con Italo" is a train. */
+function isListOfNames(source: Scan, list: MemberList): boolean {
+  const label = fieldAt(source, list)?.label;
+  if (label === 'traveller' || label === 'name') return list.members.length > 1;
+  const names = list.members.map(({ start, end }) => source.visible.slice(start, end));
+  const arePeople = list.words.includes(' ') && names.every((name) => hasGivenName(name) || A_TITLE.test(name));
+  return arePeople && (list.hasConjunction || hasImpliedMember(list));
+}
+
+function isParty(source: Scan, list: MemberList): boolean {
+  const { members, lead, rest, hasConjunction } = list;
+  if (fieldAt(source, list)?.label === 'unrelated' || NOT_A_PARTY.test(lead) || STAYS_BEHIND.test(rest)) return false;
+  if (hasConjunction && OBJECT_LEAD.test(lead) && FINITE_VERB.test(rest)) return false;
+  if (members.every(({ kind }) => kind === 'name')) return isListOfNames(source, list);
+  // "Ladies and gentlemen" counts nobody.
+  return hasImpliedMember(list) || (hasConjunction && members.some(({ value }) => value !== null));
+}
+
+/** Null when the list has an uncounted member, may go on, or may overlap with the person whom it implies. */
+function countParty(list: MemberList): number | null {
+  const { members, words, lead, rest } = list;
+  const impliedCount = hasImpliedMember(list) ? 1 : 0;
+  const last = members.at(-1);
+  const endsWithBareNoun = last?.kind === 'noun' && !words.slice(last.start - list.start).includes(' ');
+  const mayContinue = UNKNOWN_ENTRY.test(rest) || (endsWithBareNoun && UNKNOWN_BARE_ENTRY.test(rest));
+  const impliesSeveral = impliedCount > 0 && PLURAL_SUBJECT.test(lead) && !WRITERS_OWN.test(words);
+  if (mayContinue || impliesSeveral || MAY_INCLUDE_WRITER.test(words)) return null;
+  if (members.some(({ value }) => value === null)) return null;
+  return members.reduce((total, { value }) => total + (value ?? 0), impliedCount);
+}
+
+/** The size of each party that is listed person by person: "me, my wife and 2 kids", "Mr Lee with an assistant". */
+export function countListedParties(source: Scan): Found<number | null>[] {
+  const parties = groupMembers(source, findMembers(source))
+    .map((group) => buildList(source, group))
+    .filter((list) => isParty(source, list))
+    .map((list) => ({ start: list.start, end: list.end, value: countParty(list) }));
+  return preferred(onFirstLeg(source, parties), parties);
 }

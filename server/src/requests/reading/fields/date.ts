@@ -5,12 +5,16 @@ import type { Scan } from '../mentions/scan';
 import { after, before, cuesBefore, isWithin, paragraphAround, sentenceAround } from '../mentions/surroundings';
 import { agreed, type Answer, fieldAt, preferred } from '../message/passage';
 import { anyOf, pattern, type Span, wordIn } from '../patterns';
-import { NEXT_DAY, OPEN_DAY, PREVIOUS_DAY } from '../vocabulary/calendar';
-import type { Cue } from '../vocabulary/cues';
+import { FIRST_DAY, LAST_DAY, NEXT_DAY, OPEN_DAY, PREVIOUS_DAY } from '../vocabulary/calendar';
+import { type Cue, CUES } from '../vocabulary/cues';
 import { isInDoubt } from './doubt';
 
 const RANGE_START =
   /(?:\b(?:from|dal|dall')(?: the)? ?(?:§{3,30}|\d\d?(?:st|nd|rd|th|\.)?) (?:to|through|al|all')(?: the)? ?|(?<![\d:.])\d\d?-)$/;
+/** After the first date of "October 20 through 25". */
+const RANGE_END = /^(?: through (?:the )?|-)\d\d?(?:st|nd|rd|th)?(?![\da-z:])/;
+const ON_FIRST_DAY = wordIn(FIRST_DAY);
+const ON_LAST_DAY = wordIn(LAST_DAY);
 /** Between the two dates of "30 May - 5 June". */
 const RANGE_LINK = /^(?: ?- ?| (?:to|through|al|all') ?)$/;
 const NIGHT_BETWEEN =
@@ -19,8 +23,9 @@ const THIS_COMING = /\b(?:this|this coming|quest[oa]) $/;
 const NEARBY_DAYS = 10;
 const ON_NEXT_DAY = wordIn(NEXT_DAY);
 const ON_PREVIOUS_DAY = wordIn(PREVIOUS_DAY);
-const ON_ANOTHER_DAY = wordIn(anyOf`${PREVIOUS_DAY}, ${NEXT_DAY}`);
-const THEN_NEXT_DAY = pattern`^ (?:the|del|della|il|la) ${NEXT_DAY}`;
+/** "We leave the night before and land at 11" lands on the day already given. */
+const ON_ANOTHER_DAY = wordIn(anyOf`${PREVIOUS_DAY}(?!.{0,60} (?:and|e) ${CUES.arrive}\b), ${NEXT_DAY}`);
+const THEN_NEXT_DAY = pattern`^ (?:(?:the|del|della|il|la) ${NEXT_DAY}|\(\+1\))`;
 const TIME_TO_DATE =
   /^ (?:(?:(?:on|of|di|del|the) ){0,2}|\((?:(?:so|technically|already|i\.e\.|quindi|cioe|gia|di) ){1,2})$/;
 const DAY_IS_OPEN = wordIn(OPEN_DAY);
@@ -32,12 +37,15 @@ function dayNear(anchor: string, { day, weekday }: DateMention): string | undefi
   );
 }
 
-/** "Friday" beside "Friday 12 March" is that Friday, and not the coming one. */
+/** Beside "Friday 12 March", "Friday" is that day and "Thursday" the day before, and not the coming ones. */
 function spelledOut(date: DateMention, dates: DateMention[]): DateMention {
   const valuesOf = (...forms: DateMention['form'][]): string[] =>
     dates.flatMap(({ form, value }) => (value && forms.includes(form) ? [value] : []));
-  if (date.form === 'weekday')
-    return { ...date, value: valuesOf('full', 'day').find((day) => weekdayOf(day) === date.weekday) ?? date.value };
+  if (date.form === 'weekday') {
+    const adjacentDays = valuesOf('full').flatMap((day) => [shiftDay(day, -1), shiftDay(day, 1)]);
+    const value = [...valuesOf('full', 'day'), ...adjacentDays].find((day) => weekdayOf(day) === date.weekday);
+    return { ...date, value: value ?? date.value };
+  }
   if (date.form !== 'day') return date;
 
   const anchors = valuesOf('full');
@@ -49,6 +57,16 @@ function spelledOut(date: DateMention, dates: DateMention[]): DateMention {
 /** "Dal 10 al 15 ottobre" is a stay, and says nothing of the day of the trip. */
 function endsRange({ visible }: Scan, date: Span): boolean {
   return RANGE_START.test(before(visible, date));
+}
+
+/** "From 11 to 17 April, with a car on the first day". */
+function readDayOfStay(source: Scan, mentions: DateMention[]): Answer<string> {
+  const last = mentions.find((date) => endsRange(source, date));
+  if (!last?.value || ON_FIRST_DAY.test(source.folded) === ON_LAST_DAY.test(source.folded)) return undefined;
+  if (ON_LAST_DAY.test(source.folded)) return agreed([last]);
+  const firstDay = RANGE_START.exec(before(source.visible, last))?.[0].replace(/\D/g, '');
+  const value = firstDay && last.value.slice(0, 8) + firstDay.padStart(2, '0');
+  return value && value < last.value ? { ...last, value } : undefined;
 }
 
 function isInRange({ folded }: Scan, date: Span, dates: Span[]): boolean {
@@ -106,12 +124,13 @@ export function readDate(
   verb?: Cue,
 ): Answer<string> {
   const dates = mentions
-    .filter((date) => !endsRange(source, date))
+    .filter((date) => !endsRange(source, date) && !RANGE_END.test(after(source.visible, date)))
     .map((date) =>
       isInDoubt(source, date)
         ? { ...date, value: null }
         : spelledOut(date, THIS_COMING.test(before(source.folded, date)) ? [] : known),
     );
+  if (dates.length === 0) return readDayOfStay(source, mentions);
   const near = (around: typeof sentenceAround): DateMention[] => {
     const span = time && around(source.folded, time);
     return span ? dates.filter((date) => isWithin(span, date)) : [];

@@ -1,6 +1,6 @@
 import type { ParsedRequest, RequestKind } from '@berlina/domain/requests/reading';
 
-import { before } from '../mentions/surroundings';
+import { after, before } from '../mentions/surroundings';
 import { isMachine } from '../message/customer';
 import { fieldsLabelled, type Passage } from '../message/passage';
 import type { Message, Thread } from '../message/thread';
@@ -13,15 +13,20 @@ const CANCELS = wordIn(intents.CANCELS);
 const CANCELLATION_SUBJECT = wordIn(intents.CANCELLATION_SUBJECT);
 const CHANGES = wordIn(intents.CHANGES);
 const CHANGE_SUBJECT = wordIn(intents.CHANGE_SUBJECT);
-const ALTERS_EXPLICITLY = wordIn(intents.ALTERS_EXPLICITLY);
+const ALTERS = wordIn(intents.ALTERS);
+const ALTERS_BOOKING = wordIn(intents.ALTERS_BOOKING);
+const OFFERS_A_JOB = wordIn(intents.OFFERS_A_JOB);
 const CONTRASTS = wordIn(intents.CONTRASTS);
 const ALREADY_BOOKED = wordIn(intents.ALREADY_BOOKED);
 const HAS_A_BOOKING = wordIn(intents.HAS_A_BOOKING);
 const REPLACES = wordIn(intents.REPLACES);
 const REST_UNCHANGED = wordIn(intents.REST_UNCHANGED);
 const SUPPOSING = wordIn(intents.SUPPOSING);
+const CONDITION_FOLLOWS =
+  /^ (?:if (?!poss|you|that|it's not)|in case|after that|for free|free of|in caso|se (?:piove|dovess|necessario))/;
 const AUTOMATIC_SUBJECT = wordIn(intents.AUTOMATIC_SUBJECT);
 const OFFICE_MATTER = wordIn(intents.OFFICE_MATTER);
+const SAID_IN_BOOKINGS = new RegExp(wordIn(intents.SAID_IN_BOOKINGS), 'g');
 const SUPPLIERS_MATTER = wordIn(intents.SUPPLIERS_MATTER);
 const THANKING = wordIn(THANKS);
 const ACCEPTS = wordIn(intents.ACCEPTS);
@@ -93,7 +98,10 @@ function evidenceOf({ parts, subject, isReply }: Thread, trip: ParsedRequest): E
 }
 
 function states(intent: RegExp, folded: string): boolean {
-  return matchesOf(intent, folded).some((match) => !SUPPOSING.test(before(folded, match).slice(-40)));
+  return matchesOf(intent, folded).some(
+    (match) =>
+      !SUPPOSING.test(before(folded, match).trimStart().slice(-40)) && !CONDITION_FOLLOWS.test(after(folded, match)),
+  );
 }
 
 function isAutomatic({ automation, sender }: Message, thread: Thread, { isForm, details, words }: Evidence): boolean {
@@ -112,12 +120,23 @@ function impliesChange({ words, isReply, trip }: Evidence): boolean {
   return ALREADY_BOOKED.test(words) || !(trip.pickup ?? trip.dropoff);
 }
 
+function asksForNewTrip({ words, details }: Evidence): boolean {
+  return details >= 4 && (ASKS_FOR_A_CAR.test(words) || OFFERS_A_JOB.test(words));
+}
+
 /** "My meeting has moved, so I need a car from A to B" changes or cancels nothing that was booked. */
-function isNewTrip({ words, details, trip, isReply }: Evidence): boolean {
+function isNewTrip(evidence: Evidence): boolean {
+  const { words, ownSubject, trip, isReply } = evidence;
   if (ALREADY_BOOKED.test(words) || REPLACES.test(words)) return false;
-  const isComplete = [trip.date, trip.time, trip.pickup, trip.dropoff].every(Boolean);
-  const standsAlone = isComplete && !isReply && !REST_UNCHANGED.test(words) && !states(ALTERS_EXPLICITLY, words);
-  return standsAlone || (ASKS_FOR_A_CAR.test(words) && details >= 4);
+  const isComplete = [trip.date, trip.time, trip.pickup, trip.dropoff ?? OFFERS_A_JOB.test(words)].every(Boolean);
+  const altersBooking = ALTERS.test(ownSubject) || states(ALTERS_BOOKING, words);
+  const standsAlone = isComplete && !isReply && !REST_UNCHANGED.test(words) && !altersBooking;
+  return standsAlone || asksForNewTrip(evidence);
+}
+
+function isCancellation(evidence: Evidence, subject: string): boolean {
+  if (CANCELLATION_SUBJECT.test(subject)) return !asksForNewTrip(evidence);
+  return states(CANCELS, evidence.words) && !isNewTrip(evidence);
 }
 
 function isChange(evidence: Evidence): boolean {
@@ -125,7 +144,7 @@ function isChange(evidence: Evidence): boolean {
   if (isNewTrip(evidence) && !CHANGE_SUBJECT.test(ownSubject)) return false;
   // "Noon rather than 11, please book" alters an offer, and nothing that was booked.
   if (isReply && ORDERS_NOW.test(words) && !ALREADY_BOOKED.test(words) && !states(CHANGES, words)) return false;
-  const concernsTrip = details > 0 || namesDay || isReply || ABOUT_A_TRIP.test(words);
+  const concernsTrip = details > 0 || namesDay || isReply || REST_UNCHANGED.test(words) || ABOUT_A_TRIP.test(words);
   return concernsTrip && (states(CHANGES, words) || impliesChange(evidence) || CHANGE_SUBJECT.test(ownSubject));
 }
 
@@ -136,7 +155,9 @@ function isOfficeMatter({ trip, words, ownSubject, details, asks, goesSomewhere,
   // A booking may well mention its invoice, so the word counts only where no trip is in sight.
   const isTimedTrip = isComingTrip && trip.time !== null && trip.dropoff !== null;
   const mayBeTrip = isTimedTrip || (asks && (isComingTrip || (goesSomewhere && details >= 3)));
-  return OFFICE_MATTER.test(words) && !mayBeTrip && details < 4 && !ASKS_FOR_A_CAR.test(words);
+  const isScheduled = trip.date !== null && (trip.time !== null || asks || goesSomewhere);
+  const namesMatter = OFFICE_MATTER.test(isScheduled ? words.replace(SAID_IN_BOOKINGS, '') : words);
+  return namesMatter && !mayBeTrip && details < 4 && !ASKS_FOR_A_CAR.test(words);
 }
 
 /** Thanks for a quote may be a yes. */
@@ -148,11 +169,11 @@ function onlyThanks({ isReply, words, asks, namesDay }: Evidence, subject: strin
 /** "Other" needs a sign that the message is no booking, since one that lands there may be seen too late. */
 export function readKind(message: Message, thread: Thread, trip: ParsedRequest): RequestKind {
   const evidence = evidenceOf(thread, trip);
-  const { words, asks, isComingTrip, namesDay } = evidence;
+  const { asks, isComingTrip, namesDay } = evidence;
   const subject = thread.subject.folded;
 
   if (isAutomatic(message, thread, evidence)) return 'other';
-  if ((states(CANCELS, words) && !isNewTrip(evidence)) || CANCELLATION_SUBJECT.test(subject)) return 'cancellation';
+  if (isCancellation(evidence, subject)) return 'cancellation';
   if (isChange(evidence)) return 'change';
   if (evidence.isForm) return 'booking';
   if (isOfficeMatter(evidence) || onlyThanks(evidence, subject)) return 'other';

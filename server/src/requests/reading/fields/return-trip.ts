@@ -7,7 +7,7 @@ import { before } from '../mentions/surroundings';
 import type { Answer } from '../message/passage';
 import { anyOf, matchesOf, pattern, wordIn, wordsOf } from '../patterns';
 import { LATER_DAY, NEXT_DAY } from '../vocabulary/calendar';
-import { ONE_WAY, OTHER_WAY_BACK, RETURN, SECOND_LEG } from '../vocabulary/cues';
+import { CUES, ONE_WAY, OTHER_WAY_BACK, RETURN, SECOND_LEG } from '../vocabulary/cues';
 import { FLYING } from '../vocabulary/flights';
 import { STREET } from '../vocabulary/places';
 import { readDate } from './date';
@@ -24,17 +24,20 @@ const ON_LATER_DAY = wordIn(LATER_DAY);
 const RETURNING = wordIn(RETURN);
 const HEADS_DEPARTURE = pattern`^[^a-z]{0,4}(?!leg|journey|transfer|tratta|servizio)${SECOND_LEG}(?::| \d)`;
 const IS_ONE_WAY = wordIn(ONE_WAY);
-const NEEDS_NO_CAR = wordIn(OTHER_WAY_BACK);
+const NEEDS_NO_CAR = wordIn(anyOf`${OTHER_WAY_BACK}, no return, tak(?:e|ing) the train, fly(?:ing)? home`);
 const SAME_TIME = /\b(?:same time|stess[oa] ora(?:rio)?)\b/;
+const COLLECTS = wordIn(anyOf`${CUES.collect}, leaving`);
+const GOES_ON = wordIn(anyOf`${CUES.carry}, to, for, per, verso(?! le| mezza)`);
 const FLIES = wordIn(FLYING);
 const STREET_WORD = wordIn(anyOf`${STREET}, hotel`);
 
 /** A second trip to somewhere else is no return. */
-function leadsBack(words: string, { from = '', to = '' }: FirstLeg): boolean {
+function leadsBack(words: string, ownWords: string, { from = '', to = '' }: FirstLeg): boolean {
   const told = wordsOf(words);
   const start = wordsOf(from).filter((word) => word.length > 2 && !STREET_WORD.test(word));
   return (
     RETURNING.test(words) ||
+    (COLLECTS.test(ownWords) && !GOES_ON.test(ownWords)) ||
     (isHub(from) ? start : start.slice(0, 2)).some((word) => told.includes(word)) ||
     ((isHub(from) || isHub(to)) && FLIES.test(words)) ||
     (isHub(from) && HEADS_DEPARTURE.test(words))
@@ -51,11 +54,13 @@ export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string
   const words = source.returnStretches
     .map((stretch) => before(source.folded, stretch) + source.folded.slice(stretch.start, stretch.end))
     .join('\n');
-  if (!leadsBack(words, first)) return { date: undefined, time: undefined };
+  const ownWords = source.returnStretches.map(({ start, end }) => source.folded.slice(start, end)).join('\n');
+  if (!leadsBack(words, ownWords, first)) return { date: undefined, time: undefined };
 
   // "Back on Sunday" counts from the way out.
   const dates = onReturn(source, source.dates).map((date) => {
-    if (!first.date || date.form === 'relative') return date;
+    if (!first.date || date.form === 'relative' || (date.form === 'full' && date.value && date.value >= first.date))
+      return date;
     return { ...date, value: datesIn(source.folded.slice(date.start, date.end), first.date)[0]?.value ?? null };
   });
   const isSameOuting =
@@ -72,7 +77,7 @@ export function readReturn(source: Scan, first: FirstLeg): { date: Answer<string
   const isEarlier = first.time !== undefined && time.value <= first.time;
   if (date === null || (date && date.value !== first.date)) return { date, time };
 
-  if (ON_NEXT_DAY.test(words) || ((isEarlier || !first.time) && time.value < END_OF_NIGHT))
+  if (ON_NEXT_DAY.test(words) || ((isEarlier || !first.time) && time.value <= END_OF_NIGHT))
     return { date: { ...time, value: shiftDay(first.date, 1) }, time };
   if (isEarlier) return { date, time: null };
   return { date: date ?? (ON_LATER_DAY.test(words) ? null : { ...time, value: first.date }), time };

@@ -4,27 +4,29 @@ import { sentenceAround } from '../mentions/surroundings';
 import type { TimeMention } from '../mentions/times';
 import { agreed, type Answer, firstAnswer, type Found } from '../message/passage';
 import { anyOf, pattern, wordIn } from '../patterns';
-import { LATE_DAY, MIDNIGHT, NIGHT } from '../vocabulary/calendar';
+import { LATE_DAY, MIDNIGHT, MONTH, NIGHT } from '../vocabulary/calendar';
 import type { Cue } from '../vocabulary/cues';
 import { findAttachedDate, findMorningAfter, readDate } from './date';
 import { readFlight } from './flight';
+import { findLaterLegs } from './later-leg';
 import { readPassengers } from './passengers/read-passengers';
 import { readReturn } from './return-trip';
 import { readRoute } from './route/read-route';
-import { afterNoon, END_OF_NIGHT } from './time/half-day';
-import { type Ends, readTime } from './time/read-time';
+import { afterNoon, countMinutesBetween, END_OF_NIGHT } from './time/half-day';
+import { type Ends, MAX_WAIT_MINUTES, readTime } from './time/read-time';
 
 type TextField = 'date' | 'time' | 'pickup' | 'dropoff' | 'flight' | 'returnDate' | 'returnTime';
 type Trip = Record<TextField, Found<string> | null> & { passengers: Found<number> | null };
 
 /** "Tonight" in the subject settles a "7.30" in the body. */
-const SAID_OF_LATE_DAY = pattern`^(?:[a-z]{4,9} )?(?<part>${LATE_DAY}|night)\b`;
-const AT_NIGHT = wordIn(anyOf`(?<!di )${NIGHT}, ${MIDNIGHT}, tonight, stasera`);
+const SAID_OF_LATE_DAY = pattern`^(?:[a-z]{4,9} |[a-z ]{0,10}\d[^ ]{0,9} (?:${MONTH} )?)?(?:in the |nel |di |in )?(?<part>${LATE_DAY}|night)\b`;
+const AT_NIGHT = wordIn(anyOf`(?<!di |\d[:.]\d\d )${NIGHT}, ${MIDNIGHT}, tonight, stasera`);
 const END_OF_EVENING = '03:30';
 
 function lateDayPartIn(scans: Scan[]): string | undefined {
   return scans
-    .flatMap((source) => onFirstLeg(source, source.dates).map(({ start, end }) => source.folded.slice(start, end + 12)))
+    .filter((source) => agreed(onFirstLeg(source, source.dates)))
+    .flatMap((source) => onFirstLeg(source, source.dates).map(({ start, end }) => source.folded.slice(start, end + 20)))
     .map((words) => SAID_OF_LATE_DAY.exec(words)?.groups?.part)
     .find(Boolean);
 }
@@ -45,14 +47,18 @@ function getDirection({ from = '', to = '' }: Ends): Cue | undefined {
 }
 
 /** Each field comes from the first of the sources that speaks of it. */
-function readLegs(scans: Scan[]): Trip {
-  const routed = scans.map((source) => ({ ...source, route: readRoute(source) }));
+function readLegs(passages: Scan[]): Trip {
+  const routed = passages.map((source) => ({ ...source, route: readRoute(source) }));
   const pickup = firstAnswer(routed, ({ route }) => route.pickup);
   const dropoff = firstAnswer(routed, ({ route }) =>
     pickup && route.dropoff?.value === pickup.value ? undefined : route.dropoff,
   );
   const ends = { from: pickup?.value, to: dropoff?.value };
   const direction = getDirection(ends);
+  const scans = passages.map((source) => ({
+    ...source,
+    returnStretches: [...source.returnStretches, ...findLaterLegs(source, ends)],
+  }));
 
   const dayPart = lateDayPartIn(scans);
   const inDayPart = (time: TimeMention): TimeMention =>
@@ -78,17 +84,27 @@ function readLegs(scans: Scan[]): Trip {
     time,
     pickup,
     dropoff,
-    passengers: firstAnswer(scans, readPassengers),
+    passengers: firstAnswer(passages, readPassengers),
     flight: firstAnswer(scans, (source) => readFlight(source, direction)),
     returnDate: firstAnswer(returns, ({ back }) => back.date),
     returnTime: firstAnswer(returns, ({ back }) => back.time),
   };
 }
 
+/** "They need taking back at 11", with no way out described, is the only leg. */
+function isOnlyWayBack({ date, time, pickup, dropoff, returnDate, returnTime }: Trip): boolean {
+  if (dropoff) return false;
+  if (!returnTime) return !time && !pickup;
+  const isSameDay = returnDate?.value === date?.value;
+  return time
+    ? isSameDay && !pickup && countMinutesBetween(time.value, returnTime.value) <= MAX_WAIT_MINUTES
+    : !pickup || isSameDay;
+}
+
 export function readTrip(scans: Scan[]): Trip {
   const trip = readLegs(scans);
-  // "They need taking back at 11", with no way out described, is the only leg.
-  const isOnlyWayBack =
-    trip.returnTime && !trip.time && !trip.dropoff && (!trip.pickup || trip.returnDate?.value === trip.date?.value);
-  return isOnlyWayBack ? readLegs(scans.map((source) => ({ ...source, returnStretches: [] }))) : trip;
+  const hasReturn = scans.some((source) => source.returnStretches.length > 0);
+  return hasReturn && isOnlyWayBack(trip)
+    ? readLegs(scans.map((source) => ({ ...source, returnStretches: [] })))
+    : trip;
 }

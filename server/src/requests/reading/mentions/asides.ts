@@ -42,8 +42,9 @@ function stampsAmong(passage: Passage, dates: DateMention[], writtenOn: string):
   return dates.filter((date) => {
     if (date.form !== 'full' || date.value !== writtenOn) return false;
     const { start, end } = paragraphAround(folded, date);
+    const isOutsideForm = !fieldAt(passage, date) && dates.some((other) => fieldAt(passage, other)?.label === 'when');
     const headsTrip = fieldsLabelled(passage, 'pickup').some((field) => field.start > date.start);
-    return !headsTrip && !A_PLACE.test(folded.slice(start, end));
+    return isOutsideForm || (!headsTrip && !A_PLACE.test(folded.slice(start, end)));
   });
 }
 

@@ -3,14 +3,16 @@ import { isExists } from 'date-fns';
 
 import { daysBetween, shiftDay, shiftMonth, weekOf } from '@berlina/domain/core/time';
 
-import type { Found } from '../message/passage';
+import { type Found, preferred } from '../message/passage';
 import { exactly, hide, type Match, matchesOf, matchesOfAny, MAX_MENTIONS, pattern, wordIn } from '../patterns';
 import {
   BEFORE_HOUR,
+  HOLIDAYS,
   LATE_DAY,
   MONTH,
   MORNING,
   NEAR_DAYS,
+  NEXT_MONTH,
   NEXT_WEEK,
   PAST,
   SHORT_WEEKDAYS,
@@ -31,26 +33,28 @@ export interface DateMention extends Found<string | null> {
 const FULL_WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
 const WEEKDAY = `(?<weekday>${FULL_WEEKDAY}|${SHORT_WEEKDAYS.join('|')})`;
 const START = String.raw`\b(?:${WEEKDAY}\.?,? (?:the |il |prossimo )?)?(?<!\d[/.:,-])`;
-const DAY = String.raw`(?<day>[0-3]?\d|primo)(?:st|nd|rd|th|°|º)?`;
-const YEAR = String.raw`(?:,?[ -]?(?<year>20[2-3]\d|(?<!\d[a-z]{3} )(?:19\d|20[01])\d)\b|(?<=\d-?[a-z]{3})-?(?<shortYear>\d\d)\b)?`;
-const NOT_A_COUNT = String.raw`(?![a-z\d]|[:.,/]\d| ?(?:[ap]\.?m|${PEOPLE}|${ADULTS}|(?!ore )${EQUIPMENT}|floor|piano)\b)`;
+const DAY = String.raw`(?<day>[0-3]?\d|primo)(?:st|nd|rd|[ -]?th\b|°|º)?`;
+const YEAR = String.raw`(?:,?[ /.-]?(?<year>20[2-3]\d|(?<!\d[a-z]{3} )(?:19\d|20[01])\d)\b|(?<=\d-?[a-z]{3})-?(?<shortYear>\d\d)\b)?`;
+const NOT_A_COUNT = String.raw`(?![a-z\d]|[:.,/]\d| ?(?:[ap]\.?m|${PEOPLE}|${ADULTS}|(?!ore )${EQUIPMENT}|floor|piano|o'?clock|e mezz[ao]|(?:e|meno) un quarto|di \d\d?)\b)`;
 
 /** Each under an example. Where two overlap, the earlier wins. */
 const FORMS = Object.values({
-  '2027-05-04': pattern`${START}(?<year>20\d\d)[-/.](?<month>[01]?\d)[-/.]${DAY}(?!\d)`,
+  '2027-05-04': pattern`${START}(?<year>20\d\d)(?<mark>[-/]|\. ?)(?:(?<month>[01]?\d)|(?<monthName>${MONTH}))\k<mark>${DAY}(?!\d)`,
   '04/05/2027': pattern`${START}${DAY}(?<mark>[-/.])(?<month>[0-3]?\d)\k<mark>(?:(?<year>20\d\d)|(?<shortYear>\d\d))(?!\d|[/.]\d)`,
-  '4 May': pattern`${START}${DAY}(?:\.? |-| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
+  '4. 5. 2027': pattern`${START}${DAY}(?<mark>\.? | [-/] )(?<month>[01]?\d)\k<mark>(?<year>20[2-3]\d)\b`,
+  '4 May': pattern`${START}${DAY}(?:\.? |[-/.]| of | di )?(?<monthName>${MONTH})(?![a-z])${YEAR}`,
   'the fourth of May': pattern`${START}(?<day>${DAY_WORD}) (?:of |di )?(?<monthName>${MONTH})(?![a-z])(?<=[a-z]{4}|of may)${YEAR}`,
-  'May 4': pattern`${START}(?<monthName>${MONTH})\.? (?:the )?${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
+  'May 4': pattern`${START}(?<monthName>${MONTH})(?:\.? (?:the )?|[.-]|(?=\d\d))${DAY}(?![a-z\d]|[:./]\d)${YEAR}`,
   '4/5': pattern`${START}(?<!\b(?:ore|alle|at|n\.?|nr\.?) )(?!24/7)${DAY}/(?<month>[0-3]?\d)${NOT_A_COUNT}`,
   'il 4.05': pattern`\b(?:${WEEKDAY},?|il|del|giorno:?|day:?|dat[ae]:?|on|on the|(?<!\d )am) ${DAY}(?<likeTime>[.-])(?<month>0[1-9]|1[0-2])${NOT_A_COUNT}`,
   'on 4.5.': pattern`\b(?:${WEEKDAY},?|on|on the|am) ${DAY}\.(?<month>[1-9])\.(?!\d)`,
-  '24.5 at 9:00': pattern`${START}(?<!\b${BEFORE_HOUR} )${DAY}\.(?<month>0?[1-9]|1[0-2])\.?(?=,? (?:at|alle|alle ore|ore|h) \d)(?<!\.\d\d(?= alle))`,
+  '24.5 at 9:00': pattern`${START}(?<!\b${BEFORE_HOUR} (?![\d.]{4,5}\. (?:at|um) \d\d?:))${DAY}\.(?<month>0?[1-9]|1[0-2])\.?(?=,? (?:at|alle|alle ore|ore|h|klo?|um) \d)(?<!\.\d\d(?= alle))`,
   '04.05 - 14:00': pattern`${START}(?<!\b${BEFORE_HOUR} )${DAY}\.(?<month>0[1-9]|1[0-2])(?=(?:,| [-/|])? \d\d?:\d\d)`,
   '27.12.': pattern`${START}(?<!\b${BEFORE_HOUR} |[€$£] ?|\beuro? )${DAY}\.(?<month>0?[1-9]|1[0-2])\.(?:(?<=(?:2[5-9]|3[01])\.\d\d?\.)(?!\d)|(?=,| [-/]| \d\d?:))`,
   'Tuesday 4': pattern`\b${WEEKDAY},? (?:(?:${MORNING}|${LATE_DAY}|prossimo) )?\(?(?:the )?${DAY}${NOT_A_COUNT}`,
-  'the 4th': pattern`\b(?:il |del |(?:del)?l'|giorno |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
+  'the 4th': pattern`\b(?:il |del |(?:del)?l'|giorno |in data |(?:the|on) (?=\d\d?(?:st|nd|rd|th)))${DAY}(?<!primo)${NOT_A_COUNT}`,
   'a week tomorrow': pattern`\b(?<weekLater>a week (?:from )?)(?<near>today|tomorrow)\b`,
+  'tomorrow week': pattern`\b(?<near>today|tomorrow)(?<weekLater> week)\b`,
   tomorrow: pattern`\b(?<near>${NEAR_DAYS.join('|')})\b`,
   'in 3 days': pattern`\b(?:in|tra|fra) (?<ahead>\d\d?|${NUMBER_WORD}) (?:days|giorni)\b`,
   Tuesday: pattern`\b(?<weekday>${FULL_WEEKDAY})(?![a-z])`,
@@ -62,11 +66,17 @@ const COLON_TIME = /\d:\d\d/;
 
 const WEEKDAY_NAMES = WEEKDAYS.map((full, index) => exactly(`(?:${full}|${SHORT_WEEKDAYS[index]})`));
 const NEAR_DAY_NAMES = NEAR_DAYS.map(exactly);
-const LONE_MONTH = pattern`(?<!\b(?:was|were|drove|took|did|as|like|come(?= a)|stat[oaie])\b.{0,30})\b(?:in|ad?|this|next|\d\d?-\d\d?) (?<monthName>${MONTH})\b(?<=[a-z]{4}|in may)`;
+const LONE_MONTH = pattern`(?<!\b(?:was|were|drove|took|did|as|like|come(?= a)|gia|stat[oaie])\b.{0,30})\b(?:in|ad?|this|next|\d\d?-\d\d?) (?<monthName>${MONTH})\b(?<=[a-z]{4}|in may)`;
+const IN_NEXT_MONTH = pattern`^ ${NEXT_MONTH}`;
+const WEEKDAY_IN_BRACKETS = pattern`^ \((?:an? )?${WEEKDAY}\)`;
+const MAY_BE_AMERICAN = /^(?:(?:sun|mon|tue|wed|thu|fri|sat)\D{1,12})?\d\d?\/\d/;
+/** A form's hint, or a date such as 03/24/2027. */
+const MONTH_FIRST = /\bmm[/-]dd\b(?<!y[/-]mm.dd)|(?<![\d/])(?:0?[1-9]|1[0-2])\/(?:1[3-9]|2\d|3[01])\/(?:20)?\d\d\b/;
+const HOLIDAY_NAMES = Object.entries(HOLIDAYS).map(([monthAndDay, words]) => ({ monthAndDay, name: wordIn(words) }));
 const IN_NEXT_WEEK = wordIn(NEXT_WEEK);
-const NOT_COMING = pattern`\b${PAST} §|§ (?:scors|passat)[oa]`;
+const NOT_COMING = pattern`\b${PAST} §|§ (?:scors|passat)[oa]|\d \((?:an? )?§\)`;
 /** "A Sunday in November", "the Friday after Easter". */
-const SOME_SUCH_DAY = pattern`\b(?:una?|one|some|first|second|third|following|(?:prim|second|terz|ultim)[oa]|week on) §|§ (?:(?:in|of|di|ad?) ${MONTH}|week|after (?:next|easter|that|the \d)|before|successiv[oa]|dopo pasqua|in \w{1,5} weeks|[tf]ra \w{1,7} settimane)\b`;
+const SOME_SUCH_DAY = pattern`\b(?:una?|one|some|first|second|third|following|(?:prim|second|terz|ultim)[oa]|weeks? (?:on|from)|(?:weeks|settimane),?|not this|non quest[oa]|easter|palm) §|§ (?:(?:in|of|di|ad?) ${MONTH}|week|after (?:next|easter|that|the \d)|before|successiv[oa]|(?:dopo|di) pasqua|delle palme|santo|l'altr[oa]|in \w{1,5} weeks|[tf]ra \w{1,7} settimane)\b`;
 /** A day without a year that has just gone by is a slip or a past trip, not next year's. */
 const MAX_DAYS_AHEAD = 320;
 
@@ -100,6 +110,19 @@ function calendarDay({ groups }: Match, today: string): string | null {
   return coming && daysBetween(today, coming) <= MAX_DAYS_AHEAD ? coming : null;
 }
 
+/** "3/4" is day first, unless its weekday or the passage's other dates fit only the American order. */
+function resolveCalendarDay(match: Match, folded: string, today: string): string | null {
+  const { groups } = match;
+  const rest = after(folded, match);
+  const dayFirst = calendarDay(match, IN_NEXT_MONTH.test(rest) ? `${shiftMonth(today.slice(0, 7), 1)}-01` : today);
+  const monthFirst = MAY_BE_AMERICAN.test(match.text)
+    ? calendarDay({ ...match, groups: { ...groups, day: groups.month, month: groups.day } }, today)
+    : dayFirst;
+  const weekdayName = groups.weekday ?? WEEKDAY_IN_BRACKETS.exec(rest)?.groups?.weekday;
+  if (!weekdayName) return MONTH_FIRST.test(folded) ? monthFirst : dayFirst;
+  return [dayFirst, monthFirst].find((day) => day && WEEKDAY_NAMES[weekdayOf(day)]?.test(weekdayName)) ?? null;
+}
+
 function comingWeekday(weekday: number, today: string, sentence: string): string | null {
   if (SOME_SUCH_DAY.test(sentence)) return null;
   if (IN_NEXT_WEEK.test(sentence)) return weekOf(shiftDay(today, 7)).find((day) => weekdayOf(day) === weekday) ?? null;
@@ -122,12 +145,10 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
   }
   const weekday = WEEKDAY_NAMES.findIndex((name) => name.test(weekdayName ?? ''));
   if (day) {
-    const date = calendarDay(match, today);
-    const contradictsItself = date && weekdayName && weekdayOf(date) !== weekday;
+    const value = resolveCalendarDay(match, folded, today);
     // "Friday 07.10" gives the time, unless 7 October is a Friday.
-    if (weekdayName && match.groups.likeTime && (!date || contradictsItself))
+    if (weekdayName && match.groups.likeTime && !value)
       return mentionOf({ ...match, end: start + weekdayName.length, groups: { weekday: weekdayName } }, folded, today);
-    const value = contradictsItself ? null : date;
     if (month ?? monthName) return [{ start, end, form: 'full', value }];
     return [{ start, end, form: 'day', value, day: Number(day), weekday: weekdayName ? weekday : undefined }];
   }
@@ -137,9 +158,19 @@ function mentionOf(match: Match, folded: string, today: string): DateMention[] {
     : [{ start, end, form: 'weekday', weekday, value: comingWeekday(weekday, today, sentence) }];
 }
 
+function findHolidays(folded: string): Match[] {
+  return HOLIDAY_NAMES.flatMap(({ monthAndDay, name }) => {
+    const [month, day] = monthAndDay.split('-');
+    return matchesOf(name, folded).map((match) => ({ ...match, groups: { month, day } }));
+  }).sort((a, b) => a.start - b.start);
+}
+
 export function datesIn(folded: string, today: string): DateMention[] {
-  const plainMatches = matchesOfAny(FORMS, folded);
-  const matches = plainMatches.length === 0 && COLON_TIME.test(folded) ? matchesOf(DOTTED_DATE, folded) : plainMatches;
+  const matches = preferred(
+    matchesOfAny(FORMS, folded),
+    COLON_TIME.test(folded) ? matchesOf(DOTTED_DATE, folded) : [],
+    findHolidays(folded),
+  );
   // "We come in March, and land on the 9th."
   const monthName = LONE_MONTH.exec(hide(folded, matches))?.groups?.monthName;
   return matches.slice(0, MAX_MENTIONS).flatMap((match) => {

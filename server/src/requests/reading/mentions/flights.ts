@@ -3,16 +3,19 @@ import { anyOf, exactly, matchesOfAny, pattern, wordIn } from '../patterns';
 import { AIRLINE_BY_NAME, AIRLINE_CODE, FLYING, NOT_AN_AIRLINE, TRAIN } from '../vocabulary/flights';
 import { NOT_A_PHONE } from '../vocabulary/people';
 import { AIRPORT, STATION } from '../vocabulary/places';
-import { before } from './surroundings';
+import { after, before } from './surroundings';
 
 const CODE =
-  /(?<![\w/#@.+-])(?<airline>[a-z]{2}|[a-z]\d|\d[a-z]|ezy|eju|ezs|ryr|wzz)[ -]?(?<number>\d{1,4})(?![\w@]|[-/:.]\d)/;
+  /(?:(?<![\w/#@.+-])|(?<=\b(?:flight|flt|volo) ?(?:#|n[or]?\.)))(?<airline>[a-z]{2}|[a-z]\d|\d[a-z]|ezy|eju|ezs|ryr|wzz|tom|exs)[ -]?(?<number>\d{1,4})(?![\w@]|[-/:.]\d(?!\d[a-z]{3}))/;
 const NAMED = pattern`\b(?<airline>${Object.keys(AIRLINE_BY_NAME).join('|')})(?: airlines| airways)?(?: flight)? #?(?<number>\d{2,4})\b(?![-/:.]\d)`;
 const KNOWN_AIRLINE = exactly(AIRLINE_CODE);
 const ORDINARY_WORD = exactly(NOT_AN_AIRLINE);
 const ANNOUNCED = pattern`\b(?:flight|flt|volo)\b[^\d]{0,25}$`;
 const DIRECTLY_ANNOUNCED = /\b(?:flight|flt|volo):? $/;
 const SOMETHING_ELSE = pattern`\b(?:${TRAIN}\b[^,]{0,16}|(?:${NOT_A_PHONE}|request|richiesta|reservation|job|voucher|confirmed|targa|plate)[ .:#n]{0,5})$`;
+const AFTER_TRAIN = pattern`\b(?<!(?:/| or| o) ?)${TRAIN} $`;
+const BEFORE_TRAIN = pattern`^ \(${TRAIN}\)`;
+const AT_A_TIME = /^at [0-2]\d[0-5]\d$/;
 const AIR_TRAVEL = wordIn(anyOf`${FLYING}, ${AIRPORT}`);
 const RAIL_TRAVEL = wordIn(anyOf`${TRAIN}, ${STATION}, station, stazione`);
 /** Also Ryanair's. */
@@ -41,6 +44,12 @@ export function flightsIn(passage: Passage, visible: string): Found<string>[] {
         looksLikeCode &&
         number.length > 2
       )
+    )
+      return [];
+    if (
+      AFTER_TRAIN.test(lead) ||
+      BEFORE_TRAIN.test(after(passage.folded, match)) ||
+      (!isAnnounced && AT_A_TIME.test(match.text))
     )
       return [];
     if (!isAnnounced && (SOMETHING_ELSE.test(lead) || fieldAt(passage, match)?.label === 'unrelated')) return [];

@@ -12,6 +12,7 @@ const CLAUSE_END = /,| - | e | and | con | with | poi | then /;
 /** Also said of a single trip that ends at home. */
 const TAKES_HOME = /^(?:riport|riaccompagn|(?:us|me|them) home|back|torn|rientrare)/;
 const A_PLACE = wordIn(PLACE_WORD);
+const SHARED_LABELS = ['flight', 'traveller', 'adults'];
 const MAX_OPENERS = 12;
 const MAX_HEADING = 30;
 
@@ -40,7 +41,7 @@ function isReturnField({ fields }: Passage, line: Span): boolean {
 function onlyAnnounces(folded: string, opener: Span): boolean {
   return (
     /\b(?:and|andata e) $/.test(before(folded, opener)) &&
-    !/^ (?:again|after|afterwards|later|home|from|to|around|about|at|on|alle|ore|verso|il|dopo|previsto|per le|intorno|a (?:fine|mezzanotte))\b/.test(
+    !/^ (?:\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d|again|after|afterwards|later|home|from|to|around|about|at|on|alle|ore|verso|il|dopo|previsto|per le|intorno|a (?:fine|mezzanotte))\b/.test(
       after(folded, opener),
     )
   );
@@ -58,7 +59,19 @@ function startOfReturn(folded: string, opener: Span, { dates, times }: Moments):
       { start: opener.end, end },
     ].every((part) => times.some((time) => isWithin(part, time) && cuesBefore(folded, time)[0] !== 'event'));
   if (!tellsFirstLeg) return start;
+  const hasTime = (part: Span): boolean => times.some((time) => isWithin(part, time));
+  const opensClause = hasTime({ start: opener.end, end }) || before(folded, opener).endsWith('. ');
+  if (opensClause && hasTime({ start: clauseStart, end: opener.start })) return opener.start;
   return [...dates, ...times].some((moment) => moment.end <= clauseStart) ? clauseStart : opener.start;
+}
+
+/** The end of the paragraph, or the first field below the return that the first leg lacks, such as "Passengers:". */
+function findEndOfReturn({ folded, fields }: Passage, sentence: Span): number {
+  const earlierLabels = fields.filter(({ start }) => start < sentence.start).map(({ label }) => label);
+  const sharedField = fields.find(
+    ({ start, label }) => start > sentence.end && SHARED_LABELS.includes(label) && !earlierLabels.includes(label),
+  );
+  return Math.min(paragraphEnd(folded, sentence.end), sharedField?.start ?? Infinity);
 }
 
 /** From a word such as "return" or "rientro" to the end of its paragraph. */
@@ -75,7 +88,9 @@ function announced(passage: Passage, { dates, times }: Moments): Span[] {
 
       const stretch = {
         start: startOfReturn(folded, opener, { dates, times }),
-        end: paragraphEnd(folded, sentence.end + (hasMoment(sentence) ? 0 : '\n\n'.length)),
+        end: hasMoment(sentence)
+          ? findEndOfReturn(passage, sentence)
+          : paragraphEnd(folded, sentence.end + '\n\n'.length),
       };
       if (TAKES_HOME.test(opener.text) && !hasMoment(stretch)) return [];
       const hasOwnDay =

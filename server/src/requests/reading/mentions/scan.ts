@@ -12,6 +12,7 @@ import { type DateMention, datesIn } from './dates';
 import { flightsIn } from './flights';
 import { type PhoneMention, phonesIn } from './phones';
 import { returnStretches } from './return-stretches';
+import { excludeSuperseded } from './superseded';
 import { before, isWithin } from './surroundings';
 import { type TimeMention, timesIn } from './times';
 
@@ -34,7 +35,7 @@ const ABOUT_A_CAR = wordIn(
   anyOf`${CUES.vehicle}, ${CUES.collect}, ${CUES.carry}, (?:from|to|da|a): (?:${STREET}|${LODGING})`,
 );
 const LINK = /(?:https?:\/\/|www\.)\S{1,500}|(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/;
-const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
+const STREET_NAMED_FOR_A_DATE = pattern`\b${STREET} (?:(?<!corso )del |du )?(?:(?:\d\d?°?|[ivx]{1,6}|primo|venti[a-z]{0,7}|${NUMBER_WORD}) )?${MONTH}\b(?:,? \d{1,4}\b(?![:./]\d))?`;
 const AWAITS_HOUSE_NUMBER = pattern`\b${STREET}(?: (?!(?:${PLAIN_WORD}|il|del) )[a-z'.]{1,20}){1,3},? $`;
 
 /** "Via Po 12/3" is an address, unless the passage has no other date. */
@@ -61,11 +62,9 @@ export function scan(lines: Line[], writtenOn: string, country: string): Scan {
     excludeHouseNumbers(visible, datesIn(hide(visible, matchesOf(STREET_NAMED_FOR_A_DATE, visible)), writtenOn)),
   );
   const flights = take(flightsIn(passage, visible));
-  const { dates, times } = withoutAsides(
-    passage,
-    { dates: allDates, times: take(timesIn(visible, folded)) },
-    writtenOn,
-  );
+  const moments = withoutAsides(passage, { dates: allDates, times: take(timesIn(passage, visible)) }, writtenOn);
+  const dates = excludeSuperseded(folded, moments.dates);
+  const times = excludeSuperseded(folded, moments.times);
   return {
     ...passage,
     visible,

@@ -11,7 +11,7 @@ export type Row = Piece[];
 
 /** Mail programs wrap prose at about 72 characters. */
 const WRAPPED = { from: 66, to: 82 };
-const TIMETABLE_ENTRY = pattern`^(?:[a-z.]{1,10} )?\d\d?(?:[:./]\d| ?${MONTH}\b)`;
+const TIMETABLE_ENTRY = pattern`^(?:[a-z.]{1,10} )?\d\d?(?:[:./]\d|(?:st|nd|rd|th)? ?${MONTH}\b)`;
 /** "4 May - 10:00 - Hotel Eden to Siena" is a whole entry, and not wrapped prose. */
 const SEPARATED_ENTRY = / [-/] .{1,60} [-/] /;
 /** A bullet, a number or a label. */
@@ -27,7 +27,7 @@ const MAX_HEADING = 45;
 const MAX_ROWS = 400;
 const MIN_FORM_ROWS = 3;
 const NEXT_LABEL = /(?:(?<=\d)|[.,;]| [-–/]) (?=(?<label>\p{L}[\p{L} -]{0,24}): )/u;
-const CHAT_STAMP = /^(?:\[[\d/.:, ]{4,22}(?:[AP]M)?\]|[\d/.:, ]{12,22}(?:[AP]M)? -) [^:]{1,40}: /;
+const CHAT_STAMP = /^(?:\[[\d/.:, ]{4,22}(?:[AP]M)?\]|[\d/.:, ]{12,22}(?:[AP]M)? -) [^:]{1,40}: |^\[\d\d?:\d\d\] /;
 
 function partOf({ text, start }: Piece, from: number, to?: number): Piece {
   return { text: text.slice(from, to), start: start + from };

@@ -37,6 +37,7 @@ export interface Thread {
 const FORWARD = pattern`^(?:\[.{1,20}\] ?)?${FORWARD_PREFIX} ?:`;
 const REPLY = pattern`^(?:\[.{1,20}\] ?)?${REPLY_PREFIX} ?:`;
 const ACCEPTING = wordIn(ACCEPTS);
+const CONFIRMING = /\b(?:confirm|conferm|booked|prenotat)/;
 const MAX_SUBJECT = 300;
 const MAX_SECTIONS = 6;
 
@@ -77,8 +78,16 @@ export function threadOf(message: Message, context: ReadingContext): Thread {
 
   const subjectDay = sections.findLast((section) => section.origin === 'forwarded')?.writtenOn ?? writtenOn;
   const subject = scan(linesOf(subjectLine, 0), subjectDay, context.country);
-  const accepts = !standsAlone && current.some((part) => ACCEPTING.test(part.body.folded));
-  const offers = accepts ? all.filter((part) => part.origin === 'quoted' && !isCustomers(part)) : [];
+  const accepts = current.some((part) => ACCEPTING.test(part.body.folded));
+  // A passenger's phone is what the office asks for before it books.
+  const givesPhone = current.some((part) => part.body.phones.length > 0);
+  const offers = all.filter(
+    (part) =>
+      !standsAlone &&
+      part.origin === 'quoted' &&
+      !isCustomers(part) &&
+      (accepts || (givesPhone && !CONFIRMING.test(part.body.folded))),
+  );
   const sources = [
     ...parts.map((part) => part.body),
     ...offers.map((part) => ({ ...part.body, phones: [] })),

@@ -3,9 +3,9 @@ import { anyOf } from '../patterns';
 /** Recognised without the word "flight" before them. Any other code needs it. */
 export const AIRLINE_CODE = anyOf`
   a3, aa, ac, af, ai, am, ar, at, ay, az, b6, ba, br, bt, ca, ci, cx, cz, d8, de, dl, dy, ei, ek, en, et, ew, ey, fb, fi, fr, fz, gf, hu, hv, ib, jl, ju, ke, kl, km, ku, la, lg, lh, lo, ls, lx, ly,
-  me, ms, mu, nh, no, os, ou, oz, pc, qf, qr, rj, rk, ro, sk, sn, sq, sv, tg, tk, to, tp, ts, tu, u2, ua, ux, v7, vs, vy, w4, w6, wk, ws, wy, xz, ezy, eju, ezs, ryr, wzz`;
+  me, ms, mu, nh, no, os, ou, oz, pc, qf, qr, rj, rk, ro, sk, sn, sq, sv, tg, tk, to, tp, ts, tu, u2, ua, ux, v7, vs, vy, w4, w6, wk, ws, wy, xz, ezy, eju, ezs, ryr, wzz, exs, tom`;
 
-export const NOT_AN_AIRLINE = anyOf`at, to, on, in, is, of, by, or, us, me, no, nr, am, pm, be, my, we, il, la, lo, le, al, da, di, de, ha, un, km, t\d, h\d, \dh, x\d, \dx, n\d`;
+export const NOT_AN_AIRLINE = anyOf`at, to, tom, on, in, is, of, by, or, us, me, no, nr, am, pm, be, my, we, il, la, lo, le, al, da, di, de, ha, un, km, t\d, h\d, \dh, x\d, \dx, n\d`;
 export const FLYING = anyOf`flights?, flt, fly, flying, land(?:s|ing)?, airport, arr, vol[oi], atterr[a-z]{1,6}, aeroporto, apt, jet`;
 export const CONNECTS_TO = anyOf`then, connect(?:s|ing)? (?:to|with|onto), poi, coincidenza (?:con|per), prosegu[a-z]{1,5}`;
 export const TRAIN = anyOf`train, treno, freccia[a-z]{0,7}, italo, eurocity, intercity, nightjet, railjet, trenitalia, tgv`;

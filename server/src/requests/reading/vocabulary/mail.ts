@@ -29,7 +29,7 @@ export const LEGAL_TERM = anyOf`
 
 /** A full stop after one of these doesn't end the sentence. */
 export const ABBREVIATION = anyOf`
-  [a-z], arr, dep, tel, cell, mob, ph, st, no, nr, ns, vs, rif, ref, ca, approx, incl, kl, loc, fraz, staz, apt, flt,
+  [a-z], arr, dep, part(?=\. \d|\. $), tel, cell, mob, ph, st, no, nr, ns, vs, rif, ref, ca, approx, incl, kl, loc, fraz, staz, apt, flt,
   jan, feb, apr, jun, jul, aug, sept?, oct, nov, dec, gen, mag, lug, sett, ott, dic`;
 
 export const MACHINE_SENDER = anyOf`no[-_.]?reply, do[-_.]?not[-_.]?reply, wordpress, mailer, notifications?, forms?, form-submission, submissions?, www-data, automated`;

@@ -1,11 +1,11 @@
-import type { Scan } from '../../mentions/scan';
+import { onReturn, type Scan } from '../../mentions/scan';
 import type { TimeMention } from '../../mentions/times';
 import { fieldAt } from '../../message/passage';
-import { anyOf, wordIn } from '../../patterns';
-import { MORNING, NIGHT_OUT } from '../../vocabulary/calendar';
+import { anyOf, pattern, wordIn } from '../../patterns';
+import { EVENING_OUTING, MORNING, NIGHT_OUT } from '../../vocabulary/calendar';
 import { readLanguage } from '../language';
 
-interface Leg {
+export interface Leg {
   /** The times of what the trip is for: a flight, a train, a dinner. */
   appointments: TimeMention[];
   startsAtHub: boolean;
@@ -19,17 +19,21 @@ interface HalfDayEvidence extends Leg {
 }
 
 export const END_OF_NIGHT = '05:00';
+const MINUTES_IN_DAY = 24 * 60;
 const MAX_LEAD_MINUTES = 5 * 60;
 const EARLIEST_START = '03:30';
 const USUAL_START = '06:00';
+const MORNING_APPOINTMENT = '08:00';
 const LATEST_DINNER_PICKUP = '08:45';
+const LATEST_DINNER = '09:00';
 const A_NIGHT_OUT = wordIn(NIGHT_OUT);
-const FOR_DINNER =
-  /(?<!\b(?:back|return|home|time|before|after|ritorno|rientro|dopo|prima di|per)\b.{1,20})\b(?:dinner|cena)\b/;
+const FOR_DINNER = pattern`(?<!\b(?:back|return|home|time|before|after|ritorno|rientro|dopo|prima di|per)\b.{1,20})\b${EVENING_OUTING}\b`;
 const IN_DAYTIME = wordIn(anyOf`(?<!good )${MORNING}, lunch, pranzo, (?:all|full|the) day, (?<!buona )giornata, tour`);
 
-function minutesOf({ value }: TimeMention): number {
-  return Number(value.slice(0, 2)) * 60 + Number(value.slice(3));
+/** From `earlier` to the next `later`, which may be past midnight. */
+export function countMinutesBetween(earlier: string, later: string): number {
+  const toMinutes = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return (toMinutes(later) - toMinutes(earlier) + MINUTES_IN_DAY) % MINUTES_IN_DAY;
 }
 
 export function afterNoon(time: TimeMention): TimeMention {
@@ -41,25 +45,33 @@ export function afterNoon(time: TimeMention): TimeMention {
 function settledBy(appointments: TimeMention[], time: TimeMention): TimeMention {
   const leadsToOne = (candidate: TimeMention): boolean =>
     appointments.some((appointment) => {
-      const lead = minutesOf(appointment) - minutesOf(candidate);
+      const lead = countMinutesBetween(candidate.value, appointment.value);
       return !appointment.isBare && lead > 0 && lead <= MAX_LEAD_MINUTES;
     });
   return [{ ...time, isBare: false }, afterNoon(time)].find(leadsToOne) ?? time;
 }
 
+function isLateAtNight({ value, isBare }: TimeMention): boolean {
+  return !isBare && (value >= '21:00' || value < END_OF_NIGHT);
+}
+
 export function gatherHalfDayEvidence(source: Scan, leg: Leg): HalfDayEvidence {
   const hasOtherPurpose =
-    leg.startsAtHub || leg.endsAtHub || leg.appointments.length > 0 || IN_DAYTIME.test(source.folded);
+    leg.startsAtHub ||
+    leg.endsAtHub ||
+    leg.appointments.some((time) => !time.isBare || time.value > LATEST_DINNER) ||
+    IN_DAYTIME.test(source.folded);
   return {
     ...leg,
     isItalian: readLanguage([source], '') === 'it',
-    isNightOut: A_NIGHT_OUT.test(source.folded),
+    // A night out that has a return starts before the small hours.
+    isNightOut: A_NIGHT_OUT.test(source.folded) && !onReturn(source, source.times).some(isLateAtNight),
     isForDinner: !hasOtherPurpose && FOR_DINNER.test(source.folded),
   };
 }
 
 /**
- * Decides between a.m. and p.m. for a bare time. It stays bare where both are likely: "at 4", unless there is a plane
+ * Decides between a.m. and p.m. for a bare time. It stays bare where both are likely: "at 5", unless there is a plane
  * to catch, and "at 2" on a night out. In Italian, "4.30" is on the 24-hour clock.
  */
 export function resolveHalfDay(source: Scan, written: TimeMention, evidence: HalfDayEvidence): TimeMention {
@@ -72,9 +84,18 @@ export function resolveHalfDay(source: Scan, written: TimeMention, evidence: Hal
 
   if (isColloquial && isForDinner && time.value >= USUAL_START && time.value <= LATEST_DINNER_PICKUP)
     return afterNoon(time);
-  if (time.value >= (endsAtHub || uses24Hours(time) ? EARLIEST_START : USUAL_START)) return { ...time, isBare: false };
-  const mayBeNight = startsAtHub || endsAtHub || isNightOut;
-  return isColloquial && !mayBeNight && time.value < EARLIEST_START ? afterNoon(time) : time;
+
+  const isSpokenEnglish = !isItalian && !/\d/.test(source.folded.slice(time.start, time.end));
+  const mayStartEarly = uses24Hours(time) || (endsAtHub && !isSpokenEnglish);
+  if (time.value >= (mayStartEarly ? EARLIEST_START : USUAL_START)) return { ...time, isBare: false };
+  const leadsToMorning = source.times.some(({ value }) => value >= MORNING_APPOINTMENT && value < '12:00');
+  if (isItalian && !isNightOut && leadsToMorning && time.value >= END_OF_NIGHT) return { ...time, isBare: false };
+
+  // "All'una" alone is lunchtime, even at a station.
+  const isLunchtime = source.folded.startsWith('una', time.start);
+  const mayBeNight = isNightOut || ((startsAtHub || endsAtHub) && !isLunchtime);
+  const isTooEarly = time.value < (isItalian ? EARLIEST_START : END_OF_NIGHT);
+  return isColloquial && !mayBeNight && isTooEarly ? afterNoon(time) : time;
 }
 
 /** "Back at 5" is the first five o'clock after the way out. */

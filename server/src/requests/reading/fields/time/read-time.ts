@@ -1,14 +1,14 @@
 import { isAddress, isHub } from '../../mentions/places';
 import type { Scan } from '../../mentions/scan';
-import { before, clauseAround, cuesBefore, cuesIn, isWithin, sentenceAround } from '../../mentions/surroundings';
+import { after, before, clauseAround, cuesBefore, cuesIn, isWithin, sentenceAround } from '../../mentions/surroundings';
 import type { TimeMention } from '../../mentions/times';
 import { agreed, type Answer, fieldAt, type Found, preferred } from '../../message/passage';
-import { foldInPlace, pattern, type Span, wordIn } from '../../patterns';
+import { anyOf, foldInPlace, pattern, type Span, wordIn } from '../../patterns';
 import { OPEN_TIME, SECOND_THOUGHT } from '../../vocabulary/calendar';
 import { CARRIER_ARRIVES, CUES, ENDING, RETURN } from '../../vocabulary/cues';
 import { FLYING } from '../../vocabulary/flights';
 import { isInDoubt } from '../doubt';
-import { gatherHalfDayEvidence, resolveHalfDay } from './half-day';
+import { countMinutesBetween, gatherHalfDayEvidence, type Leg, resolveHalfDay } from './half-day';
 import { type Purpose, purposeOf } from './purpose';
 
 /** Where a leg starts and ends, as far as that is known. */
@@ -17,37 +17,50 @@ export interface Ends {
   to: string | undefined;
 }
 
+type ClassifiedTime = Found<string | null> & { purpose: Purpose };
+
+/** From an arrival to its pickup. A time further on belongs to another leg. */
+export const MAX_WAIT_MINUTES = 150;
 const ARRIVING = wordIn(CUES.arrive);
 const RETURNING = wordIn(`(?<!and |andata e )${RETURN}`);
 const CORRECTS = wordIn(SECOND_THOUGHT);
 /** In characters. */
 const MIN_STOP_GAP = 8;
 const FINISHES = wordIn(ENDING);
-const A_CARRIER_ARRIVES = wordIn(CARRIER_ARRIVES);
+const A_CARRIER_ARRIVES = wordIn(
+  anyOf`${CARRIER_ARRIVES}, (?:${CUES.arrive}|reach(?:ing)?) [^.\n]{0,80} (?:by|in|col|con il) (?:train|treno|ferry|traghetto)`,
+);
+const LANDS = /\b(?:land(?:s|ing)?|fly(?:ing)? into|atterr[a-z]{1,6})\b/;
 const FLIES = wordIn(FLYING);
 const LEFT_TO_OFFICE = pattern`\b(?:${CUES.collect} [^\n.]{0,25}\b(?:hours?|or[ae]) (?:before|earlier|prima)|${OPEN_TIME})\b`;
 const WANTED_LATER = pattern`\b(?:${CUES.collect}|come) [^\n.]{0,25}\b(?:hours?|minut(?:es|i)|or[ae]) (?:after|later|dopo)\b`;
-const AT_HOUR = /,? (?:at|alle ore|alle|ore) $/;
+const AT_HOUR = /(?:,? (?:at|alle ore|alle|ore|per le|verso le|around)|,)? $/;
+const FROM_PLACE = /^,? (?:from (?:the )?|da |dal |dall'|dalla |sotto (?:l')?)/;
+const READY_AT = /\b(?:so|quindi|be off|be out|usciamo|fuori)\b[^,]{0,30}$/;
+const PLAIN_TIME_LABEL = /^(?:(?:date|data)(?: and | & | e |\/))?(?:time|ora|orario)$/;
 const ENDS_AT = pattern`\b${ENDING}\b.{0,25}$`;
 
 function arrivesAt(place: string | undefined, { folded }: Scan, time: TimeMention): boolean {
   return place !== undefined && (before(folded, time).split(ARRIVING).at(-1)?.includes(foldInPlace(place)) ?? false);
 }
 
-/** "From Via Po 2 at 9" is the car's time, whatever else the sentence speaks of. */
-function followsStart(from: string | undefined, { folded }: Scan, time: TimeMention): boolean {
+/** "From Via Po 2 at 9" and "9:00 from Via Po 2" give the car's time, whatever else the sentence speaks of. */
+function isBesideStart(from: string | undefined, { folded }: Scan, time: TimeMention): boolean {
+  if (!from || FINISHES.test(before(folded, time))) return false;
+  const start = foldInPlace(from);
   return (
-    isAddress(from ?? '') &&
-    before(folded, time)
-      .replace(AT_HOUR, '')
-      .endsWith(foldInPlace(from ?? ''))
+    before(folded, time).replace(AT_HOUR, '').endsWith(start) ||
+    (FROM_PLACE.test(after(folded, time)) && after(folded, time).replace(FROM_PLACE, '').startsWith(start))
   );
 }
 
 /** The start of what the trip is for: a flight, a train, a dinner. */
-function isAppointment({ folded }: Scan, time: TimeMention): boolean {
+function isAppointment(source: Scan, time: TimeMention, to: string | undefined): boolean {
+  const { folded } = source;
   const subject = cuesBefore(folded, time).find((cue) => cue !== 'leave' && cue !== 'stay');
-  return (subject === 'carrier' || subject === 'event') && !ENDS_AT.test(before(folded, time));
+  const isDeparture =
+    (subject === 'carrier' || purposeOf(source, time) === 'carrier') && (!to || isHub(to) || FLIES.test(folded));
+  return (isDeparture || subject === 'event') && !ENDS_AT.test(before(folded, time));
 }
 
 /** Of several times with one purpose, those said closest to the rest of the trip. */
@@ -81,55 +94,99 @@ function isItinerary({ folded }: Scan, times: Found<string | null>[]): boolean {
 }
 
 /** "She finishes at Villa Flora at 15:30", when the trip starts at Villa Flora. */
-function isEndingAtPickup({ text, folded }: Scan, time: Span, from: string | undefined): boolean {
+function isEndingAtPickup(source: Scan, time: Span, from: string | undefined): boolean {
+  const afterVerb = before(source.folded, time).split(FINISHES).slice(1).at(-1);
+  return isStatedWith(source, time, [from]) && afterVerb !== undefined && cuesIn(afterVerb).length === 0;
+}
+
+function isStatedWith({ text, folded }: Scan, time: Span, places: (string | undefined)[]): boolean {
   const { start, end } = sentenceAround(folded, time);
-  const afterVerb = before(folded, time).split(FINISHES).slice(1).at(-1);
+  return places.every((place) => place !== undefined && text.slice(start, end).includes(place));
+}
+
+/**
+ * A trip starts with its pickup, so an earlier time that nothing explains has as good a claim. One shortly before it
+ * and away from the pickup place is only its reason: "curfew 23:00, so a van at 23:45".
+ */
+function isRival(source: Scan, other: ClassifiedTime, time: Found<string>, from: string | undefined): boolean {
+  if (other.purpose !== 'unstated' || !other.value || other.value >= time.value) return false;
   return (
-    from !== undefined &&
-    text.slice(start, end).includes(from) &&
-    afterVerb !== undefined &&
-    cuesIn(afterVerb).length === 0
+    fieldAt(source, other) !== undefined ||
+    isStatedWith(source, other, [from]) ||
+    countMinutesBetween(other.value, time.value) > MAX_WAIT_MINUTES
   );
 }
 
-function isStatedWithRoute({ text, folded }: Scan, time: Span, { from, to }: Ends): boolean {
-  const { start, end } = sentenceAround(folded, time);
-  return [from, to].every((place) => place !== undefined && text.slice(start, end).includes(place));
+/** The leg meets a plane, a train or a ship. "We fly into Pisa" does, although "Pisa" names no airport. */
+export function startsWithArrival({ flights, folded, isTicket, times }: Scan, { from = '', to = '' }: Ends): boolean {
+  if (isHub(from)) return true;
+  if (isAddress(from)) return false;
+  if (isHub(to)) return times[0] !== undefined && LANDS.test(before(folded, times[0]));
+  return isTicket || flights.length > 0 || FLIES.test(folded) || A_CARRIER_ARRIVES.test(folded);
+}
+
+/** "We dock at 7 and would leave at 8.30". */
+function findDeparturesAfterArrival({ folded }: Scan, times: ClassifiedTime[]): ClassifiedTime[] {
+  const arrival = times.find(({ purpose }) => purpose === 'arrival');
+  return times.filter((time) => {
+    if (!arrival?.value || !time.value || time.purpose === 'other' || time.start <= arrival.start) return false;
+    const isDeparture = cuesBefore(folded, time)[0] === 'leave' || READY_AT.test(before(folded, time));
+    return isDeparture && countMinutesBetween(arrival.value, time.value) <= MAX_WAIT_MINUTES;
+  });
+}
+
+/** Gives each time its purpose, and a null value where it is in doubt. */
+function classifyTimes(source: Scan, times: TimeMention[], from: string | undefined, leg: Leg): ClassifiedTime[] {
+  const evidence = gatherHalfDayEvidence(source, leg);
+  return times.map((written) => {
+    const time = resolveHalfDay(source, written, evidence);
+    const isUnsure = isInDoubt(source, time) || time.isBare;
+    const purpose = !leg.startsAtHub && isBesideStart(from, source, time) ? 'pickup' : purposeOf(source, time);
+    const arrivesElsewhere = purpose === 'arrival' && !leg.startsAtHub && !arrivesAt(from, source, time);
+    return { ...time, purpose: arrivesElsewhere ? 'other' : purpose, value: isUnsure ? null : time.value };
+  });
+}
+
+/** The times that may be the car's, in groups from the strongest evidence to the weakest. */
+function rankTimes(source: Scan, times: ClassifiedTime[], { startsAtHub, endsAtHub }: Leg): ClassifiedTime[][] {
+  const filterByPurpose = (purpose: Purpose): ClassifiedTime[] => times.filter((time) => time.purpose === purpose);
+  if (source.isTicket) return [filterByPurpose('arrival')];
+  return [
+    filterByPurpose('pickup'),
+    filterByPurpose('unstated').filter((time) => PLAIN_TIME_LABEL.test(fieldAt(source, time)?.labelText ?? '')),
+    findDeparturesAfterArrival(source, times),
+    filterByPurpose('arrival'),
+    filterByPurpose('unstated'),
+    startsAtHub && !endsAtHub ? filterByPurpose('carrier') : [],
+  ];
 }
 
 /** When the car is wanted. At an airport or a station that is the arrival, unless another time is given. */
 export function readTime(source: Scan, times: TimeMention[], { from, to }: Ends): Answer<string> {
-  const endsAtHub = isHub(to ?? '');
-  const hasCarrier = source.flights.length > 0 || FLIES.test(source.folded) || A_CARRIER_ARRIVES.test(source.folded);
-  const startsAtHub = isHub(from ?? '') || (!endsAtHub && !isAddress(from ?? '') && hasCarrier);
-  const appointments = startsAtHub ? [] : times.filter((time) => isAppointment(source, time));
-  const evidence = gatherHalfDayEvidence(source, { appointments, startsAtHub, endsAtHub });
-
-  const judged = times.map((written): Found<string | null> & { purpose: Purpose } => {
-    const time = resolveHalfDay(source, written, evidence);
-    const isUnsure = isInDoubt(source, time) || time.isBare;
-    const purpose = followsStart(from, source, time) ? 'pickup' : purposeOf(source, time);
-    const arrivesElsewhere = purpose === 'arrival' && !startsAtHub && !arrivesAt(from, source, time);
-    return { ...time, purpose: arrivesElsewhere ? 'other' : purpose, value: isUnsure ? null : time.value };
-  });
-  const purposes: Purpose[] = source.isTicket ? ['arrival'] : ['pickup', 'arrival', 'unstated'];
-  if (startsAtHub && !endsAtHub && !source.isTicket) purposes.push('carrier');
+  const startsAtHub = startsWithArrival(source, { from, to });
+  const appointments = startsAtHub ? [] : times.filter((time) => isAppointment(source, time, to));
+  const leg = { appointments, startsAtHub, endsAtHub: isHub(to ?? '') };
+  const classified = classifyTimes(source, times, from, leg);
   const candidates = preferred(
-    ...purposes.map((purpose) => judged.filter((time) => time.purpose === purpose)),
-    judged.filter((time) => isEndingAtPickup(source, time, from)),
+    ...rankTimes(source, classified, leg),
+    classified.filter((time) => isEndingAtPickup(source, time, from)),
   );
   // In "it's at 9, come an hour before" or "what time do you suggest?", the time given is not the car's.
   const [first] = candidates;
   const isUnconfirmed = first?.purpose === 'carrier' || (first?.purpose === 'unstated' && !fieldAt(source, first));
-  if (isUnconfirmed && LEFT_TO_OFFICE.test(source.folded)) return null;
-  if (first?.purpose === 'arrival' && WANTED_LATER.test(source.folded)) return null;
+  if (isUnconfirmed && appointments.every(({ start }) => start === first.start) && LEFT_TO_OFFICE.test(source.folded))
+    return null;
+  if (first?.purpose === 'arrival' && !fieldAt(source, first) && WANTED_LATER.test(source.folded)) return null;
 
-  const closest = closestToTrip(source, candidates, from);
+  const lastLanding = times.findLast((time) => time.isLanding);
+  const closest = preferred(
+    candidates.filter((time) => time.start === lastLanding?.start),
+    closestToTrip(source, candidates, from),
+  );
   const time = agreed(!startsAtHub && isItinerary(source, closest) ? closest.slice(0, 1) : closest);
   if (!time || startsAtHub) return time;
-  // A trip starts with its pickup, so an earlier time that nothing explains has as good a claim.
-  const rivals = judged.filter(({ purpose, value }) => purpose === 'unstated' && value && value < time.value);
-  const withRoute = [time, ...rivals].filter((rival) => isStatedWithRoute(source, rival, { from, to }));
+  const rivals = classified.filter((other) => isRival(source, other, time, from));
+  const withRoute = [time, ...rivals].filter((rival) => isStatedWith(source, rival, [from, to]));
   if (withRoute.length === 1) return agreed(withRoute);
   return agreed([time, ...closestToTrip(source, [time, ...rivals], from)]);
 }

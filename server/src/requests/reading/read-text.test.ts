@@ -100,7 +100,7 @@ describe('what is in doubt stays blank', () => {
     ['From Amalfi to Capodichino at 9am. I will send the address.', { pickup: null }],
     ['Collect us from Villa Flora at 2 after the party', { time: null }],
     ['Auto alle 9 per Caselle. Fattura a Neri Srl, Via Po 2.', { pickup: null }],
-    ['From Via Po 2 to Monza Circuit paddock', { dropoff: null }],
+    ['From Via Po 2 to Monza Circuit grandstand', { dropoff: null }],
     ['La sposa parte con mamma e testimone', { passengers: null }],
     ['Phone: (347) 234-5678', { phone: null }],
     ['A car for 4 people, possibly 5', { passengers: null }],

@@ -1,15 +1,16 @@
 import { anyOf, exactly, matchesOf, pattern } from '../patterns';
 import { WEEKDAYS } from '../vocabulary/calendar';
 import { COLLECTION_BRAND, CUES } from '../vocabulary/cues';
-import { TITLE } from '../vocabulary/people';
+import { SHORT_TITLE, TITLE } from '../vocabulary/people';
 import {
   AT,
-  HUB,
   KNOWN_HUB,
   LEGAL_FORM,
+  LODGING,
   NAME_LINK,
   PLAIN_WORD,
   PREMISES,
+  SITE_AREA,
   STREET,
   TO,
   VENUE,
@@ -30,10 +31,10 @@ const REACH = 160;
 /** "n. 12", "civico 12", "km 8,5". */
 const MARKED_NUMBER = String.raw`(?:(?:nr?[.°]{0,2}|civico) ?\d{1,4}(?:/?[a-z]\b)?|km\.? ?\d{1,3}(?:[.,+]\d{1,3})?)`;
 const WORD = new RegExp(anyOf`
-  (?:d/o|p/u|c/o|a/r)\b,
+  (?:d/o|p/u|c/o|a/r|m&g)\b,
   (?:${LEGAL_FORM}|${PORTO_TOWN}|${STREET}|${VENUE}|${KNOWN_HUB}|f\.lli)(?![a-z']),
   ${MARKED_NUMBER},
-  (?:st|ss|[a-z])\.(?= ?[a-z]),
+  (?<!${SITE_AREA} )(?:st|ss|[a-z])\.(?= ?[a-z]),
   (?:d|l|de|un|[a-z]{1,2}ll)',
   \d{1,5}(?:°|/?[a-z]\b|[-/]\d{1,3}| (?:bis|ter)\b|[a-z]{2,9})?,
   [a-zß-ž][a-zß-ž\d]{0,30}(?:['-][a-z]{1,20}){0,3}'?,
@@ -51,24 +52,31 @@ const KINDS = [
 ] as const;
 const AFTER_STREET = pattern`^${STREET} (?:${NAME_LINK} ?)?$`;
 const AFTER_ARTICLE_LINK = /. (?:della|delle|dei|degli) $/;
-const AFTER_LODGING = /^(?:(?:hotel|resort|villa|ristorante|agriturismo) ){1,2}$/;
+const AFTER_LINK = pattern`^(?:${STREET}|${VENUE}|${TOWN}\b).{0,40} (?:di|del) $`;
+const AFTER_LODGING = pattern`^(?:(?:${LODGING}|ristorante|trattoria|osteria) ){1,2}$`;
+/** "Officina Dal Pont", "Country House". */
+const MAY_CONTINUE_NAME = exactly(anyOf`dal, dalla, house, headquarters, showroom, store`);
+const NEVER_IN_NAME = exactly(anyOf`${WEEKDAYS.join('|')}, ${SHORT_TITLE}, signor[aei]?`);
 const WRITTEN_AS_NAME = /^\p{Lu}(?:\p{Ll}{3}|\p{Ll}{1,2} \p{Lu})/u;
 /** The ordinal of "Corso Umberto I 24", the letters of "Molo A" and "Via X Giornate", a hotel chain and the district of Rome. */
 const NAME_IN_CAPITALS =
-  /^(?:I,? (?:\d|d['’e]\b|Maggio)|[A-E](?:[,.)](?: |$)| (?:to|per|at|alle|and) |\.?\n|$)|X (?=\p{Lu}\p{Ll})|UNA(?= Hotel)|EUR\b(?! ?\d))/u;
+  /^(?:I,? (?:\d|d['’e]\b|Maggio)|I[,.]|[A-E](?:[,.)](?: |$)| (?:to|per|a|at|alle|and) |\.?\n|$)|X (?=\p{Lu}\p{Ll})|UNA(?= Hotel)|EUR\b(?! ?\d))/u;
 /** Ends in a word that is a title or a cue anywhere else: "via don Minzoni", "NH Collection". */
 const PART_OF_NAME = pattern`\b(?:${STREET} (?:don|suor|monsignor)|${COLLECTION_BRAND} collection)$`;
-const A_HUB = exactly(HUB);
+const AN_AIRPORT = /^(?:airport|aeroporto)$/;
 const PREPOSITION = exactly(anyOf`${TO}, ${AT}`);
 const ABOUT_LODGING = exactly(
   anyOf`${CUES.collect}, ${CUES.vehicle}, drop(?:-?off)?, address, booking, reservation, lobby`,
 );
-const AFTER_PREPOSITION = /\b(?:from|to|at|da|ad?|per) $/;
-const MAY_OPEN_NAME = exactly(anyOf`${CUES.carry}, ${CUES.arrive}, one, just`);
+const AFTER_PREPOSITION = /\b(?:from|to|at|da|di|ad?|per) $/;
+const MAY_OPEN_NAME = exactly(anyOf`${CUES.carry}, ${CUES.arrive}, one, just, room, da, al, ai`);
 
 /** "Via Natale Battaglia", "Resort Is Morus" and "Porta delle Grazie" have words that are plain anywhere else. */
 function opensName(wordsBefore: string, folded: string, written: string): boolean {
-  if (!WRITTEN_AS_NAME.test(written) || PREPOSITION.test(folded)) return false;
+  if (!WRITTEN_AS_NAME.test(written)) return false;
+  if (AFTER_LINK.test(wordsBefore) && !NEVER_IN_NAME.test(folded)) return true;
+  if (wordsBefore !== '' && MAY_CONTINUE_NAME.test(folded)) return true;
+  if (PREPOSITION.test(folded)) return false;
   return (
     AFTER_STREET.test(wordsBefore) ||
     AFTER_ARTICLE_LINK.test(wordsBefore) ||
@@ -95,7 +103,9 @@ export function wordsFrom(text: string, visible: string, from: number): Word[] {
     const isName =
       !listed ||
       NAME_IN_CAPITALS.test(text.slice(from + start, from + end + 12)) ||
-      ((listed === 'street' || listed === 'venue') && stretch.endsWith('hotel ', start) && !A_HUB.test(folded)) ||
+      ((listed === 'street' || listed === 'venue') &&
+        /\b(?:hotel|albergo|camping) $/.test(stretch.slice(0, start)) &&
+        !AN_AIRPORT.test(folded)) ||
       (listed === 'plain' &&
         (opensName(stretch.slice(0, start), folded, written) || isVerbInName(text, from + start, folded)));
     const kind = isCapitalised && isName ? 'name' : (listed ?? 'unknown');

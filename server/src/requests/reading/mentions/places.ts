@@ -39,15 +39,18 @@ export interface PlaceMention extends Found<string>, PlaceName {
 
 const LEADS = ['from', 'to', 'at', 'arrow', 'dash', 'cue'] as const;
 const AT_ITS_DOOR = String.raw`(?:(?:the )?(?:main )?(?:${DOOR}|(?:foot|top|front|bottom)(?= of))(?: \d\d?,| of| at| di| del| della| dell') ?)?`;
-const ON_THE_WAY = String.raw`${AT_ITS_DOOR}(?:${ARTICLE} ?){0,2}(?:(?:(?:${TOWN}|main|head|front|new) )?(?<premises>${PREMISES})(?: ${ARTICLE})?(?: sit[oa]| ubicat[oa]| located| situated)?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
+const ON_THE_WAY = String.raw`${AT_ITS_DOOR}(?:${ARTICLE} ?){0,2}(?:${VENUE} (?:in|at|on) |(?:(?:${TOWN}|main|head|front|new) )?(?<premises>${PREMISES})(?: ${ARTICLE})?(?: sit[oa]| ubicat[oa]| located| situated)?(?: (?:in|a|di) [a-z]{3,15}(?:,| \()|,| is| in| at| on| di| a| of|:| \(|, in)? ?(?:the )?)?`;
 const LEAD = pattern`(?:(?<![a-z\d])(?:(?<from>${FROM})|(?<to>${TO})|(?<at>${AT})|(?<cue>${CUES.collect}|${CUES.carry}|${CUES.leave}|${CUES.arrive}|${CUES.stay})(?: (?:point|address|location))?(?: is| would be| will be| e| sara| sarebbe)?)(?::? |(?<='))|(?<arrow>${ARROW}) ?|(?<dash>[-/]) ?)${ON_THE_WAY}$`;
+const WORD_OR_SHORTHAND = /[a-z][/&][a-z]\b|[a-z\d]+/;
 const LISTED_START = pattern`^(?:\d|${PLACE_WORD}(?![a-z]))`;
 /** A sentence's first word, or the passenger: "Presentarsi in Via Po", "collect Ann Lee at Via Po". */
-const WORDS_BEFORE_ADDRESS = pattern`^(?:(?!${PLACE_WORD} )[a-z'-]{2,20} ){1,3}(?:in|at) ${STREET} `;
+const WORDS_BEFORE_ADDRESS = pattern`^(?:(?!${PLACE_WORD} )[a-z'-]{2,20} ){1,3}(?:in|at|di) ${STREET} `;
+/** "The clinic at Via Po 2", in lower case. */
+const NOUN_BEFORE_ADDRESS = pattern`^${VENUE} (?:in|at|on) ${STREET} `;
 const UNLISTED_TOWN = pattern`(?<=\bda )(?!${PREMISES} )[a-z]{4,20} ${STREET} `;
 /** A common noun that heads a name: "dal campo base Monticchiello", "alla cava di Fantiscritti". */
 const UNLISTED_VENUE = new RegExp(
-  String.raw`(?<=(?:\b(?:d?al|d?all[oa]|d?agli|d?ai|presso (?:il|l[oa]))|>) |\b(?:d?all|presso l)['’])[a-z]{4,15}(?: [a-z]{4,15})? (?:${NAME_LINK} ?)?\p{Lu}`,
+  String.raw`(?<=(?:\b(?:d?al|d?all[oa]|d?agli|d?ai|presso (?:il|l[oa]))|[>→]) |\b(?:d?all|presso l)['’])(?!volta )[a-z]{4,15}(?: [a-z]{4,15})? (?:${NAME_LINK} ?)?\p{Lu}|(?<=\b(?:to|from) the )[a-z]{4,15} (?:in|at|of) \p{Lu}`,
   'u',
 );
 /** A person's role, a door of some place, "the plant at" an address, or "porto" as a verb. */
@@ -60,6 +63,7 @@ const A_HUB = wordIn(HUB);
 const AN_ADDRESS = pattern`^(?:${STREET}|${LODGING}) |^${PORTO_TOWN}|\bhotel\b`;
 const A_STREET_OR_VENUE = wordIn(`(?:${STREET}|${VENUE}|${HOTEL_BRAND}|(?<=\\d.{3,50})${STREET_SUFFIX})`);
 const SPA_TOWN_SUFFIX = / terme$/;
+const HAS_CAPITAL = /\p{Lu}/u;
 const MAX_STARTS = 250;
 
 /** An airport, station or port: somewhere that a passenger arrives at a known time. */
@@ -77,7 +81,8 @@ function isUnlistedVenue({ text, visible }: Scan, { start, end }: Span): boolean
   const words = wordsFrom(text, visible, start);
   const nameIndex = words.findIndex((word) => word.end >= end);
   return (
-    isAmong(words[nameIndex], 'name') && words.slice(0, nameIndex).every((word) => isAmong(word, 'unknown', 'link'))
+    isAmong(words[nameIndex], 'name') &&
+    words.slice(0, nameIndex).every((word) => isAmong(word, 'unknown', 'link') || /^(?:in|at)$/.test(word.folded))
   );
 }
 
@@ -88,30 +93,42 @@ function isInPersonOrShipName(text: string, visible: string, word: Span): boolea
   return !/(?:^| )(?:\p{Ll}|DAL)/u.test(text.slice(word.start - earlierNames.length, word.start));
 }
 
+/** "Via mare" and "hotel yet" start like a place, and have no capital letter, number, town or airport. */
+function isCommonPhrase({ value, isTown, start }: PlaceMention, previous: PlaceMention | undefined): boolean {
+  if (previous && start === previous.end + ', '.length) return false;
+  return !HAS_CAPITAL.test(value) && !/\d/.test(value) && !isTown && !isHub(value);
+}
+
 export function placesIn(source: Scan): PlaceMention[] {
   const { visible, folded } = source;
   const text = capitaliseTownNames(source);
   const places: PlaceMention[] = [];
+  // A word inside a name, as in "Capofaro dock", is no cue for the next place.
+  let cueText = folded;
   const unlistedTowns = matchesOf(UNLISTED_TOWN, visible).map(({ start }) => start);
   const unlistedVenues = matchesOf(UNLISTED_VENUE, text);
-  const starts = matchesOf(/[a-z\d]+/, visible).filter(
+  const starts = matchesOf(WORD_OR_SHORTHAND, visible).filter(
     ({ start }) =>
       unlistedTowns.includes(start) ||
-      /\p{Lu}/u.test(text.charAt(start)) ||
+      HAS_CAPITAL.test(text.charAt(start)) ||
       LISTED_START.test(visible.slice(start, start + 30)),
   );
   for (const word of starts.slice(0, MAX_STARTS)) {
     if (word.start < (places.at(-1)?.end ?? 0) || NO_PLACE.test(visible.slice(word.start, word.start + 30))) continue;
 
     if (isInPersonOrShipName(text, visible, word)) continue;
+    if (text.startsWith(word.text, word.start) && NOUN_BEFORE_ADDRESS.test(visible.slice(word.start, word.start + 40)))
+      continue;
     const head = unlistedVenues.find((venue) => venue.end === word.start + 1 && isUnlistedVenue(source, venue)) ?? word;
     const { start } = head;
     const leads = LEAD.exec(before(visible, head).slice(-60))?.groups;
     const lead = LEADS.find((name) => leads?.[name]);
-    const cues = cuesBefore(folded, word);
+    const cues = cuesBefore(cueText, word);
     const mayBePerson = !lead || (lead === 'cue' && cues[0] === 'collect');
     if (mayBePerson && WORDS_BEFORE_ADDRESS.test(visible.slice(start, start + 80))) continue;
-    const name = placeNameAt(text, visible, word.start, lead !== 'to' && lead !== 'at' && lead !== 'arrow');
+    const isDestinationAhead =
+      lead === 'cue' ? cues[0] !== 'carry' : lead !== 'to' && lead !== 'at' && lead !== 'arrow';
+    const name = placeNameAt(text, visible, word.start, isDestinationAhead);
     if (!name || fieldAt(source, word)?.label === 'unrelated') continue;
     if (!name.isCertain && DESCRIBES_ADDRESS.test(visible.slice(name.end, name.end + 40))) continue;
     if (NO_STOP.test(visible.slice(start, name.end))) continue;
@@ -119,6 +136,9 @@ export function placesIn(source: Scan): PlaceMention[] {
     if (!name.isCertain && visible.endsWith(' on ', start)) continue;
     const isVague = Boolean(leads?.premises) && !name.isCertain && /\b(?:in|a|di) $/.test(before(visible, word));
     places.push({ ...name, isVague, start, value: source.text.slice(start, name.end), lead, cues });
+    if (name.isCertain || name.isTown)
+      cueText = cueText.slice(0, start).padEnd(name.end, '#') + cueText.slice(name.end);
   }
-  return places;
+  const usesCapitals = places.some((place) => place.isCertain && HAS_CAPITAL.test(place.value));
+  return usesCapitals ? places.filter((place, index) => !isCommonPhrase(place, places[index - 1])) : places;
 }

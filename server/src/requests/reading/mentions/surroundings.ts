@@ -5,7 +5,9 @@ import { SHORT_TITLE } from '../vocabulary/people';
 
 const REACH = 220;
 const PARAGRAPH_REACH = 500;
-const SENTENCE_END = pattern`[\n!?;]|\.(?= |$)(?<!\b(?:${SHORT_TITLE}|${ABBREVIATION})\.)`;
+/** The last dot of "25.03. at 14.10", whether or not the date and the time are hidden. */
+const DATE_DOT = String.raw`(?<=\d\.\d\d?|§)\. at [\d§]`;
+const SENTENCE_END = pattern`[\n!?;]|(?!${DATE_DOT})\.(?= |$)(?<!\b(?:${SHORT_TITLE}|${ABBREVIATION})\.)`;
 const ANY_CUE = pattern`\b(?:${Object.entries(CUES)
   .map(([cue, words]) => `(?<${cue}>${words})`)
   .join('|')})(?![a-z])`;
@@ -57,5 +59,9 @@ export function cuesIn(folded: string): Cue[] {
 
 /** The cues earlier in the sentence, nearest first. Those in closed brackets speak only of what is in there. */
 export function cuesBefore(folded: string, span: Span): Cue[] {
-  return cuesIn(before(folded, span).replace(/\([^()]{0,120}\)/g, '')).reverse();
+  return cuesIn(
+    before(folded, span)
+      .trimStart()
+      .replace(/\([^()]{0,120}\)/g, ''),
+  ).reverse();
 }

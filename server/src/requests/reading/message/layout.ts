@@ -33,13 +33,13 @@ function partOf({ text, start }: Piece, from: number, to?: number): Piece {
   return { text: text.slice(from, to), start: start + from };
 }
 
-/** Between a table's cells, after the label of "Date - 4 May", or before each label of "Adults: 2 Children: 1". */
+/** Between a table's cells, after the label of "Date - 4 May" or "[Date] 4 May", or before each label of "Adults: 2 Children: 1". */
 function dividersOf({ text, folded }: Line): Span[] {
   const isLabelled = labelBeforeColon(folded) !== undefined;
   return preferred(
     matchesOf(/[\t|]/, text),
     matchesOf(/ {3,80}|\.{4,80}/, text),
-    matchesOf(/ (?:[-–—=»›•·→]|[-=]?>) |(?<=\p{L}{2}) {2}/u, text.slice(0, 40))
+    matchesOf(/ (?:[-–—=»›•·→]|[-=]?>) |(?<=\p{L}{2}) {2}|[\]】](?!:)/u, text.slice(0, 40))
       .filter((dash) => bareLabel(text.slice(0, dash.start)))
       .slice(0, 1),
     isLabelled ? matchesOf(NEXT_LABEL, text).filter(({ groups }) => bareLabel(groups.label ?? '')) : [],

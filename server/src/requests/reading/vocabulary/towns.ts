@@ -21,14 +21,14 @@ export const TOWN = anyOf`
   florence, genoa, milan, naples, padua, rome, turin, vatican, venice, ${PORTO_TOWN}`;
 
 /** Starts the names of many towns, as well as meaning a kind of place. */
-export const TOWN_PREFIX = anyOf`borgo, cascina, castello, marina, porto, riva, terme`;
+export const TOWN_PREFIX = anyOf`borgo, cascina, castello, lido, marina, porto, riva, terme`;
 
 /** Too large for its name alone to tell a driver where to wait. */
 export const LARGE_CITY = anyOf`roma, rome, milano?, napoli, naples, torino, turin, firenze, florence`;
 
 /** Found in the names of places, and seldom in those of people. */
 export const GEOGRAPHIC_WORD = anyOf`
-  ${TOWN_PREFIX}, sant?[ao]?, st, punta, baia, cala, capo, forte, lido, lago, lake, monte, madonna, torre, val, valle, isola, ponte, citta, castel[a-z]{0,10}, sul, dei, ligure, veneto, marittim[ao]`;
+  ${TOWN_PREFIX}, sant?[ao]?, st, punta, baia, cala, capo, forte, lago, lake, monte, passo, madonna, torre, val, valle, isola, ponte, citta, castel[a-z]{0,10}, sul, dei, ligure, veneto, marittim[ao]`;
 
 /** Where people come from, and never an end of a trip. */
 export const COUNTRY = anyOf`

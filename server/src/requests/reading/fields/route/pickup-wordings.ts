@@ -1,18 +1,30 @@
-import { pattern, wordIn } from '../../patterns';
+import { foldInPlace, pattern, wordIn } from '../../patterns';
 import { CUES, ENDING, VEHICLE } from '../../vocabulary/cues';
-import { COMPANIONS, TRAVELLER } from '../../vocabulary/people';
-import { ARTICLE, FROM } from '../../vocabulary/places';
-import { type Clue, endsJourney, follows, isForCar, isLedBy, isLodging, isNamedLodging, type Wordings } from './clues';
+import { ARTICLE, LODGING } from '../../vocabulary/places';
+import {
+  type Clue,
+  endsJourney,
+  follows,
+  isForCar,
+  isInTripContext,
+  isLedBy,
+  isLodging,
+  isNamedLodging,
+  type Wordings,
+} from './clues';
 
 const NAMES_HOME = /\b(?:abitazione|indirizzo|address)\b.{0,6}$/;
-const NAMES_ADDRESS = /\b(?:indirizzo|address)(?: [a-z]{4,8})?(?::| is| e) $/;
-const ENDS_AT = pattern`\b(?!fine )${ENDING} [^,]{1,60}$`;
+const ENDS_AT = pattern`\b(?<!and )(?!fine )${ENDING} [^,]{1,60}$`;
 const SENT_TO = pattern`\b(?:send(?:ing)?(?: [a-z]{1,10}){0,3} (?:${VEHICLE}|someone)|report|come)(?: round| over)?(?: (?:at|on|for) §{1,30}){0,2} to (?:${ARTICLE} )?$`;
+const COLLECTED_THERE = pattern`\b${CUES.collect}(?: (?:us|me|him|her|them))?(?: up)?(?: from| da)? (?:there|li)\b`;
+const COMES_TO = /\b(?:comes?|coming) to (?:the )?$/;
+const ENDS_IN_OUTSIDE = pattern`\b(?:outside|in front of|sotto|(?:davanti|fuori) d?a[a-z']{0,3}) ?(?:${ARTICLE} ?)?$`;
+const A_LODGING = wordIn(LODGING);
+const HAS_CAPITAL_OR_DIGIT = /[\p{Lu}\d]/u;
+const STARTS_AT = /\bstart(?:ing)? at $/;
 const LANDS = wordIn(CUES.arrive);
 /** In "atterra Anna Neri" the name is the verb's subject. */
 const AWAITS_SUBJECT = /\b(?:arriv|atterr|sbarc)(?:a|ano|h?era) $/;
-/** "Guests from Ohio", "consigliati da Bianchi". */
-const PEOPLE_FROM = pattern`\b(?:am|are|is|${COMPANIONS}|${TRAVELLER}|family|group|couple|[a-z]{3,12}(?:at|it|ut)[oaie]) ${FROM} ?(?:the )?$`;
 const SOON_AFTER_A_TIME = /§[ ,-]{1,3}(?:[a-z']{1,6} ?){0,2}$/;
 const STANDS_APART = /(?:(?:^|[-§,:/(]) ?|\bdi )$/;
 
@@ -22,6 +34,20 @@ function isLanding(place: Clue): boolean {
 
 function isCollectedAt(place: Clue): boolean {
   return isLedBy(place, 'from', 'at', 'cue') && follows(place, 'collect') && place.side !== 'end';
+}
+
+/** "We are at Hotel Eden and have a boat from Molo Beverello", "the 8:40 out of Linate". */
+function isOnwardDeparture(place: Clue): boolean {
+  return (
+    (follows(place, 'stay') && /\b(?:and|e) /.test(place.wordsBefore)) ||
+    (place.isHub && place.wordsBefore.endsWith('out of '))
+  );
+}
+
+/** It is the last of `places` before a "collect us there" in its sentence. */
+function isCollectedThere(place: Clue, places: Clue[]): boolean {
+  const offset = COLLECTED_THERE.exec(place.wordsAfter)?.index;
+  return offset !== undefined && places.findLast(({ start }) => start < place.end + offset) === place;
 }
 
 function isCarAt(place: Clue): boolean {
@@ -54,15 +80,24 @@ export function getPickupWordings(places: Clue[], fliesIn: boolean): Wordings {
       place.side === 'start' &&
       (place.isCertain ? !(landsAtHub && place.isCarriers) : isLedBy(place, 'from') && !landsAtHub && !hasAddress),
     'partenza in Via Po 2': (place) =>
-      !isLedBy(place, 'to', 'arrow') && place.side !== 'end' && follows(place, 'leave') && place.isAddress,
+      !isLedBy(place, 'to', 'arrow') &&
+      place.side !== 'end' &&
+      follows(place, 'leave') &&
+      (place.isAddress || (!place.isCarriers && STARTS_AT.test(place.wordsBefore))),
     'we land at Linate': isLanding,
     'from Via Po 2': (place) =>
-      (isLedBy(place, 'from') || (isLedBy(place, 'cue') && follows(place, 'leave'))) && isForCar(place),
+      (isLedBy(place, 'from') || (isLedBy(place, 'cue') && follows(place, 'leave'))) &&
+      isForCar(place) &&
+      !isOnwardDeparture(place),
+    'we dine at Villa Flora, collect us there': (place) => place.isCertain && isCollectedThere(place, places),
     'send a car to the Gritti': (place) =>
       SENT_TO.test(place.wordsBefore) &&
       place.side !== 'end' &&
       (place.isCertain || place.wordsBefore.endsWith('the ')),
+    'we are coming to Linate': (place) => place.isHub && COMES_TO.test(place.wordsBefore),
     'a car at Via Po 2': (place) => isCarAt(place) && place.isCertain,
+    'at 9 outside Hotel Eden': (place) =>
+      place.isCertain && place.hasTimeInSentence && !follows(place, 'carry') && ENDS_IN_OUTSIDE.test(place.wordsBefore),
     'we are staying at Villa Flora': (place) => isLocal && isLodging(place) && place.isCertain,
     'pickup outside, Via Po 2': (place) =>
       isLedBy(place, undefined, 'dash') && follows(place, 'collect') && place.isCertain && place.side !== 'end',
@@ -74,7 +109,8 @@ export function getPickupWordings(places: Clue[], fliesIn: boolean): Wordings {
       !place.isPersonLike &&
       !AWAITS_SUBJECT.test(place.wordsBefore) &&
       (place.isCertain
-        ? place.isBesideTime && places.some((later) => later.start > place.end && follows(later, 'carry'))
+        ? (place.isBesideTime || isLedBy(place, 'to')) &&
+          places.some((later) => later.start > place.end && follows(later, 'carry'))
         : place.isTown || isLedBy(place, 'at', 'cue') || / to $/.test(place.wordsBefore)),
     'pickup Le Calette': (place) => isCollectedAt(place) && !place.isPersonLike,
     'a car at the Gritti': (place) =>
@@ -121,32 +157,16 @@ export function getImpliedPickupWordings(places: Clue[], fliesIn: boolean, hasDr
     'Hotel Eden, 7:45pm': (place) =>
       isUnassigned(place) &&
       STANDS_APART.test(place.wordsBefore) &&
+      !places.some((previous) => place.lead === 'dash' && previous.end + ' - '.length === place.start) &&
       isForCar(place) &&
       place.hasTimeInSentence &&
       (!place.isHub || follows(place, 'leave') || LANDS.test(place.wordsAfter)),
-    'Linate. Going to Hotel Eden.': (place) =>
-      isLeftOver(place) && place.isHub && !place.cue && isLedBy(place, 'dash', undefined) && place.isBesideTime,
-    'the address is Le Calette': (place) => isLocal && NAMES_ADDRESS.test(place.wordsBefore),
     'we leave Le Calette at 9': (place) =>
       isUnassigned(place) &&
       !place.isCarriers &&
       place.isBesideTime &&
       (isLedBy(place, 'from') ? isLocal : isLedBy(place, 'cue') && follows(place, 'leave')),
-    'FR168 into Comiso at 13:05': (place) =>
-      fliesIn &&
-      !place.isCertain &&
-      !place.isPersonLike &&
-      follows(place, 'carrier', undefined) &&
-      (isLedBy(place, 'at')
-        ? place.isBesideTime || LANDS.test(place.wordsAfter)
-        : isLedBy(place, 'to') && place.isTown && LANDS.test(place.wordsAfter)),
-    'she lands at 20:50, Comiso': (place) =>
-      fliesIn &&
-      place.isArrival &&
-      place.isBesideTime &&
-      !place.isPersonLike &&
-      !place.isCertain &&
-      !AWAITS_SUBJECT.test(place.wordsBefore),
+    'FR168 into Brindisi': (place) => fliesIn && place.isTown && place.wordsBefore.endsWith(' into '),
     'she finishes at Villa Flora': (place) => isLocal && isLedBy(place, 'at') && ENDS_AT.test(place.wordsBefore),
     '7:20 Le Calette, going to Asti': (place) =>
       isUnassigned(place) &&
@@ -155,13 +175,19 @@ export function getImpliedPickupWordings(places: Clue[], fliesIn: boolean, hasDr
       isLedBy(place, 'at', 'dash', undefined) &&
       place.wordsBefore.includes('§') &&
       (hasDropoff || follows(place, 'collect', 'leave')),
-    'siamo in tre da Sciacca': (place) =>
+    'the guests of Hotel Eden go to Asti': (place) =>
+      hasDropoff &&
+      !place.isAppended &&
+      (place.isAddress || (isForCar(place) && place.hasTimeInSentence)) &&
+      HAS_CAPITAL_OR_DIGIT.test(place.value) &&
+      !follows(place, 'carry') &&
+      !isLedBy(place, 'to', 'arrow') &&
+      isInTripContext(place),
+    'four of us at Hotel Eden': (place) =>
       isLocal &&
-      isLedBy(place, 'from') &&
+      place === places.find((each) => each.isCertain) &&
       !place.cue &&
-      !place.isPersonLike &&
-      !PEOPLE_FROM.test(place.wordsBefore) &&
-      places.some((other) => other.isHub),
-    'we are staying in Atrani': (place) => isLocal && isLodging(place) && isLedBy(place, 'at'),
+      isLedBy(place, 'at') &&
+      A_LODGING.test(foldInPlace(place.value)),
   };
 }

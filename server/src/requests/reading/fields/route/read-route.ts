@@ -4,12 +4,13 @@ import { before, isWithin, sentenceAround } from '../../mentions/surroundings';
 import { agreed, type Answer, type Found } from '../../message/passage';
 import { anyOf, pattern, wordIn } from '../../patterns';
 import { CUES } from '../../vocabulary/cues';
-import { AT, FROM, ON_THE_WAY_PAST, TO } from '../../vocabulary/places';
+import { AT, BILLING, FROM, ON_THE_WAY_PAST, TO } from '../../vocabulary/places';
 import { purposeOf } from '../time/purpose';
 import { labelledPlace } from './labelled-places';
+import { findListedStops } from './listed-stops';
 import { type Route, toldRoute } from './told-route';
 
-const NO_END = pattern`\b${ON_THE_WAY_PAST} (?:(?:${AT}|${FROM}|${TO}) ?)?(?:the )?$`;
+const NO_END = pattern`\b(?:${ON_THE_WAY_PAST}|${BILLING}(?::| is| e)?) (?:(?:${AT}|${FROM}|${TO}) ?)?(?:the )?$`;
 const ROUTE_LABELS = ['pickup', 'dropoff', 'arrival', 'hub', 'address', 'origin'] as const;
 const INBOUND = wordIn(anyOf`${CUES.arrive}, from (?:the )?airport, airport (?:to|pick[- ]?up), dall'aeroporto`);
 const OUTBOUND = wordIn(
@@ -39,12 +40,15 @@ export function readRoute(source: Scan): Route {
   const allPlaces = placesIn(source).filter((place) => !NO_END.test(before(source.visible, place)));
   const places = onFirstLeg(source, allPlaces);
   if (source.isTicket) return { pickup: ticketsEnd(source, places), dropoff: undefined };
+  const listed = findListedStops(source, places);
+  if (listed) return listed;
 
   const firstLeg = toldRoute(source, places);
   // "Collect her at 12 from the clinic and return to Via Po 2" is one leg: its "return" has no date or time.
   const isSingleLeg =
     firstLeg.dropoff === undefined && onReturn(source, [...source.dates, ...source.times]).length === 0;
-  const told = isSingleLeg ? { ...firstLeg, dropoff: toldRoute(source, allPlaces).dropoff } : firstLeg;
+  const whole = isSingleLeg ? toldRoute(source, allPlaces) : firstLeg;
+  const told = { pickup: firstLeg.pickup === undefined ? whole.pickup : firstLeg.pickup, dropoff: whole.dropoff };
   const [from, to, arrival, hub, address, origin] = ROUTE_LABELS.map((label) => labelledPlace(source, label, places));
   if (hub && address && from === undefined && to === undefined) return orientTransfer(source, hub, address);
 

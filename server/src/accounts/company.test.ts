@@ -5,6 +5,7 @@ import { PNG } from 'pngjs';
 import { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 
+import { issueInvoice } from '@berlina/domain/billing/invoice-endpoints';
 import { DEMO_PASSWORD, demoLogins } from '@berlina/dev/logins';
 import { seedIfEmpty } from '@berlina/dev/seed/seed';
 import { apiCaller } from '@berlina/dev/server/api-caller';
@@ -101,6 +102,18 @@ test('an export that is abandoned lets go of its transaction', async () => {
   await expect.poll(exporting).toHaveLength(1);
   await download.body.cancel();
   await expect.poll(exporting).toHaveLength(0);
+});
+
+test('an export nests the invoices of an earlier year in a ZIP of their own', async () => {
+  const { owner, addClosedJob } = await berlina.newCompany();
+  const job = await addClosedJob({ priceCents: 10_000 });
+  await owner.call(issueInvoice, { body: { clientId: job.clientId, jobIds: [job.id], issueDate: '2020-12-31' } });
+
+  const zip = await JSZip.loadAsync(await (await owner.send(exportCompany)).arrayBuffer());
+  const nestedZip = await JSZip.loadAsync(await zip.file('invoices-2020.zip').async('nodebuffer'));
+
+  expect(zip.file(/\.pdf$/)).toHaveLength(0);
+  expect(nestedZip.file(/\.pdf$/)).toHaveLength(1);
 });
 
 describe('the demo company, which has rows from every area,', async () => {

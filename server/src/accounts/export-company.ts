@@ -67,10 +67,27 @@ async function* tableFiles(tx: Db, companyId: string, { name, columns, hasFiles 
   }
 }
 
+/**
+ * Invoices from before last year go in a nested ZIP for each year. archiver buffers about 5 KB for each entry while it
+ * writes an archive's central directory, so one archive of every invoice would take gigabytes.
+ */
+async function* listInvoiceFiles(tx: Db, caller: Caller): ZipFiles {
+  const { id, language, timeZone } = caller.company;
+  const years = await tx.all<{ year: number; isRecent: boolean }>(sql`
+    select distinct extract(year from issue_date)::int as year,
+      issue_date >= date_trunc('year', now() at time zone ${timeZone}) - interval '1 year' as is_recent
+    from invoices where company_id = ${id} and issue_date is not null order by year`);
+  for (const { year, isRecent } of years) {
+    const files = invoiceFilesOf({ db: tx, caller, language, from: `${year}-01-01`, to: `${year}-12-31` });
+    if (isRecent) yield* files;
+    else yield [`invoices-${year}.zip`, streamZip((add) => add(files))];
+  }
+}
+
 async function* filesOf(tx: Db, caller: Caller): ZipFiles {
   await tx.run(sql`set transaction isolation level repeatable read, read only`);
   for (const table of await findTables(tx)) yield* tableFiles(tx, caller.companyId, table);
-  yield* invoiceFilesOf({ db: tx, caller, language: caller.company.language, from: '-infinity', to: 'infinity' });
+  yield* listInvoiceFiles(tx, caller);
 }
 
 /** All that the company has stored, as of one moment. A download may be slow, so it has a connection of its own. */

@@ -5,7 +5,6 @@ import { PNG } from 'pngjs';
 import { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 
-import { issueInvoice } from '@berlina/domain/billing/invoice-endpoints';
 import { DEMO_PASSWORD, demoLogins } from '@berlina/dev/logins';
 import { seedIfEmpty } from '@berlina/dev/seed/seed';
 import { apiCaller } from '@berlina/dev/server/api-caller';
@@ -19,6 +18,7 @@ import {
   uploadLogo,
 } from '@berlina/domain/accounts/company';
 import { getMembership, signIn } from '@berlina/domain/accounts/endpoints';
+import { issueInvoice } from '@berlina/domain/billing/invoice-endpoints';
 import { sendLocations } from '@berlina/domain/driving/endpoints';
 
 import { tinyPng } from '../../test/pictures';
